@@ -1,0 +1,20 @@
+/** The resources that the server names in `cache:invalidate`, and that the app's queries provide. */
+export const CACHE_TAGS = [
+  'Me',
+  'College',
+  'Dashboard',
+  'Application',
+  'Enrollment',
+  'Documents',
+  'ReviewQueue',
+  'Applicants',
+  'Applicant',
+  'Aid',
+  'Deadlines',
+  'Notices',
+  'Calendar',
+  'Courses',
+  'Conversations',
+  'Reports',
+  'LiveRoom',
+];

@@ -1,0 +1,18 @@
+export const getDisplayName = (user) => user.preferredName || user.legalName || null;
+
+/** Returns the first word of the display name, for greetings. */
+export const getGreetingName = (user) => getDisplayName(user)?.split(/\s+/)[0] ?? '';
+
+export function getInitials(name) {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
+}
+
+/** Lowercases `text` and strips accents and apostrophes, for stored search keys and search queries. */
+export const normalizeSearchText = (text) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase()
+    .replace(/[\s-]+/g, ' ')
+    .trim();
