@@ -1,0 +1,44 @@
+import { ROLES } from '@larkway/domain/roles';
+import { idSchema } from '@larkway/domain/validation';
+import { ApiError, createNotFoundError } from '../errors.js';
+
+const ID_PARAMETER_PATTERN = /^id$|Id$/;
+
+export function assertRole(user, roles) {
+  if (!roles.includes(user.role)) {
+    throw new ApiError(403, 'forbidden', `Requires role ${roles.join(' or ')}.`);
+  }
+}
+
+function assertValidIds(parameters) {
+  for (const [name, value] of Object.entries(parameters)) {
+    if (ID_PARAMETER_PATTERN.test(name) && !idSchema.safeParse(value).success) {
+      throw createNotFoundError();
+    }
+  }
+}
+
+/** Declares a route that needs no access token. */
+export function allowAnyone() {
+  const middleware = (req, res, next) => {
+    assertValidIds(req.params);
+    next();
+  };
+  return Object.assign(middleware, { declaration: { isPublic: true } });
+}
+
+/** Declares a route for `roles`, and sets `req.user` and `req.sessionId`. */
+export function allowRoles(...roles) {
+  const middleware = async (req, res, next) => {
+    const accessToken = req.get('authorization')?.replace(/^Bearer /i, '');
+    const { user, sessionId } = await req.app.locals.authenticateToken(accessToken);
+    assertRole(user, roles);
+    assertValidIds(req.params);
+    req.user = user;
+    req.sessionId = sessionId;
+    next();
+  };
+  return Object.assign(middleware, { declaration: { roles } });
+}
+
+export const allowSignedIn = () => allowRoles(...ROLES);
