@@ -1,0 +1,43 @@
+import { normalizeSearchText } from '@larkway/domain/names';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { requireFound } from '../../platform/errors.js';
+import { users } from './tables.js';
+
+const { passwordHash, searchName, deactivatedAt, ...publicColumns } = getTableColumns(users);
+
+/** The columns of the User record, as `req.user` and `GET /me` hold it. */
+export const userColumns = publicColumns;
+
+export async function findUser({ db }, userId) {
+  const [user] = await db.select(userColumns).from(users).where(eq(users.id, userId));
+  return user;
+}
+
+/** Returns the whole row, with the password hash. */
+export async function findAccountByEmail({ db }, email) {
+  const [account] = await db.select().from(users).where(eq(users.email, email));
+  return account;
+}
+
+/**
+ * Locks the user's row until the transaction ends and returns the user. Every change to a user's
+ * admissions records takes this lock first, which serializes them.
+ */
+export async function lockUser({ db }, userId) {
+  const [user] = await db
+    .select(userColumns)
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  return requireFound(user);
+}
+
+/** Returns an indexed condition: each word of `searchText` is a prefix of a word in the user's names. */
+export function matchUserName(searchText) {
+  const prefixQuery = normalizeSearchText(searchText.replaceAll('\\', ' '))
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => `'${word.replaceAll('\\', '\\\\')}':*`)
+    .join(' & ');
+  return sql`to_tsvector('simple', ${users.searchName}) @@ to_tsquery('simple', ${prefixQuery})`;
+}

@@ -1,0 +1,48 @@
+import { localizeText } from '@larkway/domain/languages';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../platform/database/queries.js';
+import { applications } from '../admissions/tables.js';
+import { documentRequirements } from '../college/tables.js';
+import { documents } from './tables.js';
+
+const selectChecklist = definePreparedQuery('document_checklist', (db) =>
+  db
+    .select({ requirement: documentRequirements, document: documents })
+    .from(applications)
+    .innerJoin(documentRequirements, eq(documentRequirements.programId, applications.programId))
+    .leftJoin(
+      documents,
+      and(
+        eq(documents.userId, applications.userId),
+        eq(documents.requirementId, documentRequirements.id),
+        documents.isCurrent
+      )
+    )
+    .where(
+      and(
+        eq(applications.userId, sql.placeholder('userId')),
+        applications.isCurrent,
+        not(documentRequirements.isArchived)
+      )
+    )
+    .orderBy(documentRequirements.sortIndex)
+);
+
+const serializeRequirement = ({ id, programId, type, label, guidance, required }, language) => ({
+  id,
+  programId,
+  type,
+  label: localizeText(label, language),
+  guidance: localizeText(guidance, language),
+  required,
+});
+
+/** Returns `{ requirement, status, document }` for each requirement of the user's chosen program. */
+export async function listChecklistItems(context, userId, language) {
+  const rows = await selectChecklist(context, { userId });
+  return rows.map(({ requirement, document }) => ({
+    requirement: serializeRequirement(requirement, language),
+    status: document?.status ?? 'missing',
+    document,
+  }));
+}
