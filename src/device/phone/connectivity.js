@@ -1,0 +1,27 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+export function createConnectivity(serverUrl) {
+  // The default reachability URL belongs to Google.
+  NetInfo.configure({
+    reachabilityUrl: `${serverUrl}/health`,
+    reachabilityTest: async (response) => response.status === 200,
+  });
+
+  return {
+    subscribe(onChange) {
+      // Null means unknown, which is not offline.
+      const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+        onChange(isConnected !== false && isInternetReachable !== false)
+      );
+      // iOS delivers no network events in the background.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
+  };
+}

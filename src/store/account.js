@@ -1,0 +1,115 @@
+import { CACHE_TAGS } from '@larkway/domain/cacheTags';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { combineCleanups } from '../utils/cleanup.js';
+import { api } from './api.js';
+import { createOfflineQueryHook } from './persistence/queries.js';
+import { selectLanguage } from './preferences.js';
+import { watchState } from './watchState.js';
+
+const createPostQuery = (url) => (data) => ({ method: 'POST', url, data });
+
+const defineSignInMutation = (url) => ({
+  query: createPostQuery(url),
+  async onQueryStarted(_body, { queryFulfilled, extra: { session } }) {
+    // The form shows a failure.
+    const result = await queryFulfilled.catch(() => null);
+    if (result) await session.start(result.data);
+  },
+});
+
+const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    register: build.mutation(defineSignInMutation('/auth/register')),
+    logIn: build.mutation(defineSignInMutation('/auth/login')),
+    resetPassword: build.mutation(defineSignInMutation('/auth/reset-password')),
+    acceptInvitation: build.mutation(defineSignInMutation('/auth/accept-invitation')),
+    requestPasswordReset: build.mutation({ query: createPostQuery('/auth/forgot-password') }),
+    getMe: build.query({ query: () => '/me', providesTags: ['Me'] }),
+    updateMe: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
+    confirmEmail: build.mutation({ query: createPostQuery('/me/email/confirm') }),
+    resendEmailCode: build.mutation({ query: createPostQuery('/me/email/code') }),
+    changeEmail: build.mutation({ query: createPostQuery('/me/email') }),
+    changePassword: build.mutation({ query: createPostQuery('/me/password') }),
+    getCollege: build.query({ query: () => '/college', providesTags: ['College'] }),
+  }),
+});
+
+export const {
+  useRegisterMutation,
+  useLogInMutation,
+  useResetPasswordMutation,
+  useAcceptInvitationMutation,
+  useRequestPasswordResetMutation,
+  useUpdateMeMutation,
+  useConfirmEmailMutation,
+  useResendEmailCodeMutation,
+  useChangeEmailMutation,
+  useChangePasswordMutation,
+} = accountApi;
+export const useGetCollegeQuery = createOfflineQueryHook(accountApi.endpoints.getCollege);
+
+const { getMe, updateMe, confirmEmail, changeEmail } = accountApi.endpoints;
+
+const accountSlice = createSlice({
+  name: 'account',
+  // `endReason` tells a signed-out app why the previous session ended.
+  initialState: { user: null, endReason: null },
+  reducers: {
+    updateAccount(state, { payload }) {
+      Object.assign(state, payload);
+    },
+  },
+  extraReducers(builder) {
+    const userEndpoints = [getMe, updateMe, confirmEmail, changeEmail];
+    builder.addMatcher(
+      isAnyOf(...userEndpoints.map((endpoint) => endpoint.matchFulfilled)),
+      (state, { payload }) => {
+        state.user = Object.assign(state.user, payload);
+      }
+    );
+  },
+  selectors: {
+    selectUser: (state) => state.user,
+    selectEndReason: (state) => state.endReason,
+  },
+});
+
+export const { updateAccount } = accountSlice.actions;
+export const { selectUser, selectEndReason } = accountSlice.selectors;
+
+export const signOut =
+  () =>
+  async (_dispatch, _getState, { http, session }) => {
+    // Signing out must work offline too; the tokens are then only discarded.
+    await http.request({ method: 'POST', url: '/auth/logout' }).catch(() => {});
+    await session.end('signed_out');
+  };
+
+export const deleteAccount =
+  (password) =>
+  async (_dispatch, _getState, { http, session }) => {
+    await http.request({ method: 'DELETE', url: '/me', data: { password } });
+    await session.end('deleted');
+  };
+
+/** Keeps the user fresh, and the server's language for mail and college texts equal to the app's. */
+function startAccountSync(store, { socket }) {
+  async function syncLanguage() {
+    const language = selectLanguage(store.getState());
+    if (language === selectUser(store.getState()).language) return;
+    const { data } = await store.dispatch(updateMe.initiate({ language }));
+    if (data) store.dispatch(api.util.invalidateTags(CACHE_TAGS));
+  }
+
+  syncLanguage();
+  return combineCleanups([
+    store.dispatch(getMe.initiate()).unsubscribe,
+    watchState(store, selectLanguage, syncLanguage),
+    socket.subscribe('connect', syncLanguage),
+  ]);
+}
+
+export const accountModule = {
+  slices: { cache: [accountSlice] },
+  start: startAccountSync,
+};

@@ -1,0 +1,25 @@
+import { DEFAULT_LANGUAGE } from '@larkway/domain/languages';
+import { I18n } from 'i18n-js';
+import { CATALOGS } from '../../locales/index.js';
+
+const i18n = new I18n({}, { defaultLocale: DEFAULT_LANGUAGE });
+CATALOGS.forEach((catalog) => i18n.store(catalog));
+
+// Inserting all values in one pass keeps user text such as "%{name}" or "$&" literal.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name) => values[name] ?? `[missing ${name}]`);
+
+/** Returns `{ language, t, translateError, translateFieldError }`. */
+export function createTranslator(language) {
+  const t = (key, values) => i18n.t(key, { ...values, locale: language });
+  return {
+    language,
+    t,
+    /** Takes a normalized network error. */
+    translateError: (error) =>
+      t(`errors.${error.code}`, { defaults: [{ scope: 'errors.internal_error' }] }),
+    /** Takes a validation error code. */
+    translateFieldError: (code, values) =>
+      t(`validation.${code}`, { ...values, defaults: [{ scope: 'validation.invalid' }] }),
+  };
+}
