@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { Pip } from '../Brand/Pip.jsx';
+import { IconButton } from '../Controls/IconButton.jsx';
+import { OfflineBanner } from '../Feedback/OfflineBanner.jsx';
+import { Card } from '../Layout/Card.jsx';
+import { contentStyles } from '../Layout/contentStyles.js';
+import { ScrollContent } from '../Layout/ScrollContent.jsx';
+import { GradientView } from '../Theme/GradientView.jsx';
+import { Text } from '../Theme/Text.jsx';
+
+/** An account screen: a form card on the gradient, with `footer` links below it. */
+export function AuthLayout({
+  title,
+  message,
+  mood = 'calm',
+  hasBackButton = true,
+  footer,
+  children,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <GradientView style={contentStyles.fill}>
+      <StatusBar barStyle="light-content" />
+      <KeyboardAvoidingView behavior="padding" style={contentStyles.fill}>
+        <SafeAreaView style={contentStyles.fill}>
+          <OfflineBanner />
+          <ScrollContent contentStyle={styles.content}>
+            <View style={styles.backButton}>
+              {hasBackButton && (
+                <IconButton
+                  icon="arrow-left"
+                  color="onGradient"
+                  label={t('actions.goBack')}
+                  onPress={navigation.goBack}
+                />
+              )}
+            </View>
+            <View style={styles.heading}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="title" color="onGradient">
+                  {title}
+                </Text>
+                <Text color="onGradientMuted">{message}</Text>
+              </View>
+              <Pip mood={mood} size={84} />
+            </View>
+            <Card isPadded>{children}</Card>
+            <View>{footer}</View>
+          </ScrollContent>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </GradientView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { maxWidth: 480, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  backButton: { alignSelf: 'flex-start', minHeight: SPACING.lg, marginLeft: -SPACING.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  titles: { flex: 1, gap: SPACING.xs },
+});

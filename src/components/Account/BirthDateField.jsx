@@ -1,0 +1,98 @@
+import { dayKeySchema } from '@larkway/domain/validation';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { IconButton } from '../Controls/IconButton.jsx';
+import { InlineError } from '../Feedback/InlineError.jsx';
+import { DatePickerSheet } from '../Forms/DatePickerSheet.jsx';
+import { TextField } from '../Forms/TextField.jsx';
+import { contentStyles } from '../Layout/contentStyles.js';
+import { Text } from '../Theme/Text.jsx';
+
+const PART_ORDERS = { en: ['month', 'day', 'year'], es: ['day', 'month', 'year'] };
+const DEFAULT_PICKER_DAY_KEY = '2000-01-01';
+
+function splitDayKey(dayKey) {
+  const [year, month = '', day = ''] = dayKey.split('-');
+  return { year, month, day };
+}
+
+const joinParts = ({ year, month, day }) =>
+  `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+
+/** Edits the form's `dob` day key. Three labelled inputs leave no doubt about the order of day and month. */
+export function BirthDateField({ form, disabled = false }) {
+  const { t, language, translateFieldError } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name: 'dob' });
+  const [parts, setParts] = useState(() => splitDayKey(field.value));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isFilled = Object.values(parts).every(Boolean);
+
+  function updateParts(nextParts) {
+    setParts(nextParts);
+    field.onChange(joinParts(nextParts));
+    form.clearErrors('dob');
+  }
+
+  return (
+    <View role="group" aria-label={t('fields.dob')} style={styles.container}>
+      <View style={styles.header}>
+        <Text variant="captionStrong" color="muted" style={contentStyles.fill}>
+          {t('fields.dob')}
+        </Text>
+        <IconButton
+          icon="calendar-outline"
+          color="primary"
+          label={t('fields.openCalendar')}
+          disabled={disabled}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
+      <View style={styles.parts}>
+        {PART_ORDERS[language].map((name, index) => (
+          <View key={name} style={styles.part}>
+            <TextField
+              ref={index === 0 ? field.ref : undefined}
+              label={t(`fields.${name}`)}
+              inputMode="numeric"
+              maxLength={name === 'year' ? 4 : 2}
+              disabled={disabled}
+              error={fieldState.invalid}
+              value={parts[name]}
+              onChangeText={(text) => updateParts({ ...parts, [name]: text.replace(/\D/g, '') })}
+              onBlur={() => isFilled && form.trigger('dob')}
+            />
+          </View>
+        ))}
+      </View>
+      <InlineError message={fieldState.error && translateFieldError(fieldState.error.type)} />
+      {isPickerOpen && (
+        <DatePickerSheet
+          title={t('fields.dob')}
+          mode="date"
+          initialValue={{
+            dayKey: dayKeySchema.catch(DEFAULT_PICKER_DAY_KEY).parse(field.value),
+            minuteOfDay: 0,
+          }}
+          onConfirm={({ dayKey }) => updateParts(splitDayKey(dayKey))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  parts: { flexDirection: 'row', gap: SPACING.sm },
+  part: { flex: 1 },
+});

@@ -1,0 +1,110 @@
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { selectUser } from '../../store/account.js';
+import { selectStepIndex, setStepIndex, submitApplication } from '../../store/application.js';
+import { ProfileFields } from '../Account/ProfileFields.jsx';
+import { Button } from '../Controls/Button.jsx';
+import { InlineError } from '../Feedback/InlineError.jsx';
+import { ButtonRow } from '../Layout/ButtonRow.jsx';
+import { Card } from '../Layout/Card.jsx';
+import { Screen } from '../Layout/Screen.jsx';
+import { ScrollContent } from '../Layout/ScrollContent.jsx';
+import { Text } from '../Theme/Text.jsx';
+import { ApplicationSummary } from './ApplicationSummary.jsx';
+import { EducationStep } from './EducationStep.jsx';
+import { ProgramStep } from './ProgramStep.jsx';
+import { SaveIndicator } from './SaveIndicator.jsx';
+import { StepProgress } from './StepProgress.jsx';
+import { useApplicationDraft } from './useApplicationDraft.js';
+import { WithdrawApplicationButton } from './WithdrawApplicationButton.jsx';
+
+const STEP_NAMES = ['personal', 'education', 'program', 'review'];
+const FIELD_NAMES = ['highestEducation', 'schoolName', 'gradYear', 'programId'];
+
+/** Steps can be left unfinished: a draft may hold anything, and only submitting validates it. */
+export function ApplicationForm({ application }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const user = useSelector(selectUser);
+  const stepIndex = useSelector(selectStepIndex);
+  const stepName = STEP_NAMES[stepIndex];
+  const goToStep = (index) => dispatch(setStepIndex(index));
+  const goToNextStep = () => goToStep(stepIndex + 1);
+  const goToPreviousStep = () => goToStep(stepIndex - 1);
+
+  const draft = useApplicationDraft(application);
+  const profileForm = useProfileForm(goToNextStep);
+  const submission = useAsyncAction(async () => {
+    if (draft.validateFields(FIELD_NAMES)) await dispatch(submitApplication());
+  });
+  useBackHandler(stepIndex > 0, goToPreviousStep);
+
+  const handleMainAction =
+    { personal: profileForm.submit, review: submission.run }[stepName] ?? goToNextStep;
+  const hasErrors = Object.keys(draft.errorMessages).length > 0;
+
+  return (
+    <Screen
+      title={t('screens.application.title')}
+      actions={<SaveIndicator />}
+      subheader={<StepProgress stepIndex={stepIndex} stepCount={STEP_NAMES.length} />}
+      footer={
+        <>
+          {stepName === 'review' && (
+            <InlineError
+              error={submission.error}
+              message={hasErrors && t('screens.application.fixErrors')}
+            />
+          )}
+          <ButtonRow>
+            {stepIndex > 0 && (
+              <Button variant="outlined" label={t('actions.back')} onPress={goToPreviousStep} />
+            )}
+            <Button
+              label={t(`screens.application.${stepName}Action`)}
+              isPending={profileForm.isPending || submission.isPending}
+              onPress={handleMainAction}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <ScrollContent key={stepName}>
+        <View>
+          <Text variant="caption" color="muted">
+            {t('screens.application.stepNumber', {
+              number: stepIndex + 1,
+              total: STEP_NAMES.length,
+            })}
+          </Text>
+          <Text role="heading" variant="title">
+            {t(`screens.application.${stepName}Title`)}
+          </Text>
+        </View>
+        {stepName === 'personal' && (
+          <Card isPadded>
+            <ProfileFields form={profileForm} />
+          </Card>
+        )}
+        {stepName === 'education' && <EducationStep draft={draft} />}
+        {stepName === 'program' && <ProgramStep draft={draft} />}
+        {stepName === 'review' && (
+          <>
+            <Text color="muted">{t('screens.application.reviewHint')}</Text>
+            <ApplicationSummary
+              user={user}
+              application={draft.values}
+              errorMessages={draft.errorMessages}
+              onEditStep={goToStep}
+            />
+            {application && <WithdrawApplicationButton />}
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { Banner } from '../Feedback/Banner.jsx';
+import { QueryView } from '../Feedback/QueryView.jsx';
+import { RadioGroup } from '../Forms/RadioGroup.jsx';
+import { Card } from '../Layout/Card.jsx';
+import { ListRow } from '../Layout/ListRow.jsx';
+
+export function ProgramStep({ draft }) {
+  const { t } = useTranslation();
+  const { formatDayKey, formatMoney } = useFormatter();
+  const { values, errorMessages, editField, programsQuery } = draft;
+  const { program } = values;
+
+  return (
+    <QueryView query={programsQuery}>
+      {({ items }) => (
+        <>
+          <Card isPadded>
+            <RadioGroup
+              label={t('screens.application.program')}
+              options={items.map(({ id, name, degree, description }) => ({
+                value: id,
+                label: name,
+                description: description ?? degree,
+              }))}
+              value={values.programId}
+              onChange={(programId) => editField('programId', programId)}
+              errorMessage={errorMessages.programId}
+            />
+          </Card>
+          {program?.termStart && (
+            <Card>
+              <ListRow
+                icon="school-outline"
+                title={program.degree}
+                subtitle={t('screens.application.fullyOnline')}
+              />
+              <ListRow
+                hasDivider
+                icon="calendar-start-outline"
+                title={program.term}
+                subtitle={t('screens.enrollment.classesStart', {
+                  date: formatDayKey(program.termStart, 'long'),
+                })}
+              />
+              <ListRow
+                hasDivider
+                icon="hand-coin-outline"
+                title={t('screens.application.tuition', {
+                  amount: formatMoney(program.tuitionCost),
+                })}
+                subtitle={t('screens.application.tuitionHint')}
+              />
+            </Card>
+          )}
+          {program && !program.termStart && (
+            <Banner icon="calendar-alert-outline" message={t('errors.no_open_term')} />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}

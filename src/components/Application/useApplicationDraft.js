@@ -1,0 +1,39 @@
+import { createSubmissionSchema, MIN_GRAD_YEAR } from '@larkway/domain/application';
+import { validateInput } from '@larkway/domain/validation';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useToday } from '../../hooks/useNow.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { editDraft, selectUnsavedFields, useGetProgramsQuery } from '../../store/application.js';
+
+/** Merges the server's draft with local edits, and tracks which fields show their errors. */
+export function useApplicationDraft(application) {
+  const dispatch = useDispatch();
+  const today = useToday();
+  const { translateFieldError } = useTranslation();
+  const programsQuery = useGetProgramsQuery();
+  const fields = { ...application, ...useSelector(selectUnsavedFields) };
+  const program = programsQuery.data?.items.find(({ id }) => id === fields.programId);
+  const [validatedNames, setValidatedNames] = useState([]);
+
+  const errorCodes = validateInput(createSubmissionSchema(today), fields).fields ?? {};
+  const yearRange = { minYear: MIN_GRAD_YEAR, maxYear: today.slice(0, 4) };
+  const errorEntries = validatedNames
+    .filter((name) => errorCodes[name])
+    .map((name) => [name, translateFieldError(errorCodes[name], yearRange)]);
+
+  return {
+    values: { ...fields, program },
+    errorMessages: Object.fromEntries(errorEntries),
+    programsQuery,
+    editField(name, value) {
+      dispatch(editDraft({ [name]: value }));
+      setValidatedNames((names) => names.filter((validatedName) => validatedName !== name));
+    },
+    /** Shows the errors of `names` and returns whether they are all valid. */
+    validateFields(names) {
+      setValidatedNames((current) => [...new Set([...current, ...names])]);
+      return names.every((name) => !errorCodes[name]);
+    },
+  };
+}

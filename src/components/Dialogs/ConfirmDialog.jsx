@@ -1,0 +1,96 @@
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { Button } from '../Controls/Button.jsx';
+import { InlineError } from '../Feedback/InlineError.jsx';
+import { EntranceView } from '../Layout/EntranceView.jsx';
+import { Text } from '../Theme/Text.jsx';
+
+/**
+ * Mount it while it is open. It shows a spinner while the promise of `onConfirm` is pending, closes
+ * when it resolves, and shows the error when it rejects.
+ */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onClose,
+  children,
+}) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { run, isPending, error } = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  const closeIfIdle = () => isPending || onClose();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={closeIfIdle}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={closeIfIdle}
+          style={StyleSheet.absoluteFill}
+        />
+        <EntranceView
+          animation="fadeIn"
+          duration={150}
+          style={[styles.dialog, { backgroundColor: colors.surface }]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message ? <Text color="muted">{message}</Text> : null}
+            {children}
+            <InlineError error={error} />
+            <View style={styles.actions}>
+              <Button
+                variant="text"
+                label={cancelLabel ?? t('actions.cancel')}
+                disabled={isPending}
+                onPress={onClose}
+              />
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isPending={isPending}
+                onPress={run}
+              />
+            </View>
+          </ScrollView>
+        </EntranceView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: { width: '90%', maxWidth: 420, maxHeight: '88%', borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+});

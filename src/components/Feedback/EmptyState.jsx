@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { Pip } from '../Brand/Pip.jsx';
+import { Button } from '../Controls/Button.jsx';
+import { Text } from '../Theme/Text.jsx';
+
+export function EmptyState({ mood = 'calm', title, message, actionLabel, actionIcon, onAction }) {
+  return (
+    <View style={styles.container}>
+      <Pip mood={mood} size={120} />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="muted" align="center" style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel && <Button label={actionLabel} icon={actionIcon} onPress={onAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
+  message: { maxWidth: 340, marginBottom: SPACING.sm },
+});

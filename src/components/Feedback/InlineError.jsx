@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { selectIsOnline } from '../../store/connection.js';
+import { Icon } from '../Theme/Icon.jsx';
+import { Text } from '../Theme/Text.jsx';
+
+/** Shows `message`, or the translation of a network `error`. Renders nothing without either. */
+export function InlineError({ error, message }) {
+  const { translateError } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  if (!error && !message) return null;
+  const isCausedByOffline = error?.code === 'network' && !isOnline;
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.row}>
+      <Icon name="alert-circle" size={16} color="danger" style={styles.icon} />
+      <Text variant="caption" color="danger" style={styles.message}>
+        {message || translateError(isCausedByOffline ? { code: 'offline' } : error)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  icon: { marginTop: 1 },
+  message: { flex: 1 },
+});

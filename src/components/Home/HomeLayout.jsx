@@ -1,0 +1,40 @@
+import { getGreetingName } from '@larkway/domain/names';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { selectUser } from '../../store/account.js';
+import { Pip } from '../Brand/Pip.jsx';
+import { Banner } from '../Feedback/Banner.jsx';
+import { QueryView } from '../Feedback/QueryView.jsx';
+import { Screen } from '../Layout/Screen.jsx';
+import { ScrollContent } from '../Layout/ScrollContent.jsx';
+
+/** The frame of every role's Home: greeting, bell, cog and banners around `children(query.data)`. */
+export function HomeLayout({ query, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useSelector(selectUser);
+  return (
+    <Screen
+      title={t('screens.home.greeting', { name: getGreetingName(user) })}
+      leading={<Pip size={42} />}
+    >
+      <QueryView query={query}>
+        {(data) => (
+          <ScrollContent onRefresh={query.refetch}>
+            {!user.emailConfirmed && (
+              <Banner
+                tone="info"
+                icon="email-alert-outline"
+                message={t('screens.home.confirmEmail')}
+                actionLabel={t('screens.home.enterCode')}
+                onAction={() => navigation.navigate('confirm-email')}
+              />
+            )}
+            {children(data)}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { getDayKey } from '@larkway/domain/time';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectClockOffsetMs, selectIsForeground } from '../store/connection.js';
+import { selectLocale } from '../store/preferences.js';
+
+const DEFAULT_INTERVAL_MS = 20_000;
+
+/** Returns the server's time in epoch milliseconds, updated every `intervalMs` in the foreground. */
+export function useNow(intervalMs = DEFAULT_INTERVAL_MS) {
+  const clockOffsetMs = useSelector(selectClockOffsetMs);
+  const isForeground = useSelector(selectIsForeground);
+  const [deviceTime, setDeviceTime] = useState(Date.now);
+
+  useEffect(() => {
+    const updateTime = () => setDeviceTime(Date.now());
+    // In the background, the cleanup runs on return to the foreground and catches up.
+    if (!isForeground) return updateTime;
+    const timer = setInterval(updateTime, intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs, isForeground]);
+
+  return deviceTime + clockOffsetMs;
+}
+
+/** Returns today's day key in the device's zone. */
+export const useToday = () => getDayKey(useNow(), useSelector(selectLocale).timeZone);

@@ -1,0 +1,50 @@
+import { registrationSchema } from '@larkway/domain/accounts';
+import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
+import { Button } from '../../components/Controls/Button.jsx';
+import { InlineError } from '../../components/Feedback/InlineError.jsx';
+import { EmailField } from '../../components/Forms/EmailField.jsx';
+import { PasswordField } from '../../components/Forms/PasswordField.jsx';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useGetCollegeQuery, useRegisterMutation } from '../../store/account.js';
+import { useDevice } from '../../store/services.js';
+
+export function CreateAccountScreen() {
+  const { t, language } = useTranslation();
+  const { links } = useDevice();
+  const { data: college } = useGetCollegeQuery();
+  const [register] = useRegisterMutation();
+  const form = useSchemaForm({
+    schema: registrationSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: (values) => register({ ...values, language }).unwrap(),
+  });
+
+  return (
+    <AuthLayout
+      mood="wink"
+      title={t('screens.createAccount.title')}
+      message={t('screens.createAccount.message')}
+      footer={
+        college && (
+          <Button
+            variant="textOnGradient"
+            role="link"
+            icon="shield-lock-outline"
+            label={t('screens.createAccount.privacy')}
+            onPress={() => links.openUrl(college.privacyUrl)}
+          />
+        )
+      }
+    >
+      <EmailField form={form} nextName="password" />
+      <PasswordField form={form} isNew />
+      <InlineError error={form.error} />
+      <Button
+        label={t('screens.welcome.createAccount')}
+        isPending={form.isPending}
+        onPress={form.submit}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,31 @@
+import { useDispatch } from 'react-redux';
+import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
+import { ProfileFields } from '../../components/Account/ProfileFields.jsx';
+import { Button } from '../../components/Controls/Button.jsx';
+import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { signOut } from '../../store/account.js';
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const form = useProfileForm();
+  return (
+    <AuthLayout
+      mood="glad"
+      hasBackButton={false}
+      title={t('screens.profileSetup.title')}
+      message={t('screens.profileSetup.message')}
+      footer={
+        <Button
+          variant="textOnGradient"
+          label={t('actions.signOut')}
+          onPress={() => dispatch(signOut())}
+        />
+      }
+    >
+      <ProfileFields form={form} />
+      <Button label={t('actions.continue')} isPending={form.isPending} onPress={form.submit} />
+    </AuthLayout>
+  );
+}

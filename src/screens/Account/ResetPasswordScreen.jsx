@@ -1,0 +1,49 @@
+import { passwordResetSchema } from '@larkway/domain/accounts';
+import { useState } from 'react';
+import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
+import { BirthDateField } from '../../components/Account/BirthDateField.jsx';
+import { ResendCodeButton } from '../../components/Account/ResendCodeButton.jsx';
+import { Button } from '../../components/Controls/Button.jsx';
+import { InlineError } from '../../components/Feedback/InlineError.jsx';
+import { CodeField } from '../../components/Forms/CodeField.jsx';
+import { PasswordField } from '../../components/Forms/PasswordField.jsx';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useRequestPasswordResetMutation, useResetPasswordMutation } from '../../store/account.js';
+
+const schemaWithoutDob = passwordResetSchema.omit({ dob: true }).strip();
+
+export function ResetPasswordScreen({ route }) {
+  const { email } = route.params;
+  const { t } = useTranslation();
+  const [resetPassword] = useResetPasswordMutation();
+  const resendMutation = useRequestPasswordResetMutation();
+  const [isDobRequired, setIsDobRequired] = useState(false);
+  const form = useSchemaForm({
+    schema: isDobRequired ? passwordResetSchema : schemaWithoutDob,
+    defaultValues: { email, code: '', password: '', dob: '' },
+    async onSubmit(values) {
+      const { error } = await resetPassword(values);
+      if (error?.code === 'dob_required') setIsDobRequired(true);
+      if (error) throw error;
+    },
+  });
+
+  return (
+    <AuthLayout
+      title={t('screens.resetPassword.title')}
+      message={t('screens.resetPassword.message', { email })}
+      footer={<ResendCodeButton mutation={resendMutation} body={{ email }} />}
+    >
+      <CodeField form={form} nextName="password" />
+      <PasswordField form={form} isNew testID="new-password" label={t('fields.newPassword')} />
+      {isDobRequired && <BirthDateField form={form} />}
+      <InlineError error={form.error} />
+      <Button
+        label={t('screens.resetPassword.submit')}
+        isPending={form.isPending}
+        onPress={form.submit}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,110 @@
+import { getAdmissionOutcome, isEnrolled } from '@larkway/domain/enrollment';
+import { AdmissionStatusCard } from '../../components/Application/AdmissionStatusCard.jsx';
+import { WithdrawApplicationButton } from '../../components/Application/WithdrawApplicationButton.jsx';
+import { Button } from '../../components/Controls/Button.jsx';
+import { ConfirmButton } from '../../components/Dialogs/ConfirmButton.jsx';
+import { BlockingDocumentsCard } from '../../components/Enrollment/BlockingDocumentsCard.jsx';
+import { CoursesCard } from '../../components/Enrollment/CoursesCard.jsx';
+import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
+import { InlineError } from '../../components/Feedback/InlineError.jsx';
+import { QueryView } from '../../components/Feedback/QueryView.jsx';
+import { Card } from '../../components/Layout/Card.jsx';
+import { ListRow } from '../../components/Layout/ListRow.jsx';
+import { Screen } from '../../components/Layout/Screen.jsx';
+import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import {
+  useConfirmEnrollmentMutation,
+  useGetEnrollmentQuery,
+  useWithdrawEnrollmentMutation,
+} from '../../store/application.js';
+
+export function EnrollmentScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatDayKey } = useFormatter();
+  const query = useGetEnrollmentQuery();
+  const [confirmEnrollment, confirmation] = useConfirmEnrollmentMutation();
+  const [withdrawEnrollment] = useWithdrawEnrollmentMutation();
+  const hasOffer = query.data?.status === 'offered';
+  const isBlocked = hasOffer && query.data.blockingDocuments.length > 0;
+
+  const renderEnrollment = ({
+    status,
+    applicationStatus,
+    program,
+    term,
+    courses,
+    blockingDocuments,
+  }) => (
+    <>
+      <AdmissionStatusCard
+        status={getAdmissionOutcome({ applicationStatus, enrollmentStatus: status }) ?? status}
+      />
+      {isBlocked && <BlockingDocumentsCard items={blockingDocuments} />}
+      <Card>
+        <ListRow icon="school-outline" title={program.name} subtitle={program.degree} />
+        <ListRow
+          hasDivider
+          icon="calendar-start-outline"
+          title={term}
+          subtitle={t('screens.enrollment.classesStart', {
+            date: formatDayKey(program.termStart, 'long'),
+          })}
+        />
+      </Card>
+      {courses.length > 0 && <CoursesCard courses={courses} />}
+      {hasOffer && <WithdrawApplicationButton />}
+      {isEnrolled(status) && (
+        <ConfirmButton
+          variant="textDanger"
+          label={t('screens.enrollment.withdraw')}
+          dialog={{
+            isDestructive: true,
+            title: t('screens.enrollment.withdrawTitle'),
+            message: t('screens.enrollment.withdrawMessage'),
+            confirmLabel: t('actions.withdraw'),
+          }}
+          onConfirm={() => withdrawEnrollment().unwrap()}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('screens.enrollment.title')}
+      footer={
+        hasOffer && (
+          <>
+            <InlineError error={confirmation.error} />
+            <Button
+              icon="check"
+              label={t('screens.enrollment.confirm')}
+              disabled={isBlocked}
+              isPending={confirmation.isLoading}
+              onPress={confirmEnrollment}
+            />
+          </>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(enrollment) => (
+          <ScrollContent onRefresh={query.refetch}>
+            {enrollment ? (
+              renderEnrollment(enrollment)
+            ) : (
+              <EmptyState
+                title={t('screens.enrollment.emptyTitle')}
+                message={t('screens.enrollment.emptyMessage')}
+                actionLabel={t('screens.enrollment.emptyAction')}
+                onAction={() => navigation.navigate('application')}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
