@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { OperatorError } from '../server/platform/errors.js';
+
+// Debian's PostgreSQL accepts the OS user without a password only over its Unix socket.
+const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
+const localHost = existsSync(DEBIAN_SOCKET_DIRECTORY)
+  ? encodeURIComponent(DEBIAN_SOCKET_DIRECTORY)
+  : 'localhost';
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ??
+  `postgres://${encodeURIComponent(userInfo().username)}@${localHost}/larkway_dev`;
+
+/** Returns the URL of the database `name` on the same server as DATABASE_URL. */
+export function getDatabaseUrl(name) {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+export async function runAdminQuery(text, values) {
+  const client = new pg.Client(getDatabaseUrl('postgres'));
+  try {
+    await client.connect();
+    return await client.query(text, values);
+  } catch (error) {
+    throw new OperatorError(
+      `PostgreSQL is not usable (${error.message || error.code}): start it, or set DATABASE_URL to a role that can create databases.`
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(name) {
+  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
+  if (rowCount === 0) await runAdminQuery(`create database ${pg.escapeIdentifier(name)}`);
+}
+
+export const dropDatabase = (name) =>
+  runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
