@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/globalSetup.js',
+  outputDir: '.cache/test-results',
+  // The project is plain ES modules, which need no transform.
+  build: { external: ['**/server/**', '**/domain/**', '**/dev/**'] },
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,16 @@
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+
+// Hermes has only Collator, DateTimeFormat and NumberFormat.
+for (const name of [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  delete Intl[name];
+}

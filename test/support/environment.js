@@ -1,0 +1,40 @@
+import { randomBytes } from 'node:crypto';
+import dgram from 'node:dgram';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/databases.js';
+
+export async function findFreeUdpPort() {
+  const socket = dgram.createSocket('udp4').bind(0, '127.0.0.1');
+  await once(socket, 'listening');
+  const { port } = socket.address();
+  await once(socket.close(), 'close');
+  return port;
+}
+
+/** Creates an empty database and files directory. Returns their settings and a function that removes them. */
+export async function createTestEnvironment() {
+  const databaseName = `larkway_test_${randomBytes(8).toString('hex')}`;
+  await createDatabaseIfMissing(databaseName);
+  const filesDirectory = await mkdtemp(join(tmpdir(), 'larkway-files-'));
+  return {
+    environment: {
+      DATABASE_URL: getDatabaseUrl(databaseName),
+      PORT: '0',
+      PUBLIC_URL: 'https://college.test',
+      TOKEN_SECRET: randomBytes(32).toString('hex'),
+      FILES_DIR: filesDirectory,
+      SMTP_URL: 'smtp://127.0.0.1:0',
+      MAIL_FROM: 'admissions@college.test',
+      MEDIA_ADDRESS: '127.0.0.1',
+      MEDIA_PORT: String(await findFreeUdpPort()),
+      LOG_LEVEL: 'error',
+    },
+    async removeEnvironment() {
+      await dropDatabase(databaseName);
+      await rm(filesDirectory, { recursive: true, force: true });
+    },
+  };
+}
