@@ -1,1 +1,3 @@
-export const advisingFeature = {};
+import { registerRoutes } from './routes.js';
+
+export const advisingFeature = { registerRoutes };

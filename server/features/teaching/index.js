@@ -1,1 +1,3 @@
-export const teachingFeature = {};
+import { registerRoutes } from './routes.js';
+
+export const teachingFeature = { registerRoutes };

@@ -1,1 +1,5 @@
-export const teachingRoutes = [];
+import { InstructorHomeScreen } from './InstructorHomeScreen.jsx';
+
+export const teachingRoutes = [
+  { name: 'home', component: InstructorHomeScreen, roles: ['instructor'], path: 'home' },
+];
