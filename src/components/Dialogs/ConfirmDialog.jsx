@@ -19,6 +19,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isConfirmDisabled = false,
   onConfirm,
   onClose,
   children,
@@ -71,6 +72,7 @@ export function ConfirmDialog({
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
+                disabled={isConfirmDisabled}
                 isPending={isPending}
                 onPress={run}
               />

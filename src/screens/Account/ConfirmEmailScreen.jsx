@@ -34,7 +34,16 @@ export function ConfirmEmailScreen({ navigation }) {
     <AuthLayout
       title={t('screens.confirmEmail.title')}
       message={t('screens.confirmEmail.message', { email })}
-      footer={<ResendCodeButton mutation={resendMutation} />}
+      footer={
+        <>
+          <ResendCodeButton mutation={resendMutation} />
+          <Button
+            variant="textOnGradient"
+            label={t('screens.confirmEmail.wrongAddress')}
+            onPress={() => navigation.navigate('change-email')}
+          />
+        </>
+      }
     >
       <CodeField form={form} />
       <InlineError error={form.error} />

@@ -1,1 +1,19 @@
-export const settingsRoutes = [];
+import { ROLES } from '@larkway/domain/roles';
+import { ChangeEmailScreen } from './ChangeEmailScreen.jsx';
+import { ChangePasswordScreen } from './ChangePasswordScreen.jsx';
+import { ProfileScreen } from './ProfileScreen.jsx';
+import { SettingsScreen } from './SettingsScreen.jsx';
+import { SupportScreen } from './SupportScreen.jsx';
+
+export const settingsRoutes = [
+  { name: 'settings', component: SettingsScreen, roles: ROLES, path: 'settings' },
+  { name: 'profile', component: ProfileScreen, roles: ROLES, path: 'settings/profile' },
+  { name: 'change-email', component: ChangeEmailScreen, roles: ROLES, path: 'settings/email' },
+  {
+    name: 'change-password',
+    component: ChangePasswordScreen,
+    roles: ROLES,
+    path: 'settings/password',
+  },
+  { name: 'about', component: SupportScreen, roles: ROLES, path: 'about' },
+];
