@@ -32,6 +32,7 @@ const DEFAULT_ENVIRONMENT = {
   MEDIA_PORT: String(port + 1),
   MEDIA_ADDRESS: '127.0.0.1',
   LOG_LEVEL: 'warn',
+  USER_REQUESTS_PER_MINUTE: '1000000',
 };
 
 await runCommand(async () => {

@@ -31,6 +31,7 @@ export async function createTestEnvironment() {
       MEDIA_ADDRESS: '127.0.0.1',
       MEDIA_PORT: String(await findFreeUdpPort()),
       LOG_LEVEL: 'error',
+      USER_REQUESTS_PER_MINUTE: '1000000',
     },
     async removeEnvironment() {
       await dropDatabase(databaseName);
