@@ -1,6 +1,7 @@
 import { getAdmissionOutcome } from '@larkway/domain/enrollment';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { ApiError, createValidationError, requireFound } from '../../platform/errors.js';
+import { runHooks } from '../../platform/hooks.js';
 import { recordApplicantChange } from '../activity/service.js';
 import { findCollege, findNextOpenTerm } from '../college/service.js';
 import { programs } from '../college/tables.js';
@@ -42,6 +43,7 @@ export function saveDraft(context, userId, changes) {
       .update(applications)
       .set({ ...changes, updatedAt: transaction.clock.now() })
       .where(eq(applications.id, application.id));
+    await runHooks(transaction, 'onDraftSaved', { userId });
     if ('programId' in changes && changes.programId !== application.programId) {
       await recordApplicantChange(transaction, {
         userId,
