@@ -1,20 +1,27 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { toApiError } from '../errors.js';
 import { assertRole } from '../http/access.js';
 import { MAX_JSON_BYTES } from '../http/errorHandler.js';
 import { parseInput } from '../http/input.js';
+import { defineRateLimit } from '../rateLimits/limits.js';
+import { attachPostgresAdapter } from './adapter.js';
 import { getRoleRoom, getSessionRoom, getUserRoom } from './emit.js';
 
+const eventLimit = defineRateLimit({
+  name: 'socket_event',
+  maxCount: 1000,
+  windowSeconds: 10,
+  storage: 'memory',
+});
+
 export function createSocketServer({ pool, logger }) {
-  return new Server({
+  const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_JSON_BYTES,
-    adapter: createAdapter(pool, {
-      errorHandler: (error) => logger.warn({ error }, 'Socket adapter failed'),
-    }),
   });
+  attachPostgresAdapter(io, { pool, logger });
+  return io;
 }
 
 /** Returns every feature's `socketEvents`: `{ name, roles, schema, handle(context, socket, input) }`. */
@@ -30,6 +37,7 @@ export function listSocketEvents(features) {
 /** Returns the acknowledgement: the handler's result, or `{ error }`. */
 async function runSocketEvent(context, socket, { roles, schema, handle }, payload) {
   try {
+    await eventLimit.consume(context, socket.id);
     assertRole(socket.data, roles);
     return (await handle(context, socket, parseInput(schema, payload ?? {}))) ?? {};
   } catch (error) {

@@ -1,0 +1,119 @@
+import { getGifUrl } from '@larkway/domain/gifs';
+import { getDisplayName } from '@larkway/domain/names';
+import { and, count, desc, eq, gt, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { selectJsonList, selectJsonRecord } from '../../platform/database/facts.js';
+import { users } from '../accounts/tables.js';
+import { conversationMembers, conversations, messages } from './tables.js';
+
+const listedMembers = alias(conversationMembers, 'listed_members');
+
+/** Takes the `users` table or an alias of it. */
+export const getPersonFields = ({ id, legalName, preferredName, role, avatarUrl }) => ({
+  id,
+  legalName,
+  preferredName,
+  role,
+  avatarUrl,
+});
+
+export const serializePerson = (row) => ({
+  id: row.id,
+  displayName: getDisplayName(row),
+  role: row.role,
+  avatarUrl: row.avatarUrl,
+});
+
+export const messageFields = {
+  id: messages.id,
+  conversationId: messages.conversationId,
+  senderId: messages.senderId,
+  clientId: messages.clientId,
+  sequence: messages.sequence,
+  kind: messages.kind,
+  body: messages.body,
+  createdAt: messages.createdAt,
+  deletedAt: messages.deletedAt,
+};
+
+const formatInstant = (instant) => instant && new Date(instant).toISOString();
+
+export const serializeMessage = (row) => ({
+  ...row,
+  gifUrl: row.kind === 'gif' && !row.deletedAt ? getGifUrl(row.body) : null,
+  createdAt: formatInstant(row.createdAt),
+  deletedAt: formatInstant(row.deletedAt),
+});
+
+/** Counts the messages that the `conversationMembers` row in scope has not read. */
+export const selectUnreadCount = (db) =>
+  db
+    .select({ value: count() })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, conversationMembers.conversationId),
+        gt(messages.sequence, conversationMembers.readSequence),
+        ne(messages.senderId, conversationMembers.userId),
+        isNull(messages.deletedAt)
+      )
+    );
+
+/** The fields of a Conversation record, for `conversations` joined to the viewer's membership. */
+export function getConversationFields(db) {
+  const members = db
+    .select(
+      selectJsonList({
+        ...getPersonFields(users),
+        deliveredSequence: listedMembers.deliveredSequence,
+        readSequence: listedMembers.readSequence,
+        hasLeft: isNotNull(listedMembers.leftAt),
+      })
+    )
+    .from(listedMembers)
+    .innerJoin(users, eq(users.id, listedMembers.userId))
+    .where(eq(listedMembers.conversationId, conversations.id));
+  const lastMessage = db
+    .select(selectJsonRecord(messageFields))
+    .from(messages)
+    .where(eq(messages.conversationId, conversations.id))
+    .orderBy(desc(messages.sequence))
+    .limit(sql`1`);
+  return {
+    id: conversations.id,
+    type: conversations.type,
+    title: conversations.title,
+    sequence: conversations.sequence,
+    lastMessageAt: conversations.lastMessageAt,
+    members: sql`${members}`,
+    lastMessage: sql`${lastMessage}`,
+    unreadCount: sql`${selectUnreadCount(db)}::integer`,
+  };
+}
+
+const serializeMember = ({ deliveredSequence, readSequence, hasLeft, ...person }) => ({
+  ...serializePerson(person),
+  deliveredSequence,
+  readSequence,
+  hasLeft,
+});
+
+export function serializeConversation(row) {
+  const members = row.members.map(serializeMember).sort((a, b) => (a.id < b.id ? -1 : 1));
+  return {
+    ...row,
+    members,
+    memberIds: members.filter((member) => !member.hasLeft).map((member) => member.id),
+    lastMessage: row.lastMessage && serializeMessage(row.lastMessage),
+    lastMessageAt: formatInstant(row.lastMessageAt),
+  };
+}
+
+/** A literal: PostgreSQL plans a prepared query again on every call if its limit is a parameter. */
+export const getPageLimit = (pageSize) => sql`${pageSize + 1}`.inlineParams();
+
+/** Returns `{ items, next }` for `records`, which holds one record more than a page if more follow. */
+export function buildPage(records, pageSize, getCursor) {
+  const items = records.slice(0, pageSize);
+  return { items, next: records.length > pageSize ? getCursor(items.at(-1)) : null };
+}

@@ -1,0 +1,28 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+export const selectChatsById = (state) => state.chats.byId;
+export const selectChat = (state, conversationId) => state.chats.byId[conversationId];
+export const selectConversation = (state, conversationId) =>
+  selectChat(state, conversationId)?.conversation;
+export const selectHasList = (state) => state.chats.hasList;
+export const selectListCursor = (state) => state.chats.listCursor;
+export const selectOpenChatIds = (state) => state.chats.openIds;
+export const selectFocusedChatId = (state) => state.chats.focusedId;
+
+/** Messages that have been on screen count as read at once, before the server has the receipt. */
+export function getUnreadCount({ conversation, seenSequence }) {
+  return seenSequence >= conversation.lastMessage?.sequence ? 0 : conversation.unreadCount;
+}
+
+const getSortKey = ({ conversation }) => conversation.lastMessageAt + conversation.id;
+
+/** The chats whose conversation is loaded, the most recently active first. */
+export const selectSortedChats = createSelector([selectChatsById], (chatsById) =>
+  Object.values(chatsById)
+    .filter((chat) => chat.conversation)
+    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1))
+);
+
+export const selectUnreadCount = createSelector([selectSortedChats], (chats) =>
+  chats.reduce((total, chat) => total + getUnreadCount(chat), 0)
+);
