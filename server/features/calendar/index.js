@@ -1,1 +1,11 @@
-export const calendarFeature = {};
+import { bindHost, eraseHostEmail, syncCollegeEvents } from './collegeSync.js';
+import { registerRoutes } from './routes.js';
+
+export const calendarFeature = {
+  registerRoutes,
+  hooks: {
+    onCollegeApplied: syncCollegeEvents,
+    onStaffJoined: bindHost,
+    onAccountDeleting: eraseHostEmail,
+  },
+};

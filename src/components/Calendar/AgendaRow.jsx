@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple, useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { Text } from '../Theme/Text.jsx';
+import { useGuardedPress } from './pressGuard.js';
+
+/** A row of a day: its times, a bar in `tone`, its texts, a passive `mark` and a separate `action`. */
+export function AgendaRow({
+  time,
+  secondaryTime,
+  tone,
+  title,
+  subtitle,
+  isStruck,
+  mark,
+  action,
+  hasDivider,
+  onPress,
+}) {
+  const { colors } = useTheme();
+  const handlePress = useGuardedPress(onPress);
+  return (
+    <View style={[styles.row, hasDivider && styles.divided, { borderColor: colors.divider }]}>
+      <TouchableRipple role="button" onPress={handlePress} style={styles.main}>
+        <View style={styles.content}>
+          <View style={styles.times}>
+            <Text variant="captionStrong">{time}</Text>
+            <Text variant="caption" color="muted">
+              {secondaryTime}
+            </Text>
+          </View>
+          <View style={[styles.bar, { backgroundColor: colors[tone] }]} />
+          <View style={styles.details}>
+            <View style={styles.texts}>
+              <Text variant="bodyStrong" numberOfLines={3} style={isStruck && styles.struck}>
+                {title}
+              </Text>
+              <Text variant="caption" color="muted">
+                {subtitle}
+              </Text>
+            </View>
+            {mark}
+          </View>
+        </View>
+      </TouchableRipple>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  divided: { borderTopWidth: 1 },
+  main: { flexGrow: 1, flexBasis: '68%' },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 14,
+  },
+  times: { minWidth: 62, maxWidth: '36%' },
+  bar: { alignSelf: 'stretch', width: 4, borderRadius: RADIUS.round },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  texts: { flexGrow: 1, flexBasis: '60%' },
+  struck: { textDecorationLine: 'line-through' },
+});
