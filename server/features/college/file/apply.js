@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { CACHE_TAGS } from '@larkway/domain/cacheTags';
 import { convertDollarsToCents } from '@larkway/domain/money';
 import { ROLES } from '@larkway/domain/roles';
-import { sql } from 'drizzle-orm';
+import { sql, TransactionRollbackError } from 'drizzle-orm';
 import { runTransaction } from '../../../platform/database/transaction.js';
 import { runHooks } from '../../../platform/hooks.js';
 import { emitInvalidation, getRoleRoom } from '../../../platform/realtime/emit.js';
@@ -113,4 +113,18 @@ export function applyCollegeFile(context, file) {
     if (changes.length > 0) emitInvalidation(transaction, ROLES.map(getRoleRoom), CACHE_TAGS);
     return changes;
   });
+}
+
+/** Returns the changes that applying `file` would make, by applying it and rolling back. */
+export async function previewCollegeFile(context, file) {
+  let changes;
+  try {
+    await runTransaction(context, async (transaction) => {
+      changes = await applyCollegeFile(transaction, file);
+      transaction.db.rollback();
+    });
+  } catch (error) {
+    if (!(error instanceof TransactionRollbackError)) throw error;
+  }
+  return changes;
 }

@@ -1,103 +1,126 @@
-import { emailSchema } from '@larkway/domain/accounts';
-import { dollarsSchema } from '@larkway/domain/money';
-import { isValidTimeZone } from '@larkway/domain/time';
 import { z } from 'zod';
+import {
+  addressSchema,
+  booleanSchema,
+  createChoiceSchema,
+  dateSchema,
+  keySchema,
+  textSchema,
+  timeSchema,
+  timeZoneSchema,
+  tuitionSchema,
+  urlSchema,
+  weekdaySchema,
+} from './values.js';
 
-const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const LAST_MINUTE_OF_DAY = 23 * 60 + 59;
 
-const keySchema = z.string().regex(/^[\w-]{1,60}$/, 'must be 1 to 60 letters, digits, - or _');
-const textSchema = z.string().trim().min(1).max(1000);
-const dateSchema = z.iso.date('must be a date such as 2030-01-31');
+/** A field that is written without a value counts as absent. */
+function createRecordSchema(shape) {
+  const fields = Object.entries(shape).map(([name, schema]) => [
+    name,
+    z.preprocess((value) => value || undefined, schema),
+  ]);
+  const fieldNames = Object.keys(shape).join(', ');
+  return z.strictObject(Object.fromEntries(fields), {
+    error: ({ code }) =>
+      code === 'unrecognized_keys'
+        ? `is not one of the fields ${fieldNames}`
+        : `must have the fields ${fieldNames}`,
+  });
+}
+
+const createListSchema = (maxLength, shape) =>
+  z
+    .array(createRecordSchema(shape), 'must be a list, with "- " before each entry')
+    .max(maxLength, `must have at most ${maxLength} entries`);
 
 /** Plain text or `{ en, es }`, parsed to `{ en, es? }`. */
-const translationsSchema = z.preprocess(
-  (value) => (typeof value === 'string' ? { en: value } : value),
-  z.strictObject({ en: textSchema, es: textSchema.optional() })
-);
+const translationsSchema = z
+  .preprocess(
+    (value) => (typeof value === 'string' ? { en: value } : value),
+    createRecordSchema({ en: textSchema, es: textSchema.optional() })
+  )
+  .transform(({ en, es }) => (es ? { en, es } : { en }));
 
-/** A wall time, parsed to the minute of the day. */
-const timeSchema = z
-  .string()
-  .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be a time such as 18:30')
-  .transform((time) => {
-    const [hour, minute] = time.split(':').map(Number);
-    return hour * 60 + minute;
-  });
+/** A YAML list or comma-separated text. */
+const weekdaysSchema = z
+  .preprocess(
+    (value) => (typeof value === 'string' ? value.split(',') : value),
+    z.array(weekdaySchema, 'must be a list of weekdays').min(1, 'must have at least one weekday')
+  )
+  .refine((days) => new Set(days).size === days.length, 'must name each weekday once');
 
-/** A weekday name, parsed to 0 for Sunday to 6 for Saturday. */
-const weekdaySchema = z.enum(WEEKDAYS).transform((name) => WEEKDAYS.indexOf(name));
-
-const createListSchema = (shape) => z.array(z.strictObject(shape)).default([]);
+const courseShape = {
+  code: textSchema,
+  title: translationsSchema,
+  term: keySchema,
+  instructor: addressSchema,
+  meetings: createListSchema(7, {
+    days: weekdaysSchema,
+    start: timeSchema,
+    end: timeSchema,
+  }).default([]),
+};
 
 const programShape = {
   key: keySchema,
   name: translationsSchema,
   degree: translationsSchema,
   description: translationsSchema.optional(),
-  tuition: dollarsSchema,
-  documents: createListSchema({
+  tuition: tuitionSchema,
+  documents: createListSchema(30, {
     type: keySchema,
     label: translationsSchema,
     guidance: translationsSchema,
-    required: z.boolean().default(true),
-  }),
-  courses: createListSchema({
-    code: textSchema,
-    title: translationsSchema,
-    term: keySchema,
-    instructor: emailSchema,
-    meetings: createListSchema({
-      days: z.array(weekdaySchema),
-      start: timeSchema,
-      end: timeSchema,
-    }),
-  }),
+    required: booleanSchema.default(true),
+  }).default([]),
+  courses: createListSchema(500, courseShape).default([]),
 };
 
-export const collegeFileSchema = z.strictObject({
+export const collegeFileSchema = createRecordSchema({
   name: textSchema,
-  timeZone: z.string().refine(isValidTimeZone, 'must be an IANA zone such as America/Chicago'),
-  support: z.strictObject({ email: emailSchema, phone: textSchema.optional() }),
-  privacyUrl: z.url({ protocol: /^https?$/ }),
-  terms: createListSchema({
+  timeZone: timeZoneSchema,
+  support: createRecordSchema({ email: addressSchema, phone: textSchema.optional() }),
+  privacyUrl: urlSchema,
+  terms: createListSchema(100, {
     key: keySchema,
     name: translationsSchema,
     start: dateSchema,
     end: dateSchema,
     applyBy: dateSchema.optional(),
   }),
-  holidays: createListSchema({
+  holidays: createListSchema(500, {
     name: translationsSchema,
     date: dateSchema,
     until: dateSchema.optional(),
-  }),
-  programs: createListSchema(programShape),
-  aidChecklist: createListSchema({
+  }).default([]),
+  programs: createListSchema(200, programShape),
+  aidChecklist: createListSchema(30, {
     key: keySchema,
     title: translationsSchema,
     document: keySchema.optional(),
-  }),
-  sessions: createListSchema({
+  }).default([]),
+  sessions: createListSchema(1000, {
     key: keySchema,
-    kind: z.enum(['orientation', 'live']),
+    kind: createChoiceSchema(['orientation', 'live']),
     title: translationsSchema,
     note: translationsSchema.optional(),
     term: keySchema,
-    host: emailSchema,
+    host: addressSchema,
     date: dateSchema,
     start: timeSchema,
     end: timeSchema,
-  }),
-  deadlines: createListSchema({
+  }).default([]),
+  deadlines: createListSchema(5000, {
     key: keySchema,
     title: translationsSchema,
     term: keySchema,
     program: keySchema.optional(),
-    task: z.enum(['application', 'document', 'aid', 'enrollment', 'course']),
+    task: createChoiceSchema(['application', 'document', 'aid', 'enrollment', 'course']),
     // The document type, aid checklist key or course code, according to `task`.
     item: textSchema.optional(),
     date: dateSchema,
     time: timeSchema.default(LAST_MINUTE_OF_DAY),
-  }),
+  }).default([]),
 });
