@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import http from 'node:http';
 import { authenticateAccessToken } from './features/accounts/sessions.js';
 import { features } from './features/index.js';
 import { createHttpApp } from './platform/http/app.js';
+import { createHttpServer } from './platform/http/server.js';
 import { startPeriodicTasks } from './platform/jobs/periodic.js';
 import { startJobWorker } from './platform/jobs/worker.js';
 import { createSocketServer, registerSocketHandlers } from './platform/realtime/server.js';
@@ -13,7 +12,7 @@ export function createServer({ config, database, files, mailer, clock, logger })
   const context = { ...database, config, files, mailer, clock, logger, io, features };
   const authenticateToken = (accessToken) => authenticateAccessToken(context, accessToken);
   const { app, routes } = createHttpApp(context, authenticateToken);
-  const httpServer = http.createServer(app);
+  const { httpServer, startListening, drainRequests } = createHttpServer(app);
   io.attach(httpServer);
   registerSocketHandlers(context, authenticateToken);
 
@@ -24,9 +23,7 @@ export function createServer({ config, database, files, mailer, clock, logger })
     for (const feature of features) {
       if (feature.start) stopCallbacks.push(await feature.start(context));
     }
-    httpServer.listen(config.port, config.host);
-    await once(httpServer, 'listening');
-    return httpServer.address().port;
+    return startListening(config);
   }
 
   async function startWorkers() {
@@ -35,6 +32,7 @@ export function createServer({ config, database, files, mailer, clock, logger })
 
   /** Waits for requests and jobs in progress. The caller closes the database that it passed in. */
   async function close() {
+    await drainRequests();
     await Promise.all(stopCallbacks.map((stop) => stop()));
     await io.close();
   }

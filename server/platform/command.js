@@ -1,11 +1,11 @@
-import { OperatorError } from './errors.js';
+import { ApiError, OperatorError } from './errors.js';
 
-/** Runs a command's entry function. An OperatorError prints as its message and exits with 1. */
+/** Runs a command's entry function. A refusal prints as its message alone and exits with 1. */
 export async function runCommand(main) {
   try {
     await main();
   } catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
+    if (!(error instanceof OperatorError || error instanceof ApiError)) throw error;
     console.error(error.message);
     process.exit(1);
   }

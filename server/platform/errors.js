@@ -1,3 +1,5 @@
+import { isConnectionError } from './database/connection.js';
+
 /** A refusal that is sent to the client as `{ error: { code, message, fields } }`. */
 export class ApiError extends Error {
   constructor(status, code, message, fields = {}) {
@@ -29,9 +31,14 @@ export function requireFound(record) {
   return record;
 }
 
-/** Returns `error` if it is a refusal. Logs any other error and returns a 500 without its details. */
+/** Returns `error` if it is a refusal. Logs any other error and returns a 5xx without its details. */
 export function toApiError(error, logger) {
   if (error instanceof ApiError) return error;
+  if (isConnectionError(error)) {
+    logger.warn({ error }, 'Database unavailable');
+    const message = 'The database is unavailable. Retry the request.';
+    return Object.assign(new ApiError(503, 'unavailable', message), { retryAfterSeconds: 2 });
+  }
   logger.error({ error }, 'Unhandled error');
   return new ApiError(500, 'internal_error', 'Internal server error.');
 }

@@ -1,3 +1,20 @@
+import { createQueryBuilder } from './connection.js';
+
+const queryBuildersByClient = new WeakMap();
+
+// On a pool, Drizzle never releases the client if BEGIN fails, so outages would exhaust the pool.
+async function runClientTransaction(pool, callback) {
+  const client = await pool.connect();
+  try {
+    if (!queryBuildersByClient.has(client)) {
+      queryBuildersByClient.set(client, createQueryBuilder(client));
+    }
+    return await queryBuildersByClient.get(client).transaction(callback);
+  } finally {
+    client.release();
+  }
+}
+
 /**
  * Runs `callback(transaction)`, where `transaction` is a copy of `context` whose queries, jobs and
  * socket events commit together. A nested call joins the outer transaction.
@@ -6,7 +23,7 @@ export async function runTransaction(context, callback) {
   if (context.commitCallbacks) return callback(context);
 
   const commitCallbacks = [];
-  const result = await context.db.transaction((db) =>
+  const result = await runClientTransaction(context.pool, (db) =>
     callback({ ...context, db, commitCallbacks })
   );
   for (const commitCallback of commitCallbacks) {

@@ -4,6 +4,8 @@ import { ApiError, createNotFoundError } from '../errors.js';
 
 const ID_PARAMETER_PATTERN = /^id$|Id$/;
 
+export const getBearerToken = (req) => req.get('authorization')?.replace(/^Bearer /i, '');
+
 export function assertRole(user, roles) {
   if (!roles.includes(user.role)) {
     throw new ApiError(403, 'forbidden', `Requires role ${roles.join(' or ')}.`);
@@ -30,8 +32,7 @@ export function allowAnyone() {
 /** Declares a route for `roles`, and sets `req.user` and `req.sessionId`. */
 export function allowRoles(...roles) {
   const middleware = async (req, res, next) => {
-    const accessToken = req.get('authorization')?.replace(/^Bearer /i, '');
-    const { user, sessionId } = await req.app.locals.authenticateToken(accessToken);
+    const { user, sessionId } = await req.app.locals.authenticateToken(getBearerToken(req));
     assertRole(user, roles);
     assertValidIds(req.params);
     req.user = user;

@@ -1,15 +1,22 @@
+import { SECOND_MS } from '@larkway/domain/time';
 import express from 'express';
 import helmet from 'helmet';
 import { createNotFoundError } from '../errors.js';
+import { defineRateLimit } from '../rateLimits/limits.js';
 import { createErrorHandler, MAX_JSON_BYTES } from './errorHandler.js';
+import { createMetrics } from './metrics.js';
 import { assertAccessDeclared, listRoutes } from './routeTable.js';
 
-// Logs the route pattern, because URLs hold search text and feed tokens.
-const createRequestLogger = (logger) => (req, res, next) => {
+// Records the route pattern, because URLs hold search text and feed tokens.
+const createRequestRecorder = (logger, metrics) => (req, res, next) => {
   const startTime = performance.now();
   res.on('finish', () => {
-    const durationMs = Math.round(performance.now() - startTime);
-    logger.info({ method: req.method, route: req.route?.path, status: res.statusCode, durationMs });
+    const durationMs = performance.now() - startTime;
+    const { method } = req;
+    const route = req.route?.path ?? 'unmatched';
+    const status = res.statusCode;
+    logger.info({ method, route, status, durationMs: Math.round(durationMs) });
+    metrics?.requestDuration.observe({ method, route, status }, durationMs / SECOND_MS);
   });
   next();
 };
@@ -22,18 +29,37 @@ const createHeaderSetter = (clock) => (req, res, next) => {
   next();
 };
 
-/** Builds the Express app from every feature's `registerRoutes(router, context)`. */
-export function createHttpApp(context, authenticateToken) {
+/** Calls every feature's `registerRoutes(router, context)`. Returns the router and its route table. */
+export function createRouter(context) {
   const router = express.Router();
   for (const feature of context.features) feature.registerRoutes?.(router, context);
   const routes = listRoutes(router);
   assertAccessDeclared(routes);
+  return { router, routes };
+}
 
+function createRequestAuthenticator(context, authenticateToken) {
+  const userRequestLimit = defineRateLimit({
+    name: 'user_requests',
+    maxCount: context.config.userRequestsPerMinute,
+    windowSeconds: 60,
+    storage: 'memory',
+  });
+  return async (accessToken) => {
+    const session = await authenticateToken(accessToken);
+    await userRequestLimit.consume(context, session.user.id);
+    return session;
+  };
+}
+
+export function createHttpApp(context, authenticateToken) {
+  const { router, routes } = createRouter(context);
   const app = express();
-  app.locals.authenticateToken = authenticateToken;
+  app.locals.authenticateToken = createRequestAuthenticator(context, authenticateToken);
+  app.locals.metrics = context.config.metricsToken ? createMetrics(context) : null;
   app.set('trust proxy', context.config.trustedProxies);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger));
+  app.use(createRequestRecorder(context.logger, app.locals.metrics));
   // Requests carry bearer tokens and no cookies, so cross-origin embedding exposes nothing private.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(createHeaderSetter(context.clock));

@@ -29,14 +29,16 @@ export function defineRateLimit({ name, maxCount, windowSeconds, storage = 'data
     return limitersByPool.get(pool);
   }
 
-  // Keys hold email and IP addresses.
-  const hashKey = ({ config }, key) =>
-    createHmac('sha256', config.tokenSecret).update(String(key)).digest('base64url');
+  // Keys hold email and IP addresses, so they are hashed before they reach the database.
+  const getStorageKey = ({ config }, key) =>
+    storage === 'memory'
+      ? String(key)
+      : createHmac('sha256', config.tokenSecret).update(String(key)).digest('base64url');
 
   return {
     async consume(context, key) {
       try {
-        await getLimiter(context).consume(hashKey(context, key));
+        await getLimiter(context).consume(getStorageKey(context, key));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         const message = `Rate limit ${name} exceeded: ${maxCount} per ${windowSeconds} s.`;
@@ -45,6 +47,6 @@ export function defineRateLimit({ name, maxCount, windowSeconds, storage = 'data
         throw error;
       }
     },
-    reset: (context, key) => getLimiter(context).delete(hashKey(context, key)),
+    reset: (context, key) => getLimiter(context).delete(getStorageKey(context, key)),
   };
 }
