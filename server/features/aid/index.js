@@ -1,1 +1,4 @@
-export const aidFeature = {};
+import { syncAidItems } from './items.js';
+import { registerRoutes } from './routes.js';
+
+export const aidFeature = { registerRoutes, hooks: { onCollegeApplied: syncAidItems } };

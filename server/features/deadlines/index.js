@@ -1,1 +1,10 @@
-export const deadlinesFeature = {};
+import { syncDeadlines } from './collegeFile.js';
+import { registerRoutes } from './routes.js';
+import { sweepDeadlineSchedules } from './schedules.js';
+import { handleApplicantChange } from './states.js';
+
+export const deadlinesFeature = {
+  registerRoutes,
+  periodicTasks: [sweepDeadlineSchedules],
+  hooks: { onCollegeApplied: syncDeadlines, onApplicantChanged: handleApplicantChange },
+};

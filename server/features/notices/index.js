@@ -1,1 +1,4 @@
-export const noticesFeature = {};
+import { sendNoticeMail } from './outbox.js';
+import { registerRoutes } from './routes.js';
+
+export const noticesFeature = { registerRoutes, periodicTasks: [sendNoticeMail] };

@@ -1,0 +1,188 @@
+import { listDeadlineReminders, listDueReminders } from '@larkway/domain/reminders';
+import { HOUR_MS, toEpochMs } from '@larkway/domain/time';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { runTransaction } from '../../platform/database/transaction.js';
+import { runHooks } from '../../platform/hooks.js';
+import { emitInvalidation, getRoleRoom, getUserRoom } from '../../platform/realtime/emit.js';
+import { users } from '../accounts/tables.js';
+import { applications } from '../admissions/tables.js';
+import { courseMembers } from '../college/tables.js';
+import { createNotices } from '../notices/service.js';
+import { loadResolvedDeadlines } from './facts.js';
+import { deadlineSchedules } from './tables.js';
+
+export const DEADLINE_TAGS = ['Deadlines', 'Dashboard', 'Calendar', 'Aid'];
+
+const BATCH_SIZE = 100;
+const SWEEP_TIME_LIMIT_MS = 8000;
+// Bounds the effect of a change that no hook reports, such as a draft moving to the next term.
+const MAX_VALIDITY_MS = 6 * HOUR_MS;
+
+const getPrecedingInstant = (instant) => new Date(toEpochMs(instant) - 1);
+
+const capValidUntil = (instant) => sql`least(${deadlineSchedules.validUntil}, ${instant})`;
+
+const buildNotice = ({ id, title, dueAt, link }, fields) => ({
+  ...fields,
+  link,
+  params: { deadlineId: id, title, dueAt },
+});
+
+function listDueNotices(undoneDeadlines, validUntil, now) {
+  const announcements = undoneDeadlines
+    .filter(({ scheduledAt }) => scheduledAt && toEpochMs(scheduledAt) > toEpochMs(validUntil))
+    .map((deadline) =>
+      buildNotice(deadline, {
+        kind: 'deadline_set',
+        key: `deadline/${deadline.id}/set/${toEpochMs(deadline.scheduledAt)}`,
+      })
+    );
+  const reminders = listDueReminders(undoneDeadlines, validUntil, now).map(({ deadline, key }) =>
+    buildNotice(deadline, { kind: 'deadline_reminder', key, mailDelayMs: 0 })
+  );
+  return [...announcements, ...reminders];
+}
+
+async function evaluateSchedule(transaction, { userId, validUntil }) {
+  const deadlines = await loadResolvedDeadlines(transaction, userId);
+  const undoneDeadlines = deadlines.filter((deadline) => !deadline.done);
+  const now = transaction.clock.now();
+  const [nextReminder] = listDeadlineReminders(undoneDeadlines, now);
+  const nextCheckAt = Math.min(
+    nextReminder?.remindAt ?? Infinity,
+    toEpochMs(now) + MAX_VALIDITY_MS
+  );
+  return {
+    schedule: {
+      userId,
+      earliestDueAt: undoneDeadlines.length > 0 ? new Date(undoneDeadlines[0].dueAt) : null,
+      validUntil: getPrecedingInstant(nextCheckAt),
+      hasChanges: false,
+    },
+    notices: listDueNotices(undoneDeadlines, validUntil, now),
+  };
+}
+
+/** Users who are due the same notice share one insert and one socket event. */
+async function createGroupedNotices(transaction, results) {
+  const groups = new Map();
+  for (const { schedule, notices } of results) {
+    for (const notice of notices) {
+      const groupKey = `${notice.key}/${notice.params.dueAt}`;
+      if (!groups.has(groupKey)) groups.set(groupKey, { notice, userIds: [] });
+      groups.get(groupKey).userIds.push(schedule.userId);
+    }
+  }
+  for (const { notice, userIds } of groups.values()) {
+    await createNotices(transaction, userIds, notice);
+  }
+}
+
+/** Creates the notices that are due for the locked `storedSchedules`, and renews those rows. */
+async function renewSchedules(transaction, storedSchedules) {
+  const results = [];
+  for (const stored of storedSchedules) results.push(await evaluateSchedule(transaction, stored));
+  const schedules = results.map(({ schedule }) => schedule);
+  await createGroupedNotices(transaction, results);
+  await transaction.db
+    .insert(deadlineSchedules)
+    .values(schedules)
+    .onConflictDoUpdate({
+      target: deadlineSchedules.userId,
+      set: {
+        earliestDueAt: sql`excluded.earliest_due_at`,
+        validUntil: sql`excluded.valid_until`,
+        hasChanges: false,
+      },
+    });
+
+  const changedRooms = storedSchedules
+    .filter(({ hasChanges }) => hasChanges)
+    .map(({ userId }) => getUserRoom(userId));
+  emitInvalidation(transaction, changedRooms, DEADLINE_TAGS);
+
+  const movedSchedules = schedules.filter(
+    ({ earliestDueAt }, index) =>
+      earliestDueAt?.getTime() !== storedSchedules[index].earliestDueAt?.getTime()
+  );
+  if (movedSchedules.length === 0) return;
+  await runHooks(transaction, 'onEarliestDeadlinesChanged', { schedules: movedSchedules });
+  emitInvalidation(transaction, [getRoleRoom('advisor')], ['Applicants']);
+}
+
+/** Renews one user's schedule. The caller holds the user's lock. */
+export async function renewUserSchedule(transaction, userId) {
+  const now = transaction.clock.now();
+  const storedSchedules = await transaction.db
+    .insert(deadlineSchedules)
+    .values({ userId, validUntil: now })
+    .onConflictDoUpdate({
+      target: deadlineSchedules.userId,
+      set: { validUntil: capValidUntil(now) },
+    })
+    .returning();
+  await renewSchedules(transaction, storedSchedules);
+}
+
+/** Renews one batch of expired schedules that no other transaction holds, and returns its size. */
+async function renewExpiredBatch(transaction) {
+  const rows = await transaction.db
+    .select({ schedule: deadlineSchedules })
+    .from(deadlineSchedules)
+    .innerJoin(users, eq(users.id, deadlineSchedules.userId))
+    .where(lt(deadlineSchedules.validUntil, transaction.clock.now()))
+    .orderBy(deadlineSchedules.validUntil)
+    .limit(BATCH_SIZE)
+    .for('no key update', { skipLocked: true });
+  if (rows.length > 0) {
+    await renewSchedules(
+      transaction,
+      rows.map(({ schedule }) => schedule)
+    );
+  }
+  return rows.length;
+}
+
+function matchAudienceSchedules({ db }, { userId, courseId, termId, programId }) {
+  if (userId) return eq(deadlineSchedules.userId, userId);
+  const audienceIds = courseId
+    ? db
+        .select({ id: courseMembers.userId })
+        .from(courseMembers)
+        .where(eq(courseMembers.courseId, courseId))
+    : db
+        .select({ id: applications.userId })
+        .from(applications)
+        .where(
+          and(
+            applications.isCurrent,
+            eq(applications.termId, termId),
+            sql`${applications.programId} is not distinct from ${programId}`
+          )
+        );
+  return inArray(deadlineSchedules.userId, audienceIds);
+}
+
+/**
+ * Reports that a deadline changed at `changedAt` for `audience`: `{ userId }`, `{ courseId }`,
+ * `{ termId, programId }`, or null for everyone. One batch is renewed at once, the rest by the sweep.
+ */
+export async function expireSchedules(transaction, audience, changedAt) {
+  const { db } = transaction;
+  // Two updates of overlapping audiences could otherwise lock rows in opposite orders.
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('larkway_deadline_schedules'))`);
+  await db
+    .update(deadlineSchedules)
+    .set({ validUntil: capValidUntil(getPrecedingInstant(changedAt)), hasChanges: true })
+    .where(audience ? matchAudienceSchedules(transaction, audience) : undefined);
+  await renewExpiredBatch(transaction);
+}
+
+/** The reminder sweep. Each batch commits alone, so a crash loses no work and leaves no lock. */
+export async function sweepDeadlineSchedules(context) {
+  const stopTime = performance.now() + SWEEP_TIME_LIMIT_MS;
+  let rowCount;
+  do {
+    rowCount = await runTransaction(context, renewExpiredBatch);
+  } while (rowCount === BATCH_SIZE && performance.now() < stopTime);
+}

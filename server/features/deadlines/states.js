@@ -1,0 +1,64 @@
+import { eq } from 'drizzle-orm';
+import { runTransaction } from '../../platform/database/transaction.js';
+import { requireFound } from '../../platform/errors.js';
+import { lockUser } from '../accounts/users.js';
+import { recordApplicantChange } from '../activity/service.js';
+import { createNotManualError, setAidItemDone } from '../aid/items.js';
+import { loadResolvedDeadlines } from './facts.js';
+import { renewUserSchedule } from './schedules.js';
+import { deadlines, deadlineStates } from './tables.js';
+
+export const saveDeadlineState = ({ db }, userId, deadlineId, changes) =>
+  db
+    .insert(deadlineStates)
+    .values({ userId, deadlineId, ...changes })
+    .onConflictDoUpdate({
+      target: [deadlineStates.userId, deadlineStates.deadlineId],
+      set: changes,
+    });
+
+/** Returns the deadline as it applies to the user, or throws a 404 if it does not. */
+export async function getResolvedDeadline(context, userId, deadlineId) {
+  const userDeadlines = await loadResolvedDeadlines(context, userId);
+  return requireFound(userDeadlines.find(({ id }) => id === deadlineId));
+}
+
+export function setDeadlineDone(context, userId, deadlineId, done) {
+  return runTransaction(context, async (transaction) => {
+    await lockUser(transaction, userId);
+    const deadline = await getResolvedDeadline(transaction, userId, deadlineId);
+    if (!deadline.isManual) throw createNotManualError();
+    if (deadline.done === done) return;
+    if (deadline.linkType === 'aid') {
+      await setAidItemDone(transaction, userId, deadline.linkId, done);
+      return;
+    }
+    const doneAt = done ? transaction.clock.now() : null;
+    await saveDeadlineState(transaction, userId, deadlineId, { doneAt });
+    await recordApplicantChange(transaction, {
+      userId,
+      actorId: userId,
+      action: 'deadline_ticked',
+      detail: { deadlineId, done },
+    });
+  });
+}
+
+async function recordRejection(transaction, userId, requirementId) {
+  const userDeadlines = await loadResolvedDeadlines(transaction, userId);
+  for (const { id, link } of userDeadlines) {
+    if (link !== `documents/${requirementId}`) continue;
+    await saveDeadlineState(transaction, userId, id, { rejectedAt: transaction.clock.now() });
+  }
+}
+
+/** Personal deadlines belong to one application, so a new application starts without them. */
+const deletePersonalDeadlines = ({ db }, userId) =>
+  db.delete(deadlines).where(eq(deadlines.userId, userId));
+
+export async function handleApplicantChange(transaction, { userId, action, detail }) {
+  if (action === 'document_rejected')
+    await recordRejection(transaction, userId, detail.requirementId);
+  if (action === 'application_started') await deletePersonalDeadlines(transaction, userId);
+  await renewUserSchedule(transaction, userId);
+}

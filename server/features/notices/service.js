@@ -1,0 +1,98 @@
+import { localizeText } from '@larkway/domain/languages';
+import { getNoticeCategory, isCategoryEnabled } from '@larkway/domain/notices';
+import { and, desc, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { defineFactsQuery } from '../../platform/database/facts.js';
+import { definePreparedQuery } from '../../platform/database/queries.js';
+import { emitInvalidation, emitToRooms, getUserRoom } from '../../platform/realtime/emit.js';
+import { users } from '../accounts/tables.js';
+import { noticeFacts } from './facts.js';
+import { deviceTokens, notices } from './tables.js';
+
+const PAGE_SIZE = 30;
+const INSERT_BATCH_SIZE = 500;
+
+const listRooms = (recipients) => recipients.map(({ id }) => getUserRoom(id));
+
+export const invalidateNotices = (context, rooms) =>
+  emitInvalidation(context, rooms, ['Notices', 'Dashboard']);
+
+async function insertNoticeBatch(transaction, userIds, notice) {
+  const { db } = transaction;
+  // The lock keeps an account from being deleted between this query and the insert.
+  const recipients = await db
+    .select({
+      id: users.id,
+      notifyDeadlines: users.notifyDeadlines,
+      notifyLiveSessions: users.notifyLiveSessions,
+    })
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .for('key share');
+  if (recipients.length === 0) return;
+  await db
+    .insert(notices)
+    .values(recipients.map(({ id }) => ({ ...notice, userId: id })))
+    .onConflictDoNothing();
+
+  const { kind, link } = notice;
+  const subscribers = recipients.filter((user) => isCategoryEnabled(user, getNoticeCategory(kind)));
+  invalidateNotices(transaction, listRooms(recipients));
+  emitToRooms(transaction, listRooms(subscribers), 'notice:new', { kind, link });
+}
+
+/**
+ * Stores a notice for each user and sends it to the phones of those whose toggle is on.
+ * `params.title` is `{ en, es }`. With `mailDelayMs` it is also mailed, after that delay.
+ */
+export async function createNotices(transaction, userIds, { mailDelayMs, ...fields }) {
+  const createdAt = transaction.clock.now();
+  const mailAt = mailDelayMs === undefined ? null : new Date(createdAt.getTime() + mailDelayMs);
+  for (let index = 0; index < userIds.length; index += INSERT_BATCH_SIZE) {
+    const batch = userIds.slice(index, index + INSERT_BATCH_SIZE);
+    await insertNoticeBatch(transaction, batch, { ...fields, createdAt, mailAt });
+  }
+}
+
+const selectNoticePage = definePreparedQuery('notice_page', (db) =>
+  db
+    .select()
+    .from(notices)
+    .where(
+      and(eq(notices.userId, sql.placeholder('userId')), lt(notices.id, sql.placeholder('cursor')))
+    )
+    .orderBy(desc(notices.id))
+    .limit(PAGE_SIZE + 1)
+);
+
+const serializeNotice = ({ id, kind, link, params, createdAt, readAt }, language) => ({
+  id,
+  kind,
+  link,
+  params: { ...params, title: localizeText(params.title, language) },
+  createdAt,
+  readAt,
+});
+
+/** Returns one page of the user's notices, newest first. */
+export async function listNotices(context, user, cursor = Number.MAX_SAFE_INTEGER) {
+  const rows = await selectNoticePage(context, { userId: user.id, cursor });
+  const items = rows.slice(0, PAGE_SIZE).map((row) => serializeNotice(row, user.language));
+  return { items, next: rows.length > PAGE_SIZE ? String(items.at(-1).id) : null };
+}
+
+export const selectNoticeFacts = defineFactsQuery('notice_summary', noticeFacts);
+
+/** Notices after `throughId` stay unread, because the user has not seen them. */
+export async function markNoticesRead(context, userId, throughId) {
+  const { rowCount } = await context.db
+    .update(notices)
+    .set({ readAt: context.clock.now() })
+    .where(and(eq(notices.userId, userId), lte(notices.id, throughId), isNull(notices.readAt)));
+  if (rowCount > 0) invalidateNotices(context, [getUserRoom(userId)]);
+}
+
+export const saveDeviceToken = ({ db }, deviceToken) =>
+  db
+    .insert(deviceTokens)
+    .values(deviceToken)
+    .onConflictDoUpdate({ target: deviceTokens.sessionId, set: deviceToken });
