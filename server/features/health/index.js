@@ -2,6 +2,7 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/errors.js';
 import { allowAnyone, getBearerToken } from '../../platform/http/access.js';
+import { declareResponseType } from '../../platform/http/routeTable.js';
 
 // timingSafeEqual requires inputs of equal length.
 const hashToken = (token) => createHash('sha256').update(token).digest();
@@ -15,7 +16,7 @@ function registerRoutes(router, context) {
     res.json({ status: 'ok' });
   });
 
-  router.get('/metrics', allowAnyone(), async (req, res) => {
+  router.get('/metrics', allowAnyone(), declareResponseType('text/plain'), async (req, res) => {
     if (!isMetricsToken(context.config, getBearerToken(req))) throw createNotFoundError();
     const { registry } = req.app.locals.metrics;
     res.type(registry.contentType).send(await registry.metrics());

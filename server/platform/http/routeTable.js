@@ -14,3 +14,7 @@ export function assertAccessDeclared(routes) {
     throw new Error(`${route.method} ${route.path} must use allowRoles() or allowAnyone().`);
   }
 }
+
+/** Declares the media types of a route that does not respond with JSON, for the API description. */
+export const declareResponseType = (...mediaTypes) =>
+  Object.assign((req, res, next) => next(), { declaration: { responseType: mediaTypes } });
