@@ -1,0 +1,101 @@
+import { createUnavailableError } from '../../media/pendingRequests.js';
+import { createSupervisor } from '../../media/supervisor.js';
+import { emitToRooms } from '../../platform/realtime/emit.js';
+import { coalesceRuns } from './coalesceRuns.js';
+import { acquireLease, releaseLeases, renewLeases } from './leases.js';
+
+const RENEWAL_INTERVAL_MS = 2000;
+
+/** Emits directly to this server's sockets, so that speaker changes cost no database round trip. */
+function emitToSockets(context, { socketIds, eventName, payload }) {
+  const localSockets = context.io.of('/').sockets;
+  for (const socketId of socketIds) localSockets.get(socketId)?.emit(eventName, payload);
+  const remoteSocketIds = socketIds.filter((socketId) => !localSockets.has(socketId));
+  emitToRooms(context, remoteSocketIds, eventName, payload);
+}
+
+/** The rooms whose lease this server holds, and the process that forwards their media. */
+export function startLocalRooms(context, { serverId, listMembers }) {
+  const { config, logger } = context;
+  const refreshersByRoomId = new Map();
+  const socketIdsByConnectionId = new Map();
+  const supervisor = createSupervisor({
+    endpoint: { address: config.mediaAddress, port: config.mediaPort },
+    logger,
+    onEvent: handleEvent,
+    onExit: closeConnections,
+  });
+
+  function handleEvent(event) {
+    if (event.eventName === 'media:closed') {
+      socketIdsByConnectionId.delete(event.payload.connectionId);
+    }
+    emitToSockets(context, event);
+  }
+
+  function closeConnections() {
+    for (const [connectionId, socketId] of socketIdsByConnectionId) {
+      handleEvent({ socketIds: [socketId], eventName: 'media:closed', payload: { connectionId } });
+    }
+  }
+
+  async function routeRoom(liveRoomId) {
+    const members = await listMembers(context, liveRoomId);
+    const isHeld = refreshersByRoomId.has(liveRoomId);
+    await supervisor.runCommand('route', { liveRoomId, members: isHeld ? members : [] });
+    return members;
+  }
+
+  async function refreshRoom({ liveRoomId }) {
+    await refreshersByRoomId.get(liveRoomId)?.();
+  }
+
+  async function joinRoom({ liveRoomId, socketId, connectionId }) {
+    const holderId = await acquireLease(context, liveRoomId, serverId);
+    if (holderId !== serverId) throw createUnavailableError();
+    if (!refreshersByRoomId.has(liveRoomId)) {
+      const refresh = coalesceRuns(() => routeRoom(liveRoomId));
+      refreshersByRoomId.set(liveRoomId, refresh);
+    }
+    await refreshRoom({ liveRoomId });
+    const sdp = await supervisor.runCommand('join', { liveRoomId, socketId, connectionId });
+    socketIdsByConnectionId.set(connectionId, socketId);
+    return sdp;
+  }
+
+  // The refresh repairs a lost notification, and is also the media process's health check.
+  async function renewRooms() {
+    if (refreshersByRoomId.size === 0) return;
+    const rooms = [...refreshersByRoomId];
+    const heldRoomIds = await renewLeases(context, [...refreshersByRoomId.keys()], serverId);
+    for (const [liveRoomId, refresh] of rooms) {
+      const members = heldRoomIds.includes(liveRoomId) ? await refresh() : [];
+      if (members.length > 0) continue;
+      refreshersByRoomId.delete(liveRoomId);
+      await supervisor.runCommand('route', { liveRoomId, members });
+    }
+  }
+
+  const logLeaseError = (error) => logger.warn({ error }, 'Media lease update failed');
+  const requestRenewal = coalesceRuns(() => renewRooms().catch(logLeaseError));
+  const renewalTimer = setInterval(requestRenewal, RENEWAL_INTERVAL_MS);
+
+  return {
+    runCommand(command, parameters) {
+      if (command === 'join') return joinRoom(parameters);
+      if (command === 'refresh') return refreshRoom(parameters);
+      return supervisor.runCommand(command, parameters);
+    },
+
+    holdsRoom: (liveRoomId) => refreshersByRoomId.has(liveRoomId),
+
+    async stop() {
+      clearInterval(renewalTimer);
+      // Released before the clients are told, so that another server can take over at once.
+      if (refreshersByRoomId.size > 0) await releaseLeases(context, serverId).catch(logLeaseError);
+      refreshersByRoomId.clear();
+      await requestRenewal();
+      await supervisor.close();
+    },
+  };
+}
