@@ -2,8 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 export function createConnectivity(serverUrl) {
-  // The default reachability URL belongs to Google.
+  // The default reachability URL and Android's own check both depend on reaching Google.
   NetInfo.configure({
+    useNativeReachability: false,
     reachabilityUrl: `${serverUrl}/health`,
     reachabilityTest: async (response) => response.status === 200,
   });
