@@ -47,6 +47,7 @@ async function evaluateSchedule(transaction, { userId, validUntil }) {
   const deadlines = await loadResolvedDeadlines(transaction, userId);
   const undoneDeadlines = deadlines.filter((deadline) => !deadline.done);
   const now = transaction.clock.now();
+  const [earliestDeadline] = undoneDeadlines;
   const [nextReminder] = listDeadlineReminders(undoneDeadlines, now);
   const nextCheckAt = Math.min(
     nextReminder?.remindAt ?? Infinity,
@@ -55,7 +56,8 @@ async function evaluateSchedule(transaction, { userId, validUntil }) {
   return {
     schedule: {
       userId,
-      earliestDueAt: undoneDeadlines.length > 0 ? new Date(undoneDeadlines[0].dueAt) : null,
+      earliestDeadlineId: earliestDeadline?.id ?? null,
+      earliestDueAt: earliestDeadline ? new Date(earliestDeadline.dueAt) : null,
       validUntil: getPrecedingInstant(nextCheckAt),
       hasChanges: false,
     },
@@ -90,6 +92,7 @@ async function renewSchedules(transaction, storedSchedules) {
     .onConflictDoUpdate({
       target: deadlineSchedules.userId,
       set: {
+        earliestDeadlineId: sql`excluded.earliest_deadline_id`,
         earliestDueAt: sql`excluded.earliest_due_at`,
         validUntil: sql`excluded.valid_until`,
         hasChanges: false,
@@ -102,7 +105,8 @@ async function renewSchedules(transaction, storedSchedules) {
   emitInvalidation(transaction, changedRooms, DEADLINE_TAGS);
 
   const movedSchedules = schedules.filter(
-    ({ earliestDueAt }, index) =>
+    ({ earliestDeadlineId, earliestDueAt }, index) =>
+      earliestDeadlineId !== storedSchedules[index].earliestDeadlineId ||
       earliestDueAt?.getTime() !== storedSchedules[index].earliestDueAt?.getTime()
   );
   if (movedSchedules.length === 0) return;

@@ -80,6 +80,7 @@ export const deadlineSchedules = pgTable(
   {
     userId: defineUserIdColumn().primaryKey(),
     // Of the undone deadlines.
+    earliestDeadlineId: uuid(),
     earliestDueAt: defineInstantColumn(),
     // Every notice that is due up to this instant has been created. The sweep takes expired rows.
     validUntil: defineInstantColumn().notNull(),

@@ -1,1 +1,6 @@
-export const noticesRoutes = [];
+import { ROLES } from '@larkway/domain/roles';
+import { NoticesScreen } from './NoticesScreen.jsx';
+
+export const noticesRoutes = [
+  { name: 'notices', component: NoticesScreen, roles: ROLES, path: 'notices' },
+];

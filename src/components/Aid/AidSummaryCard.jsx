@@ -1,0 +1,74 @@
+import { isAidDecided } from '@larkway/domain/aid';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { GradientCard } from '../Layout/GradientCard.jsx';
+import { Text } from '../Theme/Text.jsx';
+import { AidStatusChip } from './AidStatusChip.jsx';
+import { AmountRow } from './AmountRow.jsx';
+
+export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, outOfPocket } }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const isEstimate = aidAmount !== null && !isAidDecided(status);
+  const heading = t(isEstimate ? 'screens.aid.estimatedOutOfPocket' : 'screens.aid.outOfPocket');
+  const coveredPercent = outOfPocket === 0 ? 100 : (100 * aidAmount) / tuitionCost;
+
+  return (
+    <GradientCard style={styles.card}>
+      <View style={styles.header}>
+        <Text color="onGradientMuted" style={styles.heading}>
+          {term ? `${heading}, ${term}` : heading}
+        </Text>
+        <AidStatusChip status={status} />
+      </View>
+      {outOfPocket === null ? (
+        <>
+          <Text variant="title" color="onGradient">
+            {t('screens.aid.pendingTitle')}
+          </Text>
+          <Text color="onGradientMuted">{t('screens.aid.pendingMessage')}</Text>
+        </>
+      ) : (
+        <>
+          <Text
+            testID="out-of-pocket"
+            variant="display"
+            color="onGradient"
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.amount}
+          >
+            {formatMoney(outOfPocket)}
+          </Text>
+          <View style={[styles.bar, { backgroundColor: colors.gradientOverlay }]}>
+            <View
+              style={[styles.bar, { backgroundColor: colors.gold, width: `${coveredPercent}%` }]}
+            />
+          </View>
+        </>
+      )}
+      <View>
+        <AmountRow color="onGradient" label={t('screens.aid.tuition')} dollars={tuitionCost} />
+        <AmountRow color="onGradient" label={t('screens.aid.yourAid')} dollars={aidAmount} />
+      </View>
+      {(isEstimate || aidAmount > 0) && (
+        <Text variant="caption" color="onGradientMuted">
+          {t(isEstimate ? 'screens.aid.estimateNote' : 'screens.aid.grantNote')}
+        </Text>
+      )}
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  heading: { flexGrow: 1, flexBasis: '55%' },
+  amount: { fontSize: 54, lineHeight: 58 },
+  bar: { height: 10, borderRadius: RADIUS.round },
+});

@@ -1,0 +1,38 @@
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { capitalizeText } from '../../utils/format.js';
+import { ListRow } from '../Layout/ListRow.jsx';
+import { DueChip } from './DueChip.jsx';
+import { TASK_ICONS } from './taskIcons.js';
+import { useIsOverdue } from './useIsOverdue.js';
+
+/** Opens the deadline's task, unless `onPress` is given. `isDetailed` adds an icon and the exact time. */
+export function DeadlineRow({ deadline, isDetailed = false, ...rowProps }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatter();
+  const openLink = useOpenLink();
+  const now = useNow();
+  const { title, dueAt, linkType, link, courseCode, isExtended } = deadline;
+  const overdueColor = useIsOverdue(deadline, now) ? 'danger' : undefined;
+  const details = [
+    courseCode,
+    isDetailed && capitalizeText(`${formatDate(dueAt, 'short')}, ${formatTime(dueAt)}`),
+    isDetailed && isExtended && t('deadlines.extended'),
+  ];
+
+  return (
+    <ListRow
+      icon={isDetailed && TASK_ICONS[linkType]}
+      iconColor={overdueColor}
+      title={title}
+      titleColor={overdueColor}
+      titleVariant={overdueColor && 'bodyStrong'}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={<DueChip deadline={deadline} now={now} />}
+      onPress={() => openLink(link)}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { AidChecklistCard } from '../../components/Aid/AidChecklistCard.jsx';
+import { AidSummaryCard } from '../../components/Aid/AidSummaryCard.jsx';
+import { Banner } from '../../components/Feedback/Banner.jsx';
+import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
+import { QueryView } from '../../components/Feedback/QueryView.jsx';
+import { Screen } from '../../components/Layout/Screen.jsx';
+import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useGetAidQuery } from '../../store/aid.js';
+
+export function AidScreen() {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const query = useGetAidQuery();
+
+  const renderAid = (aid) => (
+    <>
+      <AidSummaryCard aid={aid} />
+      <AidChecklistCard aid={aid} />
+      {(aid.outOfPocket > 0 || aid.isReadOnly) && (
+        <Banner
+          tone="primary"
+          icon="hand-heart-outline"
+          message={t(aid.isReadOnly ? 'screens.aid.endedHelp' : 'screens.aid.costHelp')}
+          actionLabel={t('screens.aid.askAdvisor')}
+          onAction={() => openLink('messages/advisor')}
+        />
+      )}
+    </>
+  );
+
+  const renderEmptyState = () => (
+    <EmptyState
+      title={t('screens.aid.emptyTitle')}
+      message={t('screens.aid.emptyMessage')}
+      actionLabel={t('screens.aid.openApplication')}
+      onAction={() => openLink('application')}
+    />
+  );
+
+  return (
+    <Screen title={t('screens.aid.title')} tipName="aid">
+      <QueryView query={query}>
+        {(aid) => (
+          <ScrollContent onRefresh={query.refetch}>
+            {aid ? renderAid(aid) : renderEmptyState()}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
