@@ -26,7 +26,7 @@ export function DeadlineSections({ deadlines }) {
   if (deadlines.length === 0) {
     return (
       <EmptyState
-        mood="happy"
+        mood="glad"
         title={t('screens.deadlines.emptyTitle')}
         message={t('screens.deadlines.emptyMessage')}
       />
