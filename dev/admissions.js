@@ -1,6 +1,3 @@
-import { documents } from '../server/features/documents/tables.js';
-import { recordApplicantChange } from '../server/features/activity/service.js';
-
 const STAGES = ['registered', 'draft', 'submitted', 'under_review', 'offered', 'confirmed'];
 
 /** Takes a registered `applicant` through the API as far as `stage`. */
@@ -18,7 +15,7 @@ export async function advanceApplicant(server, { applicant, advisor, stage, prog
     submitted: () => applicant.api.post('/application/submit'),
     under_review: () => advisor.api.post(`/applicants/${applicant.id}/review`),
     async offered() {
-      await acceptRequiredDocuments(server, { applicant, advisor });
+      await acceptRequiredDocuments(applicant, advisor);
       await advisor.api.post(`/applicants/${applicant.id}/decision`, { status: 'offered' });
     },
     confirmed: () => applicant.api.post('/enrollment/confirm'),
@@ -26,24 +23,9 @@ export async function advanceApplicant(server, { applicant, advisor, stage, prog
   for (const name of STAGES.slice(1, STAGES.indexOf(stage) + 1)) await steps[name]();
 }
 
-async function acceptRequiredDocuments({ context }, { applicant, advisor }) {
+async function acceptRequiredDocuments(applicant, advisor) {
   const { blockingDocuments } = await applicant.api.get('/enrollment');
   for (const { requirement } of blockingDocuments) {
-    const [document] = await context.db
-      .insert(documents)
-      .values({
-        userId: applicant.id,
-        requirementId: requirement.id,
-        version: 1,
-        status: 'accepted',
-        uploadedAt: context.clock.now(),
-      })
-      .returning();
-    await recordApplicantChange(context, {
-      userId: applicant.id,
-      actorId: advisor.id,
-      action: 'document_received',
-      detail: { documentId: document.id, requirementId: requirement.id },
-    });
+    await advisor.api.post(`/applicants/${applicant.id}/requirements/${requirement.id}/received`);
   }
 }

@@ -1,1 +1,3 @@
-export const reviewsFeature = {};
+import { registerRoutes } from './routes.js';
+
+export const reviewsFeature = { registerRoutes };

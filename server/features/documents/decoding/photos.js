@@ -1,0 +1,78 @@
+import sharp from 'sharp';
+import { createDocumentError } from '../errors.js';
+import { DECODE_TIMEOUT_SECONDS, MAX_IMAGE_PIXELS } from '../limits.js';
+
+export const THUMBNAIL_EDGE_PIXELS = 240;
+const STORED_EDGE_PIXELS = 2600;
+const JPEG_QUALITIES = [85, 70, 50, 30];
+
+const MIN_EDGE_PIXELS = 700;
+const MIN_PEAK_BRIGHTNESS = 100;
+const MIN_SHARPNESS = 1;
+const SHARPNESS_SAMPLE_PIXELS = 800;
+const BRIGHTNESS_SAMPLE_PIXELS = 16;
+
+// libvips's cache would hold erased files open and their pixels in memory.
+sharp.cache(false);
+
+const fitWithin = (edgePixels) => ({
+  width: edgePixels,
+  height: edgePixels,
+  fit: 'inside',
+  withoutEnlargement: true,
+});
+
+/** Returns the photo upright, turned by `rotation`, on white and without metadata, in `format`. */
+export async function convertPhoto({ path, rotation }, format, formatOptions) {
+  try {
+    return await sharp(path, {
+      autoOrient: true,
+      failOn: 'error',
+      limitInputPixels: MAX_IMAGE_PIXELS,
+    })
+      .timeout({ seconds: DECODE_TIMEOUT_SECONDS })
+      .resize(fitWithin(STORED_EDGE_PIXELS))
+      .rotate(rotation)
+      .flatten({ background: 'white' })
+      .toFormat(format, formatOptions)
+      .toBuffer();
+  } catch ({ message }) {
+    if (message.includes('pixel limit')) throw createDocumentError('image_too_large');
+    throw createDocumentError(message.includes('timeout') ? 'file_too_complex' : 'file_damaged');
+  }
+}
+
+/** Returns the photo as a JPEG of the highest quality that fits in `maxBytes`, or else the lowest. */
+export async function encodePage(photo, maxBytes) {
+  let jpeg;
+  for (const quality of JPEG_QUALITIES) {
+    // Optimized coding would buffer the whole image.
+    jpeg = await convertPhoto(photo, 'jpeg', { quality, optimizeCoding: false });
+    if (jpeg.length <= maxBytes) break;
+  }
+  return jpeg;
+}
+
+export const createThumbnail = (path) =>
+  sharp(path).resize(fitWithin(THUMBNAIL_EDGE_PIXELS)).jpeg().toBuffer();
+
+// `stats()` ignores the earlier steps of a pipeline, so the sample is rendered first.
+async function measureSample(jpeg, edgePixels) {
+  const { data, info } = await sharp(jpeg)
+    .resize(fitWithin(edgePixels))
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: info }).stats();
+}
+
+/** Returns 'too_small', 'too_dark', 'blurred' or null. */
+export async function assessPhoto(jpeg) {
+  const { width, height } = await sharp(jpeg).metadata();
+  if (Math.max(width, height) < MIN_EDGE_PIXELS) return 'too_small';
+  // The brightest region decides, because an ID on a dark surface has a low mean.
+  const { channels } = await measureSample(jpeg, BRIGHTNESS_SAMPLE_PIXELS);
+  if (channels[0].max < MIN_PEAK_BRIGHTNESS) return 'too_dark';
+  const { sharpness } = await measureSample(jpeg, SHARPNESS_SAMPLE_PIXELS);
+  return sharpness < MIN_SHARPNESS ? 'blurred' : null;
+}

@@ -1,0 +1,59 @@
+import { JPEG_TYPE } from '@larkway/domain/documentFiles';
+import { createNotFoundError, requireFound } from '../../platform/errors.js';
+import { recordActivity } from '../activity/service.js';
+import { enqueueDecode } from './decoding/decodeQueue.js';
+import { renderPdfPage } from './decoding/pdfs.js';
+import { downloadLimit } from './limits.js';
+import { getVisibleDocument } from './records.js';
+import { DOCUMENT_FILE_NAME, getPageFileName, THUMBNAIL_FILE_NAME } from './storedFiles.js';
+
+// FILES_DIR may lie below a dot directory.
+const SEND_OPTIONS = { cacheControl: false, dotfiles: 'allow' };
+
+export async function recordStaffView(context, viewer, { id, userId, requirementId }) {
+  if (viewer.id === userId) return;
+  await recordActivity(context, {
+    userId,
+    actorId: viewer.id,
+    action: 'document_viewed',
+    detail: { documentId: id, requirementId },
+  });
+}
+
+async function getStoredDocument(context, { user, params }) {
+  await downloadLimit.consume(context, user.id);
+  const document = await getVisibleDocument(context, user, params.id);
+  return requireFound(document.fileKey && document);
+}
+
+export async function sendDocumentFile(context, req, res) {
+  const document = await getStoredDocument(context, req);
+  await recordStaffView(context, req.user, document);
+  res.attachment(document.fileName).type(document.mimeType);
+  res.sendFile(context.files.getPath(document.fileKey, DOCUMENT_FILE_NAME), SEND_OPTIONS);
+}
+
+export async function sendThumbnail(context, req, res) {
+  const { fileKey } = await getStoredDocument(context, req);
+  res.sendFile(context.files.getPath(fileKey, THUMBNAIL_FILE_NAME), SEND_OPTIONS);
+}
+
+/** Sends one page as a JPEG: the stored photo, or a rendering of the PDF's page. */
+export async function sendPage(context, req, res) {
+  const document = await getStoredDocument(context, req);
+  const pageNumber = Number(req.params.pageNumber);
+  if (!Number.isInteger(pageNumber) || pageNumber < 1 || pageNumber > document.pageCount) {
+    throw createNotFoundError();
+  }
+  await recordStaffView(context, req.user, document);
+  if (document.photos) {
+    res.sendFile(
+      context.files.getPath(document.fileKey, getPageFileName(pageNumber)),
+      SEND_OPTIONS
+    );
+    return;
+  }
+  const path = context.files.getPath(document.fileKey, DOCUMENT_FILE_NAME);
+  const jpeg = await enqueueDecode(() => renderPdfPage(path, pageNumber));
+  res.type(JPEG_TYPE).send(jpeg);
+}

@@ -1,0 +1,44 @@
+import { buildUploadForm, createPdf, getChecklistItem } from '../../dev/sample/documentFiles.js';
+
+export {
+  buildUploadForm,
+  createPageJpeg,
+  createPdf,
+  getChecklistItem,
+} from '../../dev/sample/documentFiles.js';
+
+/** Returns a valid PDF of exactly `sizeBytes`, padded with white space before its last offset. */
+export async function createPdfOfSize(sizeBytes) {
+  const pdf = await createPdf();
+  const trailerIndex = pdf.lastIndexOf('startxref');
+  const padding = Buffer.alloc(sizeBytes - pdf.length, '\n');
+  return Buffer.concat([pdf.subarray(0, trailerIndex), padding, pdf.subarray(trailerIndex)]);
+}
+
+/** Posts `files` (by default one PDF) for the requirement `type`, and returns the response. */
+export async function requestUpload(applicant, options = {}) {
+  const { type = 'photo_id', files, headers, ...fields } = options;
+  const { requirement } = await getChecklistItem(applicant, type);
+  const form = buildUploadForm(files ?? [await createPdf()], {
+    requirementId: requirement.id,
+    ...fields,
+  });
+  return applicant.api.request('POST', '/documents', form, headers);
+}
+
+/** Like requestUpload, but returns the Document and throws on a refusal. */
+export async function uploadDocument(applicant, options) {
+  const { status, body } = await requestUpload(applicant, options);
+  if (body.error) throw new Error(`POST /documents returned ${status}: ${body.error.message}`);
+  return body;
+}
+
+export const acceptDocument = (advisor, document) =>
+  advisor.api.post(`/documents/${document.id}/decision`, { status: 'accepted' });
+
+export const rejectDocument = (advisor, document, overrides) =>
+  advisor.api.post(`/documents/${document.id}/decision`, {
+    status: 'rejected',
+    rejectReason: 'The back is cut off.',
+    ...overrides,
+  });
