@@ -40,11 +40,7 @@ export const getNoticeCategory = (kind) => CATEGORIES_BY_TOPIC[getNoticeTopic(ki
 export const isCategoryEnabled = (user, category) =>
   category === 'decisions' || user[TOGGLES_BY_CATEGORY[category]];
 
-const noticeIdSchema = z.int().positive();
-
-export const noticeListQuerySchema = z.strictObject({
-  cursor: z.coerce.number().pipe(noticeIdSchema).optional(),
-});
+export const noticeIdSchema = z.int().positive();
 
 export const noticesReadSchema = z.strictObject({ throughId: noticeIdSchema });
 

@@ -1,11 +1,11 @@
 import { api } from './api.js';
+import { definePagedQuery } from './paging.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
 
 const noticesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getNotices: build.infiniteQuery({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
-      query: ({ pageParam }) => ({ url: '/notices', params: { cursor: pageParam } }),
+      ...definePagedQuery(() => ({ url: '/notices' })),
       providesTags: ['Notices'],
     }),
     getNoticeSummary: build.query({ query: () => '/notices/summary', providesTags: ['Notices'] }),

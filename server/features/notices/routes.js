@@ -1,11 +1,11 @@
-import {
-  deviceTokenSchema,
-  noticeListQuerySchema,
-  noticesReadSchema,
-} from '@larkway/domain/notices';
+import { deviceTokenSchema, noticeIdSchema, noticesReadSchema } from '@larkway/domain/notices';
+import { z } from 'zod';
 import { allowSignedIn } from '../../platform/http/access.js';
 import { acceptBody, acceptQuery } from '../../platform/http/input.js';
+import { createCursorSchema } from '../../platform/paging.js';
 import { listNotices, markNoticesRead, saveDeviceToken, selectNoticeFacts } from './service.js';
+
+const noticeListQuerySchema = z.strictObject({ cursor: createCursorSchema(noticeIdSchema) });
 
 export function registerRoutes(router, context) {
   router.get('/notices', allowSignedIn(), acceptQuery(noticeListQuerySchema), async (req, res) =>

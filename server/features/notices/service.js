@@ -3,6 +3,7 @@ import { getNoticeCategory, isCategoryEnabled } from '@larkway/domain/notices';
 import { and, desc, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 import { defineFactsQuery } from '../../platform/database/facts.js';
 import { definePreparedQuery } from '../../platform/database/queries.js';
+import { buildPage } from '../../platform/paging.js';
 import { emitInvalidation, emitToRooms, getUserRoom } from '../../platform/realtime/emit.js';
 import { users } from '../accounts/tables.js';
 import { noticeFacts } from './facts.js';
@@ -58,7 +59,10 @@ const selectNoticePage = definePreparedQuery('notice_page', (db) =>
     .select()
     .from(notices)
     .where(
-      and(eq(notices.userId, sql.placeholder('userId')), lt(notices.id, sql.placeholder('cursor')))
+      and(
+        eq(notices.userId, sql.placeholder('userId')),
+        lt(notices.id, sql.placeholder('beforeId'))
+      )
     )
     .orderBy(desc(notices.id))
     .limit(PAGE_SIZE + 1)
@@ -74,10 +78,13 @@ const serializeNotice = ({ id, kind, link, params, createdAt, readAt }, language
 });
 
 /** Returns one page of the user's notices, newest first. */
-export async function listNotices(context, user, cursor = Number.MAX_SAFE_INTEGER) {
-  const rows = await selectNoticePage(context, { userId: user.id, cursor });
-  const items = rows.slice(0, PAGE_SIZE).map((row) => serializeNotice(row, user.language));
-  return { items, next: rows.length > PAGE_SIZE ? String(items.at(-1).id) : null };
+export async function listNotices(context, user, [beforeId] = [Number.MAX_SAFE_INTEGER]) {
+  const rows = await selectNoticePage(context, { userId: user.id, beforeId });
+  return buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getSortKey: ({ id }) => [id],
+    serializeRow: (row) => serializeNotice(row, user.language),
+  });
 }
 
 export const selectNoticeFacts = defineFactsQuery('notice_summary', noticeFacts);

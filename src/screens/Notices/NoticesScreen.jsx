@@ -3,6 +3,7 @@ import { Screen } from '../../components/Layout/Screen.jsx';
 import { NoticeList } from '../../components/Notices/NoticeList.jsx';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetNoticesQuery } from '../../store/notices.js';
+import { listPageItems } from '../../store/paging.js';
 
 export function NoticesScreen() {
   const { t } = useTranslation();
@@ -10,9 +11,9 @@ export function NoticesScreen() {
   return (
     <Screen title={t('screens.notices.title')} tipName="notices">
       <QueryView query={query}>
-        {({ pages }) => (
+        {(data) => (
           <NoticeList
-            notices={pages.flatMap((page) => page.items)}
+            notices={listPageItems(data)}
             onRefresh={query.refetch}
             onEndReached={() => query.hasNextPage && query.fetchNextPage()}
           />

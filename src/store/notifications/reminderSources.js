@@ -22,17 +22,22 @@ const { getReminderSessions } = api.injectEndpoints({
         const sessions = data.items.filter((event) =>
           ['upcoming', 'open'].includes(getJoinState(event, now))
         );
-        return { data: sessions.map(({ startAt, liveRoomId }) => ({ startAt, liveRoomId })) };
+        return {
+          data: {
+            sessions: sessions.map(({ startAt, liveRoomId }) => ({ startAt, liveRoomId })),
+            clockOffsetMs: selectClockOffsetMs(getState()),
+          },
+        };
       },
       providesTags: ['Calendar'],
     }),
   }),
 }).endpoints;
 
-/** Stored on the phone, so that starting offline keeps the reminders instead of cancelling them. */
+/** Stored on the phone, so that starting offline neither cancels nor shifts the reminders. */
 export const reminderSourcesSlice = createSlice({
   name: 'reminderSources',
-  initialState: { deadlines: [], sessions: [] },
+  initialState: { deadlines: [], sessions: [], clockOffsetMs: 0 },
   reducers: {},
   extraReducers(builder) {
     builder
@@ -40,7 +45,7 @@ export const reminderSourcesSlice = createSlice({
         state.deadlines = payload.items;
       })
       .addMatcher(getReminderSessions.matchFulfilled, (state, { payload }) => {
-        state.sessions = payload;
+        Object.assign(state, payload);
       });
   },
 });

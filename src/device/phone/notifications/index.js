@@ -1,12 +1,17 @@
 import notifee, { AlarmType, AndroidImportance, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { createPressSubscriber } from './presses.js';
+
+// Android renders the title and body as HTML.
+const escapeText = (text) =>
+  Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 
 async function buildNotification({ id, title, body, link, channel }) {
   const channelId = await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
   return {
     id,
-    title,
-    body,
+    title: escapeText(title),
+    body: escapeText(body),
     data: { link },
     // Without `pressAction`, a tap does not open the app.
     android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
