@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './validation.js';
 
 export const MAX_MEDIA_PEERS = 100;
 export const AUDIO_SLOT_COUNT = 3;
@@ -14,18 +15,18 @@ export const INPUT_MIDS = { microphone: 'mic', camera: 'cam' };
 export const AUDIO_SLOT_MIDS = listMids('a', AUDIO_SLOT_COUNT);
 export const VIDEO_SLOT_MIDS = listMids('v', VIDEO_SLOT_COUNT);
 
-export const mediaConnectSchema = z.strictObject({ liveRoomId: z.uuid() });
+export const mediaConnectSchema = z.strictObject({ liveRoomId: idSchema });
 
-export const mediaDisconnectSchema = z.strictObject({ connectionId: z.uuid() });
+export const mediaDisconnectSchema = z.strictObject({ connectionId: idSchema });
 
 export const mediaAnswerSchema = z.strictObject({
-  connectionId: z.uuid(),
+  connectionId: idSchema,
   sdp: z.string().max(MAX_SDP_LENGTH, 'too_long'),
 });
 
 export const mediaSubscribeSchema = z.strictObject({
-  connectionId: z.uuid(),
+  connectionId: idSchema,
   // Requests relayed between servers can be reordered; the highest revision wins.
   revision: z.int().positive(),
-  userIds: z.array(z.uuid()).max(VIDEO_SLOT_COUNT, 'too_long'),
+  userIds: z.array(idSchema).max(VIDEO_SLOT_COUNT, 'too_long'),
 });

@@ -1,10 +1,13 @@
 import { VIDEO_SLOT_COUNT } from '@larkway/domain/media';
+import { calculateRoundTripMs } from './packets/ntp.js';
 import { OUTGOING_HEADER_BYTES } from './packets/rtp.js';
 
 // On any delay spike a receiver lowers its estimate to 0.85 of what arrives, so congestion is lower.
 const CONGESTED_ESTIMATE_RATIO = 0.7;
 const CONGESTED_LOSS_RATIO = 0.15;
 const MIN_LOSS_SAMPLE_PACKETS = 100;
+const CONGESTED_QUEUE_DELAY_MS = 200;
+const ROUND_TRIP_HISTORY_LENGTH = 30;
 const TARGET_UTILIZATION = 0.8;
 // Reports describe the previous load until the link's queue has drained.
 const DECREASE_COOLDOWN_MS = 2500;
@@ -25,6 +28,8 @@ export function createDownlink() {
   let videoBytes = 0;
   let retransmissionBytes = MAX_RETRANSMISSION_BYTES;
   let lossSample = { expectedCount: 0, lostCount: 0 };
+  let roundTripSample = [];
+  let roundTripHistory = [];
   let lastEstimate = 0;
   let decreasedAt = 0;
   let probeDelayMs = MIN_PROBE_DELAY_MS;
@@ -39,6 +44,18 @@ export function createDownlink() {
     isProbing = false;
     decreasedAt = now;
     nextProbeAt = now + probeDelayMs;
+  }
+
+  // A queue grows before it overflows, so this detects congestion before any audio is lost.
+  function checkQueueDelay(now) {
+    if (roundTripSample.length === 0) return;
+    const roundTripMs = Math.min(...roundTripSample);
+    roundTripSample = [];
+    roundTripHistory = [...roundTripHistory, roundTripMs].slice(-ROUND_TRIP_HISTORY_LENGTH);
+    const isDraining = roundTripMs < roundTripHistory.at(-2);
+    if (!isDraining && roundTripMs - Math.min(...roundTripHistory) > CONGESTED_QUEUE_DELAY_MS) {
+      decreaseLimit(TARGET_UTILIZATION, now);
+    }
   }
 
   function probeLimit(now) {
@@ -78,6 +95,8 @@ export function createDownlink() {
     recordReception(report, now) {
       const lastReport = lastReports.get(report.ssrc) ?? { highestSequence: 0, lostCount: 0 };
       lastReports.set(report.ssrc, report);
+      const roundTripMs = calculateRoundTripMs(report, now);
+      if (roundTripMs !== null) roundTripSample.push(roundTripMs);
       if (now - decreasedAt < DECREASE_COOLDOWN_MS) return;
       lossSample.expectedCount += report.highestSequence - lastReport.highestSequence;
       lossSample.lostCount += report.lostCount - lastReport.lostCount;
@@ -94,6 +113,7 @@ export function createDownlink() {
       const bitrate = (videoBytes * 8 * 1000) / (now - load.measuredAt);
       load = { videoCount, bitrate, measuredAt: now };
       videoBytes = 0;
+      checkQueueDelay(now);
       if (now >= nextProbeAt) probeLimit(now);
     },
   };

@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { createUnavailableError } from '../../media/pendingRequests.js';
 import { createNotFoundError, requireFound } from '../../platform/errors.js';
+import { defineRateLimit } from '../../platform/rateLimits/limits.js';
 import { acquireLease, findLeaseHolder } from './leases.js';
 import { startLocalRooms } from './localRooms.js';
 import { startRelay } from './relay.js';
+
+const connectLimit = defineRateLimit({
+  name: 'media_connect',
+  maxCount: 30,
+  windowSeconds: 60,
+  storage: 'memory',
+});
 
 /** Connects this server's sockets to whichever server holds their room's lease. */
 export function startSignalling(context, listMembers) {
@@ -29,6 +37,7 @@ export function startSignalling(context, listMembers) {
 
   return {
     async connectPeer(socket, { liveRoomId }) {
+      await connectLimit.consume(context, socket.data.userId);
       const members = await listMembers(context, liveRoomId);
       const { socketId } = requireFound(members.find((member) => member.socketId === socket.id));
       if (relay.isStopped()) throw createUnavailableError();

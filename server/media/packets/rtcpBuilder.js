@@ -1,7 +1,7 @@
+import { COMPACT_NTP_UNITS_PER_MS, toNtpWords } from './ntp.js';
 import { FEEDBACK_FORMATS, PACKET_TYPES, REMB_IDENTIFIER } from './rtcpFormat.js';
 
 const FEEDBACK_SENDER_SSRC = 1;
-const NTP_EPOCH_OFFSET_SECONDS = 2_208_988_800;
 const REMB_MANTISSA_BITS = 18;
 const MAX_LOST_COUNT = 0x7fffff;
 
@@ -39,8 +39,7 @@ export function buildRemb(ssrc, bitrate) {
 export const buildSenderReport = ({ ssrc, epochMs, timestamp, packetCount, byteCount }) =>
   buildPacket(PACKET_TYPES.senderReport, 0, [
     ssrc,
-    Math.floor(epochMs / 1000) + NTP_EPOCH_OFFSET_SECONDS,
-    ((epochMs % 1000) / 1000) * 2 ** 32,
+    ...toNtpWords(epochMs),
     timestamp,
     packetCount,
     byteCount,
@@ -54,5 +53,5 @@ export const buildReceiverReport = (block) =>
     block.highestSequence,
     block.jitter,
     block.senderReportNtp,
-    (block.senderReportAgeMs / 1000) * 2 ** 16,
+    block.senderReportAgeMs * COMPACT_NTP_UNITS_PER_MS,
   ]);

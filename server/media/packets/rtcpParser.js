@@ -1,3 +1,4 @@
+import { COMPACT_NTP_UNITS_PER_MS } from './ntp.js';
 import { FEEDBACK_FORMATS, PACKET_TYPES, REMB_IDENTIFIER } from './rtcpFormat.js';
 
 const HEADER_BYTES = 4;
@@ -19,6 +20,8 @@ function parseReportBlocks(packet, start, declaredCount) {
       ssrc: packet.readUInt32BE(offset),
       lostCount: packet.readIntBE(offset + 5, 3),
       highestSequence: packet.readUInt32BE(offset + 8),
+      senderReportNtp: packet.readUInt32BE(offset + 16),
+      senderReportAgeMs: packet.readUInt32BE(offset + 20) / COMPACT_NTP_UNITS_PER_MS,
     };
   });
 }
