@@ -20,7 +20,7 @@ export const isOverdue = (deadline, now) =>
 const resolveDocumentTask = (requirement, deadline) => ({
   done: !needsUpload(requirement),
   link: `documents/${requirement.id}`,
-  openedAt: deadline.rejectedAt,
+  openedAt: deadline.reopenedAt,
 });
 
 // A resolver returns `{ done, link, isManual, openedAt }`, or null if the user has no such task.

@@ -52,7 +52,7 @@ export const deadlineFacts = {
           dueAt: sql`coalesce(${deadlines.movedDueAt}, ${deadlines.dueAt})`,
           scheduledAt: sql`greatest(${deadlines.scheduledAt}, ${deadlineStates.extendedAt})`,
           extendedDueAt: deadlineStates.extendedDueAt,
-          rejectedAt: deadlineStates.rejectedAt,
+          reopenedAt: deadlineStates.reopenedAt,
           doneAt: deadlineStates.doneAt,
         })
       )

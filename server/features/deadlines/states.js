@@ -44,11 +44,11 @@ export function setDeadlineDone(context, userId, deadlineId, done) {
   });
 }
 
-async function recordRejection(transaction, userId, requirementId) {
+async function reopenDocumentDeadlines(transaction, userId, requirementId) {
   const userDeadlines = await loadResolvedDeadlines(transaction, userId);
-  for (const { id, link } of userDeadlines) {
-    if (link !== `documents/${requirementId}`) continue;
-    await saveDeadlineState(transaction, userId, id, { rejectedAt: transaction.clock.now() });
+  for (const { id, link, done } of userDeadlines) {
+    if (done || link !== `documents/${requirementId}`) continue;
+    await saveDeadlineState(transaction, userId, id, { reopenedAt: transaction.clock.now() });
   }
 }
 
@@ -57,8 +57,8 @@ const deletePersonalDeadlines = ({ db }, userId) =>
   db.delete(deadlines).where(eq(deadlines.userId, userId));
 
 export async function handleApplicantChange(transaction, { userId, action, detail }) {
-  if (action === 'document_rejected')
-    await recordRejection(transaction, userId, detail.requirementId);
+  if (['document_rejected', 'document_reopened'].includes(action))
+    await reopenDocumentDeadlines(transaction, userId, detail.requirementId);
   if (action === 'application_started') await deletePersonalDeadlines(transaction, userId);
   await renewUserSchedule(transaction, userId);
 }

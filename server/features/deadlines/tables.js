@@ -65,7 +65,7 @@ export const deadlineStates = pgTable(
       .references(() => deadlines.id, { onDelete: 'cascade' }),
     extendedDueAt: defineInstantColumn(),
     extendedAt: defineInstantColumn(),
-    rejectedAt: defineInstantColumn(),
+    reopenedAt: defineInstantColumn(),
     doneAt: defineInstantColumn(),
   },
   (table) => [
