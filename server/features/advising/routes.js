@@ -1,10 +1,41 @@
-import { inArray } from 'drizzle-orm';
+import { createIdentitySchema } from '@larkway/domain/advising';
+import { getDayKey } from '@larkway/domain/time';
 import { allowRoles } from '../../platform/http/access.js';
-import { applications } from '../admissions/tables.js';
+import { acceptBody, acceptQuery } from '../../platform/http/input.js';
+import { getCollegeToday } from '../college/service.js';
+import { correctIdentity, viewApplicant } from './applicant.js';
+import { historyQuerySchema, listHistory } from './history.js';
+import { applicantQuerySchema, listApplicants } from './list.js';
+import { getAdvisingOverview } from './overview.js';
 
 export function registerRoutes(router, context) {
-  router.get('/advising/overview', allowRoles('advisor'), async (req, res) => {
-    const isUndecided = inArray(applications.status, ['submitted', 'under_review']);
-    res.json({ undecidedCount: await context.db.$count(applications, isUndecided) });
-  });
+  const allowAdvisors = allowRoles('advisor');
+
+  router.get('/advising/overview', allowAdvisors, async (req, res) =>
+    res.json(await getAdvisingOverview(context, req.user))
+  );
+  router.get('/applicants', allowAdvisors, acceptQuery(applicantQuerySchema), async (req, res) =>
+    res.json(await listApplicants(context, req.query, req.user.language))
+  );
+  router.get('/applicants/:userId', allowAdvisors, async (req, res) =>
+    res.json(await viewApplicant(context, req.user, req.params.userId))
+  );
+  router.get(
+    '/applicants/:userId/history',
+    allowAdvisors,
+    acceptQuery(historyQuerySchema),
+    async (req, res) =>
+      res.json(await listHistory(context, req.params.userId, req.query, req.user.language))
+  );
+  router.put(
+    '/applicants/:userId/identity',
+    allowAdvisors,
+    acceptBody(createIdentitySchema(getDayKey(context.clock.now(), 'UTC')), async () =>
+      createIdentitySchema(await getCollegeToday(context))
+    ),
+    async (req, res) => {
+      await correctIdentity(context, req.user, req.params.userId, req.body);
+      res.json(req.body);
+    }
+  );
 }

@@ -1,23 +1,46 @@
 import { localizeText } from '@larkway/domain/languages';
-import { and, desc, eq, not } from 'drizzle-orm';
-import { courseMembers, courses, terms } from '../college/tables.js';
+import { getDayKey } from '@larkway/domain/time';
+import { and, eq, lt, not } from 'drizzle-orm';
+import { courseMembers, courses, programs, terms } from '../college/tables.js';
 
-export async function listTaughtCourses({ db }, instructor) {
+/** Matches the instructor's courses or, with `courseId`, that one of them. */
+export const matchTaughtCourses = (instructor, courseId) =>
+  and(
+    eq(courses.instructorId, instructor.id),
+    not(courses.isArchived),
+    courseId && eq(courses.id, courseId)
+  );
+
+/** Lists the instructor's courses by term, with past terms last. */
+export async function listTaughtCourses({ db, clock }, instructor) {
   const rows = await db
     .select({
       course: courses,
       term: terms,
+      programName: programs.name,
       studentCount: db.$count(courseMembers, eq(courseMembers.courseId, courses.id)),
     })
     .from(courses)
     .innerJoin(terms, eq(terms.id, courses.termId))
-    .where(and(eq(courses.instructorId, instructor.id), not(courses.isArchived)))
-    .orderBy(desc(terms.startDate), courses.code);
-  return rows.map(({ course, term, studentCount }) => ({
+    .innerJoin(programs, eq(programs.id, courses.programId))
+    .where(matchTaughtCourses(instructor))
+    .orderBy(
+      lt(terms.endDate, getDayKey(clock.now(), 'UTC')),
+      terms.startDate,
+      courses.code,
+      programs.sortIndex
+    );
+  const localize = (text) => localizeText(text, instructor.language);
+  return rows.map(({ course, term, programName, studentCount }) => ({
     id: course.id,
+    programId: course.programId,
+    instructorId: course.instructorId,
     code: course.code,
-    title: localizeText(course.title, instructor.language),
-    term: localizeText(term.name, instructor.language),
+    title: localize(course.title),
+    programName: localize(programName),
+    term: localize(term.name),
+    termStart: term.startDate,
+    termEnd: term.endDate,
     studentCount,
   }));
 }

@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm';
+import { runTransaction } from '../../platform/database/transaction.js';
+import { applicantCounts, GROUP_FIELDS } from './tables.js';
+
+/** Returns the group fields of a row, or the group columns of a table. */
+export const pickGroupFields = (source) =>
+  Object.fromEntries(GROUP_FIELDS.map((name) => [name, source[name]]));
+
+/** Inserts one row for each group of `rows` whose counts do not cancel out. */
+async function insertNetCounts({ db }, rows) {
+  const netRows = new Map();
+  for (const row of rows) {
+    const group = pickGroupFields(row);
+    const key = JSON.stringify(group);
+    netRows.set(key, { ...group, count: (netRows.get(key)?.count ?? 0) + row.count });
+  }
+  const nonZeroRows = [...netRows.values()].filter(({ count }) => count !== 0);
+  if (nonZeroRows.length > 0) await db.insert(applicantCounts).values(nonZeroRows);
+}
+
+/** Moves applicants from the groups of their previous progress rows to those of their next ones. */
+export const updateCounts = (transaction, previousRows, nextRows) =>
+  insertNetCounts(transaction, [
+    ...previousRows.map((row) => ({ ...row, count: -1 })),
+    ...nextRows.map((row) => ({ ...row, count: 1 })),
+  ]);
+
+/** Replaces the rows of each group with their sum. */
+export function compactCounts(context) {
+  return runTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await db.execute(sql`select pg_advisory_xact_lock(hashtext('larkway_applicant_counts'))`);
+    await insertNetCounts(transaction, await db.delete(applicantCounts).returning());
+  });
+}
