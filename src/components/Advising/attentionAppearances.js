@@ -1,0 +1,4 @@
+export const ATTENTION_APPEARANCES = {
+  overdue: { tone: 'danger', icon: 'timer-sand' },
+  idle: { tone: 'warning', icon: 'sleep' },
+};

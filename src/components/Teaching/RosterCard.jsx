@@ -1,0 +1,47 @@
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { listPageItems } from '../../store/paging.js';
+import { useGetRosterInfiniteQuery } from '../../store/teaching.js';
+import { Avatar } from '../Feedback/Avatar.jsx';
+import { NextPageButton } from '../Feedback/NextPageButton.jsx';
+import { CardQueryView } from '../Deadlines/CardQueryView.jsx';
+import { Card } from '../Layout/Card.jsx';
+import { ListRow } from '../Layout/ListRow.jsx';
+import { Icon } from '../Theme/Icon.jsx';
+
+export function RosterCard({ course }) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const query = useGetRosterInfiniteQuery(course.id, { refetchOnMountOrArgChange: true });
+
+  const renderStudent = ({ id, displayName, avatarUrl }) => (
+    <ListRow
+      key={id}
+      hasDivider
+      aria-label={t('screens.applicant.message', { name: displayName })}
+      leading={<Avatar name={displayName} url={avatarUrl} />}
+      title={displayName}
+      trailing={<Icon name="message-text-outline" color="primary" />}
+      onPress={() => openLink(`messages/with/${id}`)}
+    />
+  );
+
+  return (
+    <Card
+      icon="account-group-outline"
+      title={t('screens.courses.roster')}
+      subtitle={t('screens.courses.studentCount', { count: course.studentCount })}
+    >
+      <CardQueryView query={query}>
+        {(data) =>
+          data.pages[0].items.length > 0 ? (
+            listPageItems(data).map(renderStudent)
+          ) : (
+            <ListRow hasDivider title={t('screens.courses.emptyRoster')} titleColor="muted" />
+          )
+        }
+      </CardQueryView>
+      <NextPageButton query={query} />
+    </Card>
+  );
+}
