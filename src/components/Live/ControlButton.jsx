@@ -1,0 +1,66 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, THEMES } from '../../constants/theme.js';
+import { CountBadge } from '../Feedback/CountBadge.jsx';
+import { Icon } from '../Theme/Icon.jsx';
+import { Text } from '../Theme/Text.jsx';
+
+const { dark, light } = THEMES;
+
+const TONES = {
+  neutral: { background: dark.colors.mutedTint, foreground: dark.colors.text },
+  primary: { background: dark.colors.primary, foreground: dark.colors.onPrimary },
+  gold: { background: dark.colors.gold, foreground: dark.colors.onGold },
+  danger: { background: light.colors.danger, foreground: light.colors.onDanger },
+};
+
+/** A round call control with its label below. `isOverVideo` puts the label on a scrim. */
+export function ControlButton({
+  icon,
+  label,
+  tone = 'neutral',
+  badgeCount,
+  isOverVideo = false,
+  onPress,
+  style,
+  ...pressableProps
+}) {
+  const { background, foreground } = TONES[tone];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed, style]}
+      {...pressableProps}
+    >
+      <View style={[styles.circle, { backgroundColor: background }]}>
+        <Icon name={icon} color={foreground} />
+        <CountBadge count={badgeCount} style={styles.badge} />
+      </View>
+      <Text variant="label" align="center" style={isOverVideo ? styles.scrimLabel : styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', gap: SPACING.xs },
+  pressed: { opacity: 0.7 },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    borderRadius: RADIUS.round,
+  },
+  badge: { position: 'absolute', top: -SPACING.xs, right: -SPACING.xs },
+  // A long label borrows the free space beside its neighbours' short ones.
+  label: { alignSelf: 'stretch', marginHorizontal: -SPACING.sm },
+  scrimLabel: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+    backgroundColor: dark.colors.scrim,
+  },
+});

@@ -1,0 +1,85 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { selectIsForeground } from '../../store/connection.js';
+import { useGetLiveRoomQuery } from '../../store/live/index.js';
+import { selectCloseReason, selectIsInRoom } from '../../store/live/selectors.js';
+import { IconButton } from '../Controls/IconButton.jsx';
+import { QueryView } from '../Feedback/QueryView.jsx';
+import { ClosedRoomState } from './ClosedRoomState.jsx';
+import { Lobby } from './Lobby/Lobby.jsx';
+import { Room } from './Room/Room.jsx';
+import { useRoomSession } from './RoomSessionContext.js';
+
+const LOBBY_POLLING_INTERVAL_MS = 5000;
+
+function getLobbyCloseReason({ event, status, isRemoved }) {
+  if (event.cancelledAt) return 'cancelled';
+  if (status === 'ended') return 'ended';
+  return isRemoved ? 'removed' : null;
+}
+
+/** Shows the lobby, the room, or why the room is closed. Captures only during the first two. */
+export function LiveRoomContent({ liveRoomId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { media, leave } = useRoomSession();
+  const isFocused = useIsFocused();
+  const isForeground = useSelector(selectIsForeground);
+  const isInRoom = useSelector(selectIsInRoom);
+  const sessionCloseReason = useSelector(selectCloseReason);
+  const [exitAction, setExitAction] = useState(null);
+  const isWatchingLobby = isFocused && isForeground && !isInRoom && !sessionCloseReason;
+  const query = useGetLiveRoomQuery(liveRoomId, {
+    pollingInterval: isWatchingLobby ? LOBBY_POLLING_INTERVAL_MS : 0,
+  });
+  const closeReason = sessionCloseReason ?? (query.data && getLobbyCloseReason(query.data));
+  const needsCapture = isInRoom || (isFocused && Boolean(query.data) && !closeReason);
+
+  useEffect(() => {
+    if (!needsCapture) return undefined;
+    media.startCapture();
+    return () => media.close();
+  }, [media, needsCapture]);
+
+  // Runs after Room has unmounted, and with it the guard against leaving by accident.
+  useEffect(() => {
+    if (exitAction) navigation.dispatch(exitAction);
+  }, [navigation, exitAction]);
+
+  function exitRoom(action) {
+    leave();
+    setExitAction(action);
+  }
+
+  if (exitAction) return null;
+  if (isInRoom) return <Room event={query.data.event} onExit={exitRoom} />;
+  return (
+    <>
+      <IconButton
+        icon="close"
+        label={t('actions.close')}
+        onPress={navigation.goBack}
+        style={styles.closeButton}
+      />
+      <QueryView query={query}>
+        {(liveRoom) =>
+          closeReason ? (
+            <ClosedRoomState
+              reason={closeReason}
+              title={liveRoom.event.title}
+              onDone={navigation.goBack}
+            />
+          ) : (
+            <Lobby liveRoom={liveRoom} />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ closeButton: { alignSelf: 'flex-start', margin: SPACING.xs } });

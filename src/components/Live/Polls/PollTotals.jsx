@@ -1,0 +1,72 @@
+import { countVotes } from '@larkway/domain/polls';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { useTranslation } from '../../../hooks/useTranslation.js';
+import { StatusChip } from '../../Feedback/StatusChip.jsx';
+import { Icon } from '../../Theme/Icon.jsx';
+import { Text } from '../../Theme/Text.jsx';
+
+/** A bar for each option, with the leader and the user's own vote marked. */
+export function PollTotals({ poll }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const voteCount = countVotes(poll);
+  const highestTotal = Math.max(...poll.totals);
+
+  return poll.options.map((option, index) => {
+    const total = poll.totals[index];
+    const share = `${voteCount > 0 ? Math.round((100 * total) / voteCount) : 0}%`;
+    const isLeader = total > 0 && total === highestTotal;
+    const isOwnVote = poll.ownVote === index;
+    const description = [
+      option,
+      t('screens.liveRoom.polls.voteCount', { count: total }),
+      isLeader && t('screens.liveRoom.polls.leader'),
+      isOwnVote && t('screens.liveRoom.polls.ownVote'),
+    ];
+    return (
+      <View
+        key={option}
+        accessible
+        role="img"
+        aria-label={description.filter(Boolean).join(', ')}
+        style={styles.option}
+      >
+        <View style={styles.labels}>
+          {isLeader && <Icon name="trophy" size={18} color="gold" />}
+          <Text variant={isLeader ? 'bodyStrong' : 'body'} style={styles.optionText}>
+            {option}
+          </Text>
+          {isOwnVote && (
+            <StatusChip tone="primary" icon="check" label={t('screens.liveRoom.polls.ownVote')} />
+          )}
+          <Text variant="captionStrong" color="muted">
+            {[total, share].join(' · ')}
+          </Text>
+        </View>
+        <View style={[styles.bar, { backgroundColor: colors.mutedTint }]}>
+          <View
+            style={[
+              styles.bar,
+              { width: share, backgroundColor: isLeader ? colors.gold : colors.primary },
+            ]}
+          />
+        </View>
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  option: { gap: SPACING.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    minHeight: SPACING.xl,
+  },
+  optionText: { flexGrow: 1, flexBasis: '30%' },
+  bar: { height: SPACING.sm, borderRadius: RADIUS.round },
+});
