@@ -1,7 +1,7 @@
 const STAGES = ['registered', 'draft', 'submitted', 'under_review', 'offered', 'confirmed'];
 
 /** Takes a registered `applicant` through the API as far as `stage`. */
-export async function advanceApplicant(server, { applicant, advisor, stage, programIndex = 0 }) {
+export async function advanceApplicant({ applicant, advisor, stage, programIndex = 0 }) {
   const steps = {
     async draft() {
       const { items: programs } = await applicant.api.get('/programs');

@@ -13,9 +13,9 @@ import { ensureJoinableSessions } from './live.js';
 
 const COLLEGE_TIME_ZONE = 'America/Chicago';
 
-async function advanceLearners(server, users, learners) {
+async function advanceLearners(users, learners) {
   for (const [name, { stage, programIndex }] of learners) {
-    await advanceApplicant(server, {
+    await advanceApplicant({
       applicant: users[name],
       advisor: users.dana,
       stage: stage === 'studying' ? 'confirmed' : stage,
@@ -38,13 +38,11 @@ async function seedCollege(server) {
   });
   const users = await createSampleUsers(server);
   await advanceLearners(
-    server,
     users,
     learners.filter(([, { stage }]) => stage === 'studying')
   );
   await applyCollegeFile(context, file);
   await advanceLearners(
-    server,
     users,
     learners.filter(([, { stage }]) => stage !== 'studying')
   );

@@ -1,11 +1,12 @@
 import { validateInput } from '@larkway/domain/validation';
-import { useForm } from 'react-hook-form';
+import { set, useForm } from 'react-hook-form';
 import { useAsyncAction } from './useAsyncAction.js';
 
 function resolveValues(schema, values) {
   const { data, fields = {} } = validateInput(schema, values);
-  const errors = Object.entries(fields).map(([name, code]) => [name, { type: code }]);
-  return { values: data ?? {}, errors: Object.fromEntries(errors) };
+  const errors = {};
+  for (const [path, code] of Object.entries(fields)) set(errors, path, { type: code });
+  return { values: data ?? {}, errors };
 }
 
 /**

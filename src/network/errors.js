@@ -13,6 +13,7 @@ export function normalizeError(error) {
 
 /** True if the same request can succeed later, as opposed to a refusal of its content. */
 export const isTransientError = (error) =>
+  error.status >= 500 ||
   ['timeout', 'network', 'unavailable', 'internal_error', 'rate_limited', 'unauthorized'].includes(
     error.code
   );

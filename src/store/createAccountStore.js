@@ -53,6 +53,7 @@ export async function createAccountStore({ device, serverUrl, session, userId })
     userId,
     offlineResults,
     flushStorage: writer.flush,
+    storageWriter: writer,
   };
   const store = configureStore({
     reducer,

@@ -44,7 +44,7 @@ export async function createApplicant(
   { stage = 'draft', programIndex, ...overrides } = {}
 ) {
   const applicant = await createUser(server, overrides);
-  await advanceApplicant(server, {
+  await advanceApplicant({
     applicant,
     advisor: await getAdvisor(server),
     stage,

@@ -32,12 +32,16 @@ export async function lockUser({ db }, userId) {
   return requireFound(user);
 }
 
-/** Returns an indexed condition: each word of `searchText` is a prefix of a word in the user's names. */
-export function matchUserName(searchText) {
-  const prefixQuery = normalizeSearchText(searchText.replaceAll('\\', ' '))
+/** Returns a tsquery in which each word of `searchText` is a prefix of a word in the user's names. */
+export const buildNameQuery = (searchText) =>
+  normalizeSearchText(searchText)
     .split(' ')
     .filter(Boolean)
     .map((word) => `'${word.replaceAll('\\', '\\\\')}':*`)
     .join(' & ');
-  return sql`to_tsvector('simple', ${users.searchName}) @@ to_tsquery('simple', ${prefixQuery})`;
-}
+
+/** `nameQuery` is a result of buildNameQuery, or a placeholder for one. */
+export const matchNameQuery = (nameQuery) =>
+  sql`to_tsvector('simple', ${users.searchName}) @@ to_tsquery('simple', ${nameQuery})`;
+
+export const matchUserName = (searchText) => matchNameQuery(buildNameQuery(searchText));
