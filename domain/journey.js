@@ -1,3 +1,4 @@
+import { isAidDecided } from './aid.js';
 import { isSubmitted } from './application.js';
 import { getAdmissionOutcome, isEnrolled } from './enrollment.js';
 import { toEpochMs } from './time.js';
@@ -21,7 +22,7 @@ const STEP_RULES = {
   application: (facts) => isSubmitted(facts.applicationStatus),
   documents: (facts) =>
     facts.requiredDocuments?.every(({ status }) => status === 'accepted') ?? false,
-  aid: (facts) => ['awarded', 'denied'].includes(facts.aidStatus),
+  aid: (facts) => isAidDecided(facts.aidStatus),
   enrollment: (facts) => isEnrolled(facts.enrollmentStatus),
   orientation: (facts, now) =>
     isEnrolled(facts.enrollmentStatus) && hasEnded(facts.orientationEndAt, now),

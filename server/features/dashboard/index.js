@@ -1,1 +1,3 @@
-export const dashboardFeature = {};
+import { registerRoutes } from './routes.js';
+
+export const dashboardFeature = { registerRoutes };

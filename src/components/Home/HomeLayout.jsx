@@ -4,13 +4,16 @@ import { useSelector } from 'react-redux';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectUser } from '../../store/account.js';
 import { Pip } from '../Brand/Pip.jsx';
+import { IconButton } from '../Controls/IconButton.jsx';
 import { Banner } from '../Feedback/Banner.jsx';
 import { QueryView } from '../Feedback/QueryView.jsx';
 import { Screen } from '../Layout/Screen.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
+import { NoticeBell } from '../Notices/NoticeBell.jsx';
+import { NotificationsBanner } from '../Notices/NotificationsBanner.jsx';
 
 /** The frame of every role's Home: greeting, bell, cog and banners around `children(query.data)`. */
-export function HomeLayout({ query, children }) {
+export function HomeLayout({ query, unreadNoticeCount, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useSelector(selectUser);
@@ -18,6 +21,16 @@ export function HomeLayout({ query, children }) {
     <Screen
       title={t('screens.home.greeting', { name: getGreetingName(user) })}
       leading={<Pip size={42} />}
+      actions={
+        <>
+          <NoticeBell unreadCount={unreadNoticeCount} />
+          <IconButton
+            icon="cog-outline"
+            label={t('screens.settings.title')}
+            onPress={() => navigation.navigate('settings')}
+          />
+        </>
+      }
     >
       <QueryView query={query}>
         {(data) => (
@@ -31,6 +44,7 @@ export function HomeLayout({ query, children }) {
                 onAction={() => navigation.navigate('confirm-email')}
               />
             )}
+            <NotificationsBanner />
             {children(data)}
           </ScrollContent>
         )}

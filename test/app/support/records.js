@@ -1,3 +1,5 @@
+import { JOURNEY_STEPS } from '@larkway/domain/journey';
+
 export const USER = {
   id: '00000000-0000-4000-8000-000000000001',
   authId: '00000000-0000-4000-8000-000000000002',
@@ -26,6 +28,22 @@ export const PROGRAM = {
   termStart: '2027-02-01',
 };
 
+const EMPTY_DASHBOARD = {
+  journey: {
+    steps: JOURNEY_STEPS.map((name) => ({ name, isComplete: false })),
+    currentStep: 'application',
+    outcome: null,
+  },
+  nextAction: { kind: 'start_application' },
+  termStart: null,
+  deadlines: [],
+  overdueCount: 0,
+  unreadCount: 0,
+  unreadNoticeCount: 0,
+  events: [],
+  nextSession: null,
+};
+
 export const createList = (items) => ({ items, next: null });
 
 export const createAuthResponse = (user, generation = 1) => ({
@@ -48,4 +66,10 @@ export const createDefaultRoutes = (user) => ({
   'GET /programs': createList([PROGRAM]),
   'GET /application': null,
   'GET /enrollment': null,
+  'GET /dashboard': EMPTY_DASHBOARD,
+  'GET /deadlines': createList([]),
+  'GET /documents': createList([]),
+  'GET /calendar': { ...createList([]), deadlines: [], holidays: [] },
+  'GET /conversations': createList([]),
+  'GET /blocks': createList([]),
 });

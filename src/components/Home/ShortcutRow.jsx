@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useUnreadCount } from '../../store/messaging/index.js';
+import { CountBadge } from '../Feedback/CountBadge.jsx';
+import { Icon } from '../Theme/Icon.jsx';
+import { Text } from '../Theme/Text.jsx';
+
+export function ShortcutRow({ overdueCount }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const openLink = useOpenLink();
+  const shortcuts = [
+    { link: 'application', icon: 'text-box-check-outline' },
+    { link: 'aid', icon: 'hand-coin-outline' },
+    { link: 'deadlines', icon: 'timer-sand', badgeCount: overdueCount },
+    { link: 'messages', icon: 'message-text-outline', badgeCount: useUnreadCount() },
+  ];
+
+  return (
+    <View style={styles.row}>
+      {shortcuts.map(({ link, icon, badgeCount }) => {
+        const label = t(`screens.home.shortcuts.${link}`);
+        return (
+          <Pressable
+            key={link}
+            role="button"
+            testID={`shortcut-${link}`}
+            aria-label={badgeCount ? t('tabs.withBadge', { label, badgeCount }) : label}
+            onPress={() => openLink(link)}
+            style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}
+          >
+            <View style={[styles.tile, { backgroundColor: colors.primaryTint }]}>
+              <Icon name={icon} color="primary" />
+              <CountBadge count={badgeCount} style={styles.badge} />
+            </View>
+            <Text variant="label">{label}</Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  shortcut: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minWidth: '25%',
+    paddingHorizontal: 2,
+  },
+  pressed: { opacity: 0.6 },
+  tile: { padding: SPACING.md, borderRadius: RADIUS.card },
+  badge: { position: 'absolute', top: -6, right: -SPACING.sm },
+});

@@ -1,0 +1,78 @@
+import { isEnrolled } from '@larkway/domain/enrollment';
+import { IconButton } from '../../components/Controls/IconButton.jsx';
+import { Avatar } from '../../components/Feedback/Avatar.jsx';
+import { Banner } from '../../components/Feedback/Banner.jsx';
+import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
+import { QueryView } from '../../components/Feedback/QueryView.jsx';
+import { Card } from '../../components/Layout/Card.jsx';
+import { ListRow } from '../../components/Layout/ListRow.jsx';
+import { Screen } from '../../components/Layout/Screen.jsx';
+import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useGetEnrollmentQuery } from '../../store/application.js';
+
+export function MyCoursesScreen() {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const query = useGetEnrollmentQuery();
+
+  const renderCourses = ({ status, term, courses }) => (
+    <>
+      {!isEnrolled(status) && (
+        <Banner
+          tone="info"
+          icon="information-outline"
+          message={t('screens.myCourses.notConfirmed')}
+        />
+      )}
+      {courses.map(({ id, code, title, instructorId, instructorName }) => (
+        <Card
+          key={id}
+          icon="book-open-variant-outline"
+          title={title}
+          subtitle={`${code} · ${term}`}
+        >
+          <ListRow
+            hasDivider
+            leading={<Avatar name={instructorName} />}
+            title={instructorName ?? t('screens.myCourses.noInstructor')}
+            subtitle={t('roles.instructor')}
+            action={
+              instructorName && (
+                <IconButton
+                  icon="message-text-outline"
+                  color="primary"
+                  background="primaryTint"
+                  label={t('screens.myCourses.message', { name: instructorName })}
+                  onPress={() => openLink(`messages/with/${instructorId}`)}
+                />
+              )
+            }
+          />
+        </Card>
+      ))}
+    </>
+  );
+
+  return (
+    <Screen title={t('screens.enrollment.courses')}>
+      <QueryView query={query}>
+        {(enrollment) => (
+          <ScrollContent onRefresh={query.refetch}>
+            {enrollment?.courses.length > 0 ? (
+              renderCourses(enrollment)
+            ) : (
+              <EmptyState
+                title={t('screens.myCourses.emptyTitle')}
+                message={t('screens.enrollment.emptyMessage')}
+                actionLabel={t('screens.enrollment.emptyAction')}
+                onAction={() => openLink('application')}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

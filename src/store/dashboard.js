@@ -1,0 +1,10 @@
+import { api } from './api.js';
+import { createOfflineQueryHook } from './persistence/queries.js';
+
+const dashboardApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getDashboard: build.query({ query: () => '/dashboard', providesTags: ['Dashboard'] }),
+  }),
+});
+
+export const useGetDashboardQuery = createOfflineQueryHook(dashboardApi.endpoints.getDashboard);
