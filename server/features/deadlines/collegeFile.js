@@ -4,7 +4,7 @@ import { aidItems } from '../aid/tables.js';
 import { getCourseKey, getRequirementKey } from '../college/file/apply.js';
 import { syncRows } from '../college/file/syncRows.js';
 import { expireSchedules } from './schedules.js';
-import { deadlines } from './tables.js';
+import { deadlines, deadlineSchedules } from './tables.js';
 
 // A change to one of these tables can change who has a deadline, or whether it is done.
 const SOURCE_TABLES = ['deadlines', 'aid_items', 'document_requirements', 'courses'];
@@ -46,6 +46,7 @@ export async function syncDeadlines(transaction, { file, changes, ...ids }) {
   );
   await syncRows(transaction, deadlines, rows, changes);
   if (!changes.some(({ table }) => SOURCE_TABLES.includes(table))) return;
+  if ((await db.$count(deadlineSchedules)) === 0) return;
 
   // A new date in the file replaces an earlier move by staff.
   const scheduledAt = clock.now();
