@@ -25,6 +25,13 @@ export function createBrowserDevice(phoneId) {
     ...createDocumentAdapters({ phoneId, permissions }),
     ...createNotificationAdapters({ phoneId, permissions }),
     ...createMediaAdapters({ phoneId, permissions }),
+    screenReader: {
+      // A browser cannot detect a screen reader.
+      subscribe(onChange) {
+        onChange(false);
+        return () => {};
+      },
+    },
     DatePicker: BrowserDatePicker,
   };
 }

@@ -2,6 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { ApiError } from '../../platform/errors.js';
+import { runHooks } from '../../platform/hooks.js';
 import { consumeCode, enqueueCodeMail, verifyCode } from './codes.js';
 import { codeRequestLimit, passwordAttemptLimit } from './limits.js';
 import { createSession, revokeOtherSessions, revokeUserSessions } from './sessions.js';
@@ -77,6 +78,7 @@ export async function resetPassword(context, { email, code, password, dob }) {
     await consumeCode(transaction, record);
     await storePasswordHash(transaction, account.id, passwordHash);
     await revokeUserSessions(transaction, account.id);
+    await runHooks(transaction, 'onPasswordReset', { user: account });
     return createSession(transaction, account.id);
   });
 }

@@ -7,6 +7,7 @@ import { Icon } from '../Theme/Icon.jsx';
 /** `label` is the accessible name. `color` and `background` are theme tokens. */
 export function IconButton({
   icon,
+  iconSize,
   label,
   color = 'text',
   background,
@@ -28,7 +29,7 @@ export function IconButton({
         style={[styles.button, background && { backgroundColor: colors[background] }]}
         {...pressableProps}
       >
-        <Icon name={icon} color={color} />
+        <Icon name={icon} size={iconSize} color={color} />
       </TouchableRipple>
       <CountBadge count={badgeCount} style={styles.badge} />
     </View>

@@ -36,7 +36,12 @@ export function ScreenHeader({
         {leading && <View style={styles.leading}>{leading}</View>}
         <View style={styles.titles}>
           {titleContent ?? (
-            <Text role="heading" variant={subtitle ? 'subheading' : 'title'} numberOfLines={2}>
+            <Text
+              role="heading"
+              variant={subtitle ? 'subheading' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
               {title}
             </Text>
           )}

@@ -3,7 +3,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectUser, useUpdateMeMutation } from '../../store/account.js';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { Card } from '../Layout/Card.jsx';
-import { SwitchRow } from './SwitchRow.jsx';
+import { SwitchRow } from '../Controls/SwitchRow.jsx';
 
 const TOGGLE_ICONS = {
   notifyDeadlines: 'timer-sand',

@@ -52,6 +52,12 @@ export function SettingsScreen({ navigation }) {
         <NotificationsCard />
         <DisplayCard />
         <Card
+          icon="calendar-sync-outline"
+          title={t('screens.settings.calendarFeed')}
+          subtitle={t('screens.settings.calendarFeedHint')}
+          onPress={() => navigation.navigate('calendar-feed')}
+        />
+        <Card
           icon="information-outline"
           title={t('screens.about.title')}
           subtitle={t('screens.settings.aboutHint')}

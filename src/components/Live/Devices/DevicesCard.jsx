@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectIsSoundOnly, setSoundOnly } from '../../../store/live/controlsSlice.js';
-import { SwitchRow } from '../../Settings/SwitchRow.jsx';
+import { SwitchRow } from '../../Controls/SwitchRow.jsx';
 import { Card } from '../../Layout/Card.jsx';
 import { useMediaState } from '../RoomSessionContext.js';
 import { DeviceRow } from './DeviceRow.jsx';

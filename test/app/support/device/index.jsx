@@ -69,5 +69,6 @@ export const createTestDevice = () => ({
   ...createDocumentAdapters(),
   ...createNotificationAdapters(),
   ...createMediaAdapters(),
+  screenReader: createSubscribable(false),
   DatePicker: (pickerProps) => <View testID="date-picker" {...pickerProps} />,
 });

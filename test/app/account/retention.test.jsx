@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Refusal } from '../support/fakeApi.js';
+import { USER } from '../support/records.js';
+import { renderApp } from '../support/renderApp.jsx';
+
+const SCHOOL_NAME = 'Eastside Adult Learning';
+
+/** Leaves a draft edit that the server has not acknowledged. */
+async function renderWithUnsavedDraft(routes) {
+  const app = await renderApp({
+    link: 'application',
+    routes: { 'PATCH /application': () => Promise.reject(new Error('Network Error')), ...routes },
+  });
+  fireEvent.press(await screen.findByText('Next: your education'));
+  fireEvent.changeText(await screen.findByLabelText('School or test center'), SCHOOL_NAME);
+  return app;
+}
+
+async function signOutFromSettings(device) {
+  await act(async () => device.links.emit('larkway://settings'));
+  fireEvent.press(await screen.findByText('Sign out'));
+  fireEvent.press(screen.getAllByText('Sign out').at(-1));
+  await screen.findByTestId('sign-in-open');
+}
+
+const listAccountKeys = async ({ storage }) =>
+  (await storage.getAllKeys()).filter((key) => key.includes(USER.id));
+
+test('an expired session returns to Sign in and keeps the draft', async () => {
+  const refuseToken = () => Promise.reject(new Refusal(401, 'unauthorized'));
+  const { device } = await renderWithUnsavedDraft({
+    'PATCH /application': refuseToken,
+    'POST /auth/refresh': refuseToken,
+  });
+  await screen.findByText(/Please sign in again/);
+  screen.unmount();
+  await renderApp({ device, link: 'application' });
+  expect(await screen.findByDisplayValue(SCHOOL_NAME)).toBeOnTheScreen();
+});
+
+test('signing out removes the cache and keeps the drafts', async () => {
+  const { device } = await renderWithUnsavedDraft();
+  await signOutFromSettings(device);
+  const retentions = (await listAccountKeys(device)).map((key) => key.split('/')[3]);
+  expect([...new Set(retentions)]).toEqual(['draft']);
+});
+
+test("another account on the same phone does not see the first one's draft", async () => {
+  const { device } = await renderWithUnsavedDraft();
+  await signOutFromSettings(device);
+  screen.unmount();
+  await renderApp({ device, link: 'application', user: { ...USER, id: 'another-user' } });
+  fireEvent.press(await screen.findByText('Next: your education'));
+  expect(await screen.findByLabelText('School or test center')).toHaveDisplayValue('');
+});
+
+test('deleting the account removes everything stored for it', async () => {
+  const { device } = await renderWithUnsavedDraft({ 'DELETE /me': null });
+  await act(async () => device.links.emit('larkway://settings'));
+  fireEvent.press(await screen.findByText('Delete account'));
+  fireEvent.changeText(screen.getByTestId('password'), 'a long password');
+  fireEvent.press(screen.getByText('Delete for good'));
+  await screen.findByTestId('sign-in-open');
+  expect(await listAccountKeys(device)).toEqual([]);
+  expect(await device.keychain.read()).toBeNull();
+});
+
+test('a notification toggle is saved on the server', async () => {
+  const { api } = await renderApp({
+    link: 'settings',
+    routes: { 'PATCH /me': ({ body }) => ({ ...USER, ...body }) },
+  });
+  fireEvent.press(await screen.findByText('3 days and 1 day before'));
+  await screen.findByRole('switch', { checked: false });
+  expect(api.listRequests('PATCH /me').map(({ body }) => body)).toEqual([
+    { notifyDeadlines: false },
+  ]);
+});
