@@ -5,10 +5,12 @@ import { and, gte, lte, not, sql } from 'drizzle-orm';
 import { defineFactsQuery, selectJsonList } from '../../platform/database/facts.js';
 import { createValidationError } from '../../platform/errors.js';
 import { getCollege } from '../college/service.js';
+import { buildDeadlines, deadlineFacts } from '../deadlines/facts.js';
 import { eventFacts, serializeEvents } from './facts.js';
 import { holidays } from './tables.js';
 
 const selectCalendarFacts = defineFactsQuery('calendar', {
+  ...deadlineFacts,
   events: eventFacts.events,
   holidays: (db) =>
     db
@@ -60,7 +62,9 @@ export async function loadCalendar(context, user, { from, to }) {
   });
   return {
     events: serializeEvents(facts.events, user.language),
-    deadlines: [],
+    deadlines: buildDeadlines(facts, user).filter(
+      ({ dueAt }) => from <= new Date(dueAt) && new Date(dueAt) < to
+    ),
     holidays: facts.holidays
       .map((holiday) => ({ ...holiday, name: localizeText(holiday.name, user.language) }))
       .sort((a, b) => a.startDate.localeCompare(b.startDate)),

@@ -1,4 +1,5 @@
-import { addDaysToKey, getWeekdayIndex, MINUTE_MS, resolveWallClock } from '@larkway/domain/time';
+import { listDayKeys } from '@larkway/domain/calendarDays';
+import { getWeekdayIndex, MINUTE_MS, resolveWallClock } from '@larkway/domain/time';
 import { getCourseKey } from '../college/file/apply.js';
 
 export const buildHolidayRows = (file) =>
@@ -10,11 +11,7 @@ export const buildHolidayRows = (file) =>
   }));
 
 function listTeachingDays(term, holidayRows) {
-  const dayKeys = [];
-  for (let dayKey = term.start; dayKey <= term.end; dayKey = addDaysToKey(dayKey, 1)) {
-    dayKeys.push(dayKey);
-  }
-  return dayKeys.filter(
+  return listDayKeys(term.start, term.end).filter(
     (dayKey) =>
       !holidayRows.some(({ startDate, endDate }) => startDate <= dayKey && dayKey <= endDate)
   );

@@ -51,11 +51,23 @@ async function insertEvents(transaction, userId, rows) {
 export const createEvent = (transaction, userId, fields) =>
   insertEvents(transaction, userId, [toColumns(fields)]);
 
+const getPeriodKey = ({ startAt, endAt }) => `${startAt.getTime()}/${endAt.getTime()}`;
+
+/** Skips a period that already has an event of this title, so that copying twice adds no duplicate. */
 export async function copyEvent(transaction, userId, eventId, periods) {
+  await lockUser(transaction, userId);
   const [event] = await listOwnEvents(transaction, userId, [eventId]);
   const { title, note } = requireFound(event);
-  const rows = periods.map((period) => ({ ...period, title, note }));
-  return insertEvents(transaction, userId, rows);
+  const existingCopies = await transaction.db
+    .select()
+    .from(events)
+    .where(and(eq(events.ownerId, userId), eq(events.title, title)));
+  const rowsByPeriod = new Map(
+    periods.map((period) => [getPeriodKey(period), { ...period, title, note }])
+  );
+  for (const copy of existingCopies) rowsByPeriod.delete(getPeriodKey(copy));
+  if (rowsByPeriod.size === 0) return { eventIds: [] };
+  return insertEvents(transaction, userId, [...rowsByPeriod.values()]);
 }
 
 export function updateEvent(context, userId, eventId, changes) {

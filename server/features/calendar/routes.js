@@ -7,6 +7,7 @@ import {
 import { requireFound } from '../../platform/errors.js';
 import { allowAnyone, allowSignedIn } from '../../platform/http/access.js';
 import { acceptBody, acceptQuery } from '../../platform/http/input.js';
+import { declareResponseType } from '../../platform/http/routeTable.js';
 import { acceptIdempotencyKey, runIdempotently } from '../idempotency/service.js';
 import { loadCalendar, resolveRange } from './calendar.js';
 import { findVisibleEvent, serializeEvent, serializeEvents } from './facts.js';
@@ -79,10 +80,15 @@ function registerFeedRoutes(router, context) {
     await revokeFeed(context, req.user.id);
     res.status(204).end();
   });
-  router.get('/calendar/feeds/:token/larkway.ics', allowAnyone(), async (req, res) => {
-    const body = await renderFeed(context, req.params.token);
-    res.type('text/calendar').send(body);
-  });
+  router.get(
+    '/calendar/feeds/:token/larkway.ics',
+    allowAnyone(),
+    declareResponseType('text/calendar'),
+    async (req, res) => {
+      const body = await renderFeed(context, req.params.token);
+      res.type('text/calendar').send(body);
+    }
+  );
 }
 
 export function registerRoutes(router, context) {

@@ -25,9 +25,11 @@ export function AgendaRow({
         <View style={styles.content}>
           <View style={styles.times}>
             <Text variant="captionStrong">{time}</Text>
-            <Text variant="caption" color="muted">
-              {secondaryTime}
-            </Text>
+            {secondaryTime && (
+              <Text variant="caption" color="muted">
+                {secondaryTime}
+              </Text>
+            )}
           </View>
           <View style={[styles.bar, { backgroundColor: colors[tone] }]} />
           <View style={styles.details}>

@@ -2,20 +2,20 @@ import { getDayKey, toEpochMs } from '@larkway/domain/time';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useNow } from '../../hooks/useNow.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { StatusChip } from '../Feedback/StatusChip.jsx';
 import { AgendaRow } from './AgendaRow.jsx';
-import { describeEvent, KIND_TONES } from './eventPresentation.js';
+import { describeEvent, getEventTone } from './eventPresentation.js';
 import { JoinButton } from './JoinButton.jsx';
+import { useClockSelector } from './useClockSelector.js';
 
 /** Opens the event's details. With `dayKey`, a start or end on another day shows as that date. */
 export function EventRow({ event, dayKey, isOverlapping = false, hasDivider = false }) {
   const { t } = useTranslation();
   const { timeZone, formatTime, formatDate } = useFormatter();
   const openLink = useOpenLink();
-  const now = useNow();
+  const subtitle = useClockSelector((now) => describeEvent(event, now, t));
   const isCancelled = Boolean(event.cancelledAt);
   const isOnDay = (epochMs) => !dayKey || getDayKey(epochMs, timeZone) === dayKey;
 
@@ -27,9 +27,9 @@ export function EventRow({ event, dayKey, isOverlapping = false, hasDivider = fa
           ? formatTime(event.endAt)
           : formatDate(event.endAt, 'short')
       }
-      tone={isCancelled ? 'muted' : KIND_TONES[event.kind]}
+      tone={getEventTone(event)}
       title={event.title}
-      subtitle={describeEvent(event, now, t)}
+      subtitle={subtitle}
       isStruck={isCancelled}
       mark={
         (isCancelled && <StatusChip tone="danger" label={t('screens.calendar.cancelled')} />) ||

@@ -1,15 +1,14 @@
+import { getDayOfMonth } from '@larkway/domain/calendarGrid';
 import { getJoinState } from '@larkway/domain/events';
-import { HOUR_MS, MINUTE_MS, toEpochMs } from '@larkway/domain/time';
+import { getDayKey, HOUR_MS, MINUTE_MS, toEpochMs } from '@larkway/domain/time';
 
-/** The theme tone of each event kind, and of the other entries of a day. */
-export const KIND_TONES = {
-  class: 'primary',
-  live: 'info',
-  orientation: 'success',
-  personal: 'personal',
-  deadline: 'warning',
-  holiday: 'muted',
-};
+const KIND_TONES = { class: 'primary', live: 'info', orientation: 'success', personal: 'personal' };
+export const DEADLINE_TONE = 'warning';
+
+export const getEventTone = (event) => (event.cancelledAt ? 'muted' : KIND_TONES[event.kind]);
+
+/** Returns the text of an event where there is room for one word. */
+export const getShortTitle = (event) => (event.kind === 'class' ? event.courseCode : event.title);
 
 function describeTiming(event, now, t) {
   const waitMs = toEpochMs(event.startAt) - now;
@@ -24,3 +23,32 @@ export function describeEvent(event, now, t) {
   const kindLabel = event.kind !== 'class' && t(`screens.calendar.kinds.${event.kind}`);
   return [kindLabel, event.courseCode, describeTiming(event, now, t)].filter(Boolean).join(' · ');
 }
+
+/** Returns "2:00 PM – 3:15 PM". A start or end that is not on `dayKey` also gets its date. */
+export function formatPeriod({ startAt, endAt }, dayKey, { timeZone, formatDate, formatTime }) {
+  const formatBound = (instant) =>
+    getDayKey(instant, timeZone) === dayKey
+      ? formatTime(instant)
+      : `${formatDate(instant, 'short')}, ${formatTime(instant)}`;
+  return `${formatBound(startAt)} – ${formatBound(endAt)}`;
+}
+
+/** Returns phrases such as ["3 events", "1 deadline"]. `day` is undefined until it has loaded. */
+export function listDayCounts(day, t) {
+  if (!day) return [t('screens.calendar.notLoaded')];
+  const phrases = [
+    day.events.length > 0 && t('screens.calendar.eventCount', { count: day.events.length }),
+    day.deadlines.length > 0 &&
+      t('screens.calendar.deadlineCount', { count: day.deadlines.length }),
+    ...day.holidays.map((holiday) => holiday.name),
+  ].filter(Boolean);
+  return phrases.length > 0 ? phrases : [t('screens.calendar.nothingPlanned')];
+}
+
+/** Returns "Tuesday 12 January". */
+export const formatSpokenDate = (dayKey, t, { formatDayKey }) =>
+  t('screens.calendar.spokenDate', {
+    weekday: formatDayKey(dayKey, 'weekday'),
+    day: getDayOfMonth(dayKey),
+    month: formatDayKey(dayKey, 'month'),
+  });

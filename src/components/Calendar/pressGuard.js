@@ -1,12 +1,28 @@
-import { createContext, use } from 'react';
+import { createContext, use, useCallback } from 'react';
 
-/** Holds a shared value that is true while the current touch is a drag, or has caught a moving view. */
+const BLOCK_DURATION_MS = 200;
+
+/** Holds a shared value: the epoch milliseconds until which presses are ignored. */
 export const PressGuardContext = createContext(null);
 
-/** Returns `onPress` wrapped so that it ignores the end of a drag. */
+/** Call it as a drag, or a touch that caught a moving view, ends. */
+export function blockPresses(pressGuard) {
+  'worklet';
+  pressGuard.set(Date.now() + BLOCK_DURATION_MS);
+}
+
+export function allowPresses(pressGuard) {
+  'worklet';
+  pressGuard.set(0);
+}
+
+/** Returns `onPress` wrapped so that the release of a drag does not call it. */
 export function useGuardedPress(onPress) {
-  const isPressBlocked = use(PressGuardContext);
-  return (...args) => {
-    if (!isPressBlocked?.get()) onPress(...args);
-  };
+  const pressGuard = use(PressGuardContext);
+  return useCallback(
+    (...args) => {
+      if (!pressGuard || Date.now() >= pressGuard.get()) onPress(...args);
+    },
+    [pressGuard, onPress]
+  );
 }

@@ -1,0 +1,82 @@
+import {
+  addMonthsToKey,
+  DAYS_PER_WEEK,
+  getDefaultDayKey,
+  getFirstDayKey,
+  getMonthKey,
+  getYear,
+  MONTHS_PER_YEAR,
+} from '@larkway/domain/calendarGrid';
+import { addDaysToKey } from '@larkway/domain/time';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { capitalizeText } from '../../utils/format.js';
+import { Button } from '../Controls/Button.jsx';
+import { BottomSheet } from '../Dialogs/BottomSheet.jsx';
+import { PeriodStepper } from './PeriodStepper.jsx';
+
+/** Jumps to any month. In the week view it also steps by week, for those who cannot swipe. */
+export function MonthPickerSheet({ selectedDayKey, today, viewMode, onSelectDay, onClose }) {
+  const { t } = useTranslation();
+  const { formatDayKey } = useFormatter();
+  const openLink = useOpenLink();
+  const [year, setYear] = useState(getYear(selectedDayKey));
+  const monthKeys = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
+    addMonthsToKey(`${year}-01`, index)
+  );
+
+  function getVariant(monthKey) {
+    if (monthKey === getMonthKey(selectedDayKey)) return 'primary';
+    return monthKey === getMonthKey(today) ? 'tonal' : 'text';
+  }
+
+  function selectMonth(monthKey) {
+    onSelectDay(getDefaultDayKey(monthKey, today));
+    onClose();
+  }
+
+  function openFeed() {
+    onClose();
+    openLink('calendar-feed');
+  }
+
+  return (
+    <BottomSheet title={t('screens.calendar.chooseMonth')} onClose={onClose}>
+      <PeriodStepper unit="year" label={year} onStep={(step) => setYear(year + step)} />
+      <View style={styles.months}>
+        {monthKeys.map((monthKey) => (
+          <Button
+            key={monthKey}
+            variant={getVariant(monthKey)}
+            label={capitalizeText(formatDayKey(getFirstDayKey(monthKey), 'monthShort'))}
+            aria-label={formatDayKey(getFirstDayKey(monthKey), 'monthYear')}
+            onPress={() => selectMonth(monthKey)}
+            style={styles.month}
+          />
+        ))}
+      </View>
+      {viewMode === 'week' && (
+        <PeriodStepper
+          unit="week"
+          label={t('screens.calendar.weekOf', { date: formatDayKey(selectedDayKey, 'monthDay') })}
+          onStep={(step) => onSelectDay(addDaysToKey(selectedDayKey, step * DAYS_PER_WEEK))}
+        />
+      )}
+      <Button
+        variant="outlined"
+        icon="calendar-export"
+        label={t('screens.calendarFeed.open')}
+        onPress={openFeed}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  month: { flexGrow: 1, flexBasis: '30%' },
+});

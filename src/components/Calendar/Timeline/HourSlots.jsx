@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { SPACING } from '../../../constants/theme.js';
+import { useTranslation } from '../../../hooks/useTranslation.js';
+import { Text } from '../../Theme/Text.jsx';
+import { useGuardedPress } from '../pressGuard.js';
+import { useHourLabels } from './useHourLabels.js';
+
+/** The hours from `firstHour` to midnight. Pressing one starts a new event at that hour. */
+export const HourSlots = memo(function HourSlots({ dayKey, firstHour, hourHeight, labelWidth }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hourLabels = useHourLabels();
+  const addEvent = useGuardedPress((hour) => navigation.navigate('event-form', { dayKey, hour }));
+
+  return hourLabels.slice(firstHour).map((label, index) => (
+    <Pressable
+      key={label}
+      role="button"
+      aria-label={t('screens.calendar.addEventAt', { time: label })}
+      onPress={() => addEvent(firstHour + index)}
+      style={({ pressed }) => [
+        styles.slot,
+        { height: hourHeight },
+        pressed && { backgroundColor: colors.mutedTint },
+      ]}
+    >
+      <Text
+        variant="caption"
+        color="muted"
+        align="right"
+        style={[styles.label, { width: labelWidth }]}
+      >
+        {label}
+      </Text>
+      <View style={[styles.line, { backgroundColor: colors.divider }]} />
+    </Pressable>
+  ));
+});
+
+const styles = StyleSheet.create({
+  slot: { flexDirection: 'row' },
+  label: { marginTop: -9, paddingRight: SPACING.sm, fontSize: 12 },
+  line: { flex: 1, height: 1 },
+});

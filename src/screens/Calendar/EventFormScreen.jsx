@@ -1,0 +1,62 @@
+import { getDayKey } from '@larkway/domain/time';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { PeriodFields } from '../../components/Calendar/Event/PeriodFields.jsx';
+import { useEventForm } from '../../components/Calendar/Event/useEventForm.js';
+import { Button } from '../../components/Controls/Button.jsx';
+import { UnsavedChangesGuard } from '../../components/Dialogs/UnsavedChangesGuard.jsx';
+import { Banner } from '../../components/Feedback/Banner.jsx';
+import { InlineError } from '../../components/Feedback/InlineError.jsx';
+import { FormField } from '../../components/Forms/FormField.jsx';
+import { Card } from '../../components/Layout/Card.jsx';
+import { Screen } from '../../components/Layout/Screen.jsx';
+import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { setSelection } from '../../store/calendar/view.js';
+import { selectIsOnline } from '../../store/connection.js';
+
+export function EventFormScreen({ route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { timeZone } = useFormatter();
+  const today = useToday();
+  const isOnline = useSelector(selectIsOnline);
+  const [isSaved, setIsSaved] = useState(false);
+
+  const form = useEventForm(route.params, (event) => {
+    dispatch(setSelection({ dayKey: getDayKey(event.startAt, timeZone), today }));
+    setIsSaved(true);
+  });
+
+  return (
+    <Screen
+      title={t(route.params.event ? 'screens.eventForm.editTitle' : 'screens.eventForm.newTitle')}
+      footer={
+        <>
+          <InlineError error={form.error} />
+          <Button label={t('actions.save')} isPending={form.isPending} onPress={form.submit} />
+        </>
+      }
+    >
+      <ScrollContent>
+        {!isOnline && <Banner icon="cloud-off-outline" message={t('screens.eventForm.offline')} />}
+        <Card isPadded>
+          <FormField form={form} name="title" label={t('screens.eventForm.name')} />
+          <PeriodFields form={form} />
+          <FormField
+            form={form}
+            name="note"
+            multiline
+            numberOfLines={4}
+            label={t('screens.event.note')}
+            hint={t('screens.eventForm.noteHint')}
+            onSubmitEditing={undefined}
+          />
+        </Card>
+      </ScrollContent>
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { ChangeSessionButton } from '../../components/Calendar/Event/ChangeSessionButton.jsx';
+import { EventDetails } from '../../components/Calendar/Event/EventDetails.jsx';
+import { JoinCountdown } from '../../components/Calendar/Event/JoinCountdown.jsx';
+import { PersonalEventActions } from '../../components/Calendar/Event/PersonalEventActions.jsx';
+import { QueryView } from '../../components/Feedback/QueryView.jsx';
+import { Screen } from '../../components/Layout/Screen.jsx';
+import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useGetEventQuery } from '../../store/calendar/events.js';
+
+export function EventScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useGetEventQuery(route.params.eventId);
+  const hasRoom = Boolean(query.data?.liveRoomId) && query.error?.code !== 'not_found';
+
+  return (
+    <Screen
+      title={t('screens.event.title')}
+      footer={hasRoom && <JoinCountdown event={query.data} />}
+    >
+      <QueryView query={query}>
+        {(event) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <EventDetails event={event} />
+            <ChangeSessionButton event={event} />
+            {event.kind === 'personal' && <PersonalEventActions event={event} />}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
