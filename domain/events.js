@@ -37,9 +37,11 @@ export const doEventsOverlap = (a, b) =>
   toEpochMs(a.startAt) < toEpochMs(b.endAt) &&
   toEpochMs(b.startAt) < toEpochMs(a.endAt);
 
-/** Lists the college's events among `events` that overlap `period`, a `{ startAt, endAt }`. */
+/** Lists the college's events among `events` that overlap `period`, a `{ id, startAt, endAt }`. */
 export const listClassConflicts = (period, events) =>
-  events.filter((event) => event.kind !== 'personal' && doEventsOverlap(period, event));
+  events.filter(
+    (event) => event.kind !== 'personal' && event.id !== period.id && doEventsOverlap(period, event)
+  );
 
 /** Returns the validation code for `endAt`, or null if the period is valid. */
 export function getPeriodError({ startAt, endAt }) {

@@ -6,7 +6,7 @@ import { DateTimeField } from '../../Forms/DateTimeField.jsx';
 import { ConflictBanner } from './ConflictBanner.jsx';
 
 /** Edits the form's `startAt` and `endAt`. Moving the start of a valid period keeps its duration. */
-export function PeriodFields({ form }) {
+export function PeriodFields({ form, eventId }) {
   const { t, translateFieldError } = useTranslation();
   const start = useController({ control: form.control, name: 'startAt' });
   const end = useController({ control: form.control, name: 'endAt' });
@@ -37,7 +37,7 @@ export function PeriodFields({ form }) {
         errorMessage={getErrorMessage(end)}
         onChange={(endAt) => updatePeriod({ ...period, endAt })}
       />
-      <ConflictBanner period={period} />
+      <ConflictBanner period={{ ...period, id: eventId }} />
     </>
   );
 }
