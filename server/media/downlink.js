@@ -7,6 +7,7 @@ const CONGESTED_ESTIMATE_RATIO = 0.7;
 const CONGESTED_LOSS_RATIO = 0.15;
 const MIN_LOSS_SAMPLE_PACKETS = 100;
 const CONGESTED_QUEUE_DELAY_MS = 200;
+const DRAINING_DELAY_RATIO = 0.9;
 const ROUND_TRIP_HISTORY_LENGTH = 30;
 const TARGET_UTILIZATION = 0.8;
 // Reports describe the previous load until the link's queue has drained.
@@ -52,8 +53,13 @@ export function createDownlink() {
     const roundTripMs = Math.min(...roundTripSample);
     roundTripSample = [];
     roundTripHistory = [...roundTripHistory, roundTripMs].slice(-ROUND_TRIP_HISTORY_LENGTH);
-    const isDraining = roundTripMs < roundTripHistory.at(-2);
-    if (!isDraining && roundTripMs - Math.min(...roundTripHistory) > CONGESTED_QUEUE_DELAY_MS) {
+    const baseMs = Math.min(...roundTripHistory);
+    const delayMs = roundTripMs - baseMs;
+    const previousDelayMs = (roundTripHistory.at(-2) ?? baseMs) - baseMs;
+    // Neither a single spike nor a queue that is draining counts.
+    const isSustained = previousDelayMs > CONGESTED_QUEUE_DELAY_MS / 2;
+    const isDraining = delayMs < previousDelayMs * DRAINING_DELAY_RATIO;
+    if (delayMs > CONGESTED_QUEUE_DELAY_MS && isSustained && !isDraining) {
       decreaseLimit(TARGET_UTILIZATION, now);
     }
   }

@@ -25,14 +25,7 @@ export function createForwarder({ createTransport, getTime, onEvent }) {
 
     /** Returns the SDP offer. */
     join({ liveRoomId, socketId, connectionId }) {
-      const room = getRoom(liveRoomId);
-      const peer = room.addPeer({ socketId, connectionId });
-      try {
-        return peer.createOffer();
-      } catch (error) {
-        room.removePeer(connectionId);
-        throw error;
-      }
+      return getRoom(liveRoomId).addPeer({ socketId, connectionId }).createOffer();
     },
 
     answer({ liveRoomId, connectionId, sdp }) {

@@ -17,7 +17,7 @@ function startProcess({ endpoint, logger, onEvent, onExit }) {
     if (event) {
       onEvent(event);
     } else if (failure) {
-      logger.error({ failure, ...endpoint }, 'Media command failed');
+      logger.error({ failure }, 'Media command failed');
       requests.rejectRequest(response.requestId);
     } else {
       requests.settleRequest(response);
@@ -28,7 +28,7 @@ function startProcess({ endpoint, logger, onEvent, onExit }) {
     child.once('exit', (exitCode, signal) => resolve({ exitCode, signal }));
     child.on('error', (error) => resolve({ error }));
   }).then((cause) => {
-    if (!isStopping) logger.warn(cause, 'Media process exited');
+    if (!isStopping) logger.warn({ ...cause, ...endpoint }, 'Media process exited');
     requests.rejectAll();
     onExit();
   });

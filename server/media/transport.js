@@ -43,7 +43,7 @@ export function createTransport(endpoint, { onOpen, onPacket, onClose }) {
   return {
     close,
 
-    /** Binds the UDP port if no other transport has, and throws if it is taken. */
+    /** Binds the UDP port. If another program has it, the library aborts the process. */
     createOffer() {
       connection.setLocalDescription('offer');
       return buildOffer(parseCredentials(connection.localDescription().sdp), endpoint);
