@@ -1,46 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme.js';
-import { useTranslation } from '../../hooks/useTranslation.js';
-import { contentStyles } from '../Layout/contentStyles.js';
 import { Text } from '../Theme/Text.jsx';
 
 export function FunnelRow({ label, count, maxCount, onPress }) {
   const { colors } = useTheme();
-  const { t } = useTranslation();
+  const barStyle = { width: `${(100 * count) / maxCount}%`, backgroundColor: colors.primary };
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={`${label}: ${t('screens.applicants.total', { count })}`}
-      onPress={onPress}
-    >
+    <TouchableRipple role="button" onPress={onPress}>
       <View style={styles.row}>
-        <View style={styles.labels}>
-          <Text style={contentStyles.fill}>{label}</Text>
-          <Text variant="bodyStrong">{count}</Text>
-        </View>
-        <View style={[styles.bar, { backgroundColor: colors.background }]}>
-          {count > 0 && (
-            <View
-              style={[
-                styles.bar,
-                { width: `${(100 * count) / maxCount}%`, backgroundColor: colors.primary },
-              ]}
-            />
-          )}
-        </View>
+        <Text style={styles.label}>{label}</Text>
+        <View style={styles.track}>{count > 0 && <View style={[styles.bar, barStyle]} />}</View>
+        <Text variant="bodyStrong" align="right" style={styles.count}>
+          {count}
+        </Text>
       </View>
     </TouchableRipple>
   );
 }
 
+// The track has a fixed width and wraps below a long label, so that all bars keep one scale.
 const styles = StyleSheet.create({
   row: {
-    gap: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
   },
-  labels: { flexDirection: 'row', gap: SPACING.sm },
-  bar: { minWidth: SPACING.sm, height: SPACING.md, borderRadius: SPACING.xs },
+  label: { minWidth: '36%', paddingRight: SPACING.xs },
+  track: { width: '48%' },
+  bar: { minWidth: SPACING.xs, height: SPACING.lg, borderRadius: SPACING.xs },
+  count: { flexGrow: 1 },
 });

@@ -46,8 +46,7 @@ export function SessionsScreen({ navigation }) {
       actions={
         <IconButton
           icon="plus"
-          color="primary"
-          background="primaryTint"
+
           label={t('screens.sessions.add')}
           onPress={addSession}
         />
