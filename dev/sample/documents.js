@@ -31,7 +31,7 @@ const ACCEPTANCE = { status: 'accepted' };
 const CUT_OFF_REJECTION = {
   status: 'rejected',
   rejectCode: 'cut_off',
-  rejectReason: 'The back is cut off. Please show all four corners.',
+  rejectReason: 'It is the back of the card.',
   rejectedPages: [2],
 };
 

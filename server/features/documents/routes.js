@@ -1,6 +1,14 @@
-import { uploadFieldsSchema } from '@larkway/domain/documentFiles';
+import {
+  JPEG_TYPE,
+  MAX_PHOTO_COUNT,
+  PDF_TYPE,
+  PNG_TYPE,
+  uploadFieldsSchema,
+} from '@larkway/domain/documentFiles';
 import { LEARNER_ROLES } from '@larkway/domain/roles';
+import { z } from 'zod';
 import { allowRoles, allowSignedIn } from '../../platform/http/access.js';
+import { declareResponseType } from '../../platform/http/routeTable.js';
 import { acceptIdempotencyKey } from '../idempotency/service.js';
 import { listChecklistItems } from './checklist.js';
 import { sendDocumentFile, sendPage, sendThumbnail } from './downloads.js';
@@ -17,7 +25,9 @@ export function registerRoutes(router, context) {
 
   const handleUpload = async (req, res) =>
     res.status(201).json(serializeDocument(await uploadDocument(context, req)));
-  handleUpload.declaration = { multipartSchema: uploadFieldsSchema, fileField: 'file' };
+  handleUpload.declaration = {
+    multipartSchema: uploadFieldsSchema.extend({ file: z.array(z.file()).max(MAX_PHOTO_COUNT) }),
+  };
   router.post('/documents', allowLearners, acceptIdempotencyKey(), handleUpload);
 
   router.delete('/documents/:id', allowLearners, async (req, res) => {
@@ -30,13 +40,22 @@ export function registerRoutes(router, context) {
     res.json({ items: versions.map(serializeDocument), next: null });
   });
 
-  router.get('/documents/:id/file', allowSignedIn(), (req, res) =>
-    sendDocumentFile(context, req, res)
+  router.get(
+    '/documents/:id/file',
+    allowSignedIn(),
+    declareResponseType(PDF_TYPE, JPEG_TYPE, PNG_TYPE),
+    (req, res) => sendDocumentFile(context, req, res)
   );
-  router.get('/documents/:id/thumbnail', allowSignedIn(), (req, res) =>
-    sendThumbnail(context, req, res)
+  router.get(
+    '/documents/:id/thumbnail',
+    allowSignedIn(),
+    declareResponseType(JPEG_TYPE),
+    (req, res) => sendThumbnail(context, req, res)
   );
-  router.get('/documents/:id/pages/:pageNumber', allowSignedIn(), (req, res) =>
-    sendPage(context, req, res)
+  router.get(
+    '/documents/:id/pages/:pageNumber',
+    allowSignedIn(),
+    declareResponseType(JPEG_TYPE),
+    (req, res) => sendPage(context, req, res)
   );
 }

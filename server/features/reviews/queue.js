@@ -2,9 +2,9 @@ import { queueFilterSchema } from '@larkway/domain/documents';
 import { localizeText } from '@larkway/domain/languages';
 import { idSchema, instantSchema } from '@larkway/domain/validation';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { definePreparedQuery } from '../../platform/database/queries.js';
 import { ApiError } from '../../platform/errors.js';
+import { buildPage, createCursorSchema } from '../../platform/paging.js';
 import { users } from '../accounts/tables.js';
 import { matchUserName } from '../accounts/users.js';
 import { documentRequirements } from '../college/tables.js';
@@ -14,12 +14,9 @@ import { holderColumns, holders, matchLeaseHolder, serializeHolder } from './hol
 
 const PAGE_SIZE = 20;
 
-const cursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([instantSchema, idSchema]));
-
-export const queueQuerySchema = queueFilterSchema.extend({ cursor: cursorSchema.optional() });
+export const queueQuerySchema = queueFilterSchema.extend({
+  cursor: createCursorSchema(instantSchema, idSchema),
+});
 
 const matchQueue = ({ q, type, programId, resent, cursor }) =>
   and(
@@ -63,13 +60,15 @@ export async function listQueue(context, query, language) {
   const rows = await (Object.values(query).some(Boolean)
     ? buildQueueQuery(context.db, matchQueue(query), now, PAGE_SIZE + 1)
     : selectFirstPage(context, { now }));
-  const items = rows.slice(0, PAGE_SIZE).map((row) => ({
-    ...row,
-    label: localizeText(row.label, language),
-    holder: serializeHolder(row.holder),
-  }));
-  const lastItem = rows.length > PAGE_SIZE ? items.at(-1) : null;
-  return { items, next: lastItem && `${lastItem.uploadedAt.toISOString()}_${lastItem.id}` };
+  return buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getSortKey: (row) => [row.uploadedAt, row.id],
+    serializeRow: (row) => ({
+      ...row,
+      label: localizeText(row.label, language),
+      holder: serializeHolder(row.holder),
+    }),
+  });
 }
 
 /** Claims the longest-waiting match of `filters` that no other advisor holds. Returns it, or null. */

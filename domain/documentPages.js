@@ -1,0 +1,50 @@
+import { MAX_DOCUMENT_BYTES, MAX_PHOTO_COUNT, PDF_TYPE, sumSizeBytes } from './documentFiles.js';
+import { listRetakePageNumbers } from './documents.js';
+
+// A page of an unsent document is `{ id, sizeBytes, rotation }`, with `mimeType` and `name` if it is
+// a file on the phone, or `carriedPage` and `needsRetake` if it comes from an earlier version.
+
+export const isPdfPage = (page) => page.mimeType === PDF_TYPE;
+
+export const getNextRotation = (rotation) => (rotation + 90) % 360;
+
+/** Returns the pages that a correction of `document` starts with. Empty means start afresh. */
+export function listCarriedPages(document) {
+  const retakeNumbers = listRetakePageNumbers(document);
+  const isPartlyUsable = retakeNumbers.length > 0 || document?.rejectCode === 'pages_missing';
+  if (!isPartlyUsable || !document.photos || retakeNumbers.length === document.photos.length) {
+    return [];
+  }
+  return document.photos.map(({ sizeBytes }, index) => ({
+    id: `carried-${index + 1}`,
+    carriedPage: index + 1,
+    needsRetake: retakeNumbers.includes(index + 1),
+    sizeBytes,
+    rotation: 0,
+  }));
+}
+
+const isReplaced = (page, replacedPageId) =>
+  replacedPageId ? page.id === replacedPageId : page.needsRetake;
+
+/** Returns how many photos `mergePages` can take. */
+export const countFreeSlots = (pages, replacedPageId) =>
+  replacedPageId ? 1 : MAX_PHOTO_COUNT - pages.filter((page) => !page.needsRetake).length;
+
+/**
+ * Puts `newPages` in place of the page `replacedPageId`, or else of the pages that need a retake, and
+ * appends the rest. A PDF replaces carried pages, but never unsent ones. Returns `{ pages }` or
+ * `{ errorCode }`.
+ */
+export function mergePages(pages, newPages, replacedPageId) {
+  const remainingPages = [...newPages];
+  const keptPages = pages
+    .map((page) => (isReplaced(page, replacedPageId) && remainingPages.shift()) || page)
+    .filter((page) => !(page.carriedPage && newPages.some(isPdfPage)));
+  const mergedPages = [...keptPages, ...remainingPages];
+  if (mergedPages.length > 1 && mergedPages.some(isPdfPage)) return { errorCode: 'pdf_not_alone' };
+  if (mergedPages.length > MAX_PHOTO_COUNT) return { errorCode: 'too_many_photos' };
+  return { pages: mergedPages };
+}
+
+export const exceedsSizeLimit = (pages) => sumSizeBytes(pages) > MAX_DOCUMENT_BYTES;

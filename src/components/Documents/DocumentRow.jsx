@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useGetDeadlinesQuery } from '../../store/deadlines.js';
+import { cancelUpload } from '../../store/documents/uploadActions.js';
+import { selectUploadFraction } from '../../store/documents/uploads.js';
+import { IconButton } from '../Controls/IconButton.jsx';
+import { ListRow } from '../Layout/ListRow.jsx';
+import { Icon } from '../Theme/Icon.jsx';
+import { Text } from '../Theme/Text.jsx';
+import { getRequirementIcon, STATUS_APPEARANCES } from './appearance.js';
+import { useDocumentTexts } from './useDocumentTexts.js';
+
+/** A checklist item, tinted by its status. While it is sent, its background is the progress bar. */
+export function DocumentRow({ item, onPress, children }) {
+  const { requirement, upload, displayStatus } = item;
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { describeItem, describeUpload } = useDocumentTexts();
+  const sentFraction = useSelector((state) => selectUploadFraction(state, requirement.type));
+  const deadline = useGetDeadlinesQuery().data?.items.find(
+    ({ link }) => link === `documents/${requirement.id}`
+  );
+
+  const { tone, icon } = STATUS_APPEARANCES[displayStatus];
+  const tint = colors[`${tone}Tint`];
+  const isSending = displayStatus === 'sending';
+  const isMissing = displayStatus === 'missing';
+  const percent = Math.round(sentFraction * 100);
+  const details = [
+    !requirement.required && t('screens.documents.optional'),
+    upload ? describeUpload(upload, sentFraction) : describeItem(item, deadline),
+  ];
+
+  return (
+    <View
+      testID={`document-${requirement.type}`}
+      style={[
+        styles.row,
+        { backgroundColor: isSending || isMissing ? colors.surface : tint },
+        isMissing && [styles.missing, { borderColor: colors.muted }],
+      ]}
+    >
+      {isSending && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('documentStatuses.sending')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={[styles.progress, { width: `${percent}%`, backgroundColor: tint }]}
+        />
+      )}
+      <ListRow
+        icon={getRequirementIcon(requirement)}
+        iconColor={isMissing ? 'muted' : tone}
+        iconSize={30}
+        title={requirement.label}
+        titleVariant="subheading"
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={
+          <View style={styles.status}>
+            <Text variant="captionStrong" color={tone} style={styles.statusLabel}>
+              {isSending ? `${percent}%` : t(`documentStatuses.${displayStatus}`)}
+            </Text>
+            {icon && <Icon name={icon} size={20} color={tone} />}
+          </View>
+        }
+        action={
+          isSending && (
+            <IconButton
+              icon="close"
+              color={tone}
+              label={t('screens.documents.cancel')}
+              onPress={() => dispatch(cancelUpload(requirement.type))}
+            />
+          )
+        }
+        onPress={onPress}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 66, justifyContent: 'center', borderRadius: RADIUS.card, overflow: 'hidden' },
+  missing: { borderWidth: 1, borderStyle: 'dashed' },
+  progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  status: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
+  statusLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,80 @@
+import { needsUpload } from '@larkway/domain/documents';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import {
+  useGetApplicantDocumentsQuery,
+  useMarkReceivedMutation,
+} from '../../store/documents/reviews.js';
+import { IconButton } from '../Controls/IconButton.jsx';
+import { ConfirmDialog } from '../Dialogs/ConfirmDialog.jsx';
+import { STATUS_APPEARANCES } from '../Documents/appearance.js';
+import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
+import { QueryView } from '../Feedback/QueryView.jsx';
+import { StatusChip } from '../Feedback/StatusChip.jsx';
+import { Card } from '../Layout/Card.jsx';
+import { ListRow } from '../Layout/ListRow.jsx';
+
+const MISSING_APPEARANCE = { tone: 'muted', icon: 'minus-circle-outline' };
+
+/** One applicant's checklist for an advisor. A row opens its document, where a decision can be reopened. */
+export function ApplicantDocumentsCard({ userId }) {
+  const { t } = useTranslation();
+  const { describeItem } = useDocumentTexts();
+  const navigation = useNavigation();
+  const query = useGetApplicantDocumentsQuery(userId);
+  const [markReceived] = useMarkReceivedMutation();
+  const [receivedRequirement, setReceivedRequirement] = useState(null);
+
+  function renderItem(item) {
+    const { requirement, status, document } = item;
+    const details = [!requirement.required && t('screens.documents.optional'), describeItem(item)];
+    return (
+      <ListRow
+        key={requirement.id}
+        hasDivider
+        title={requirement.label}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={
+          <StatusChip
+            {...(document ? STATUS_APPEARANCES[status] : MISSING_APPEARANCE)}
+            label={t(`documentStatuses.${status}`)}
+          />
+        }
+        action={
+          needsUpload(item) && (
+            <IconButton
+              icon="email-check-outline"
+              color="primary"
+              label={t('screens.review.markReceived', { label: requirement.label })}
+              onPress={() => setReceivedRequirement(requirement)}
+            />
+          )
+        }
+        onPress={
+          document &&
+          (() => navigation.push('review-document', { documentId: document.id, isSingle: true }))
+        }
+      />
+    );
+  }
+
+  return (
+    <Card
+      icon="file-document-outline"
+      title={t('tabs.documents')}
+      subtitle={query.data?.items.length === 0 && t('screens.review.noProgram')}
+    >
+      <QueryView query={query}>{({ items }) => items.map(renderItem)}</QueryView>
+      {receivedRequirement && (
+        <ConfirmDialog
+          title={t('screens.review.markReceived', { label: receivedRequirement.label })}
+          message={t('screens.review.markReceivedMessage')}
+          confirmLabel={t('screens.review.markReceivedConfirm')}
+          onConfirm={() => markReceived({ userId, requirementId: receivedRequirement.id }).unwrap()}
+          onClose={() => setReceivedRequirement(null)}
+        />
+      )}
+    </Card>
+  );
+}

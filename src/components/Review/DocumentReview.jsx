@@ -1,0 +1,128 @@
+import { documentDecisionSchema, isDecided } from '@larkway/domain/documents';
+import { validateInput } from '@larkway/domain/validation';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { getPageSource, useGetFileUriQuery } from '../../store/documents/localFiles.js';
+import { useGetReviewQuery } from '../../store/documents/reviews.js';
+import { useServices } from '../../store/services.js';
+import { Button } from '../Controls/Button.jsx';
+import { InlineError } from '../Feedback/InlineError.jsx';
+import { QueryView } from '../Feedback/QueryView.jsx';
+import { ButtonRow } from '../Layout/ButtonRow.jsx';
+import { Screen } from '../Layout/Screen.jsx';
+import { ClosedReviewFooter } from './ClosedReviewFooter.jsx';
+import { RejectionForm } from './RejectionForm.jsx';
+import { ReviewSubject } from './ReviewSubject.jsx';
+import { useDecision } from './useDecision.js';
+import { useLease } from './useLease.js';
+import { VersionViewer } from './VersionViewer.jsx';
+import { WaitingCount } from './WaitingCount.jsx';
+
+const EMPTY_REJECTION = {
+  status: 'rejected',
+  rejectCode: null,
+  rejectReason: '',
+  rejectedPages: [],
+};
+
+const canDecide = ({ document, holder }, advisorId) =>
+  document.isCurrent && !isDecided(document) && (!holder || holder.id === advisorId);
+
+export function DocumentReview({ documentId, isSingle, onFinished }) {
+  const { t } = useTranslation();
+  const { userId } = useServices();
+  const query = useGetReviewQuery(documentId);
+  const review = query.data;
+  const isOpen = Boolean(review) && canDecide(review, userId);
+  const renewLease = useLease(documentId, isOpen);
+  const decision = useDecision(review, onFinished);
+  const firstPage = useGetFileUriQuery(getPageSource(documentId, 1), { skip: !isOpen });
+  const [rejection, setRejection] = useState(null);
+  const [isReasonMissing, setIsReasonMissing] = useState(false);
+  const scrollRef = useRef(null);
+  const revealForm = () => rejection && scrollRef.current.scrollToEnd({ animated: false });
+
+  function editRejection(editedRejection) {
+    setRejection(editedRejection);
+    setIsReasonMissing(false);
+    renewLease();
+  }
+
+  function submitRejection() {
+    const { fields } = validateInput(documentDecisionSchema, rejection);
+    if (fields) setIsReasonMissing(true);
+    else decision.run(rejection);
+  }
+
+  const decisionButtons = rejection ? (
+    <ButtonRow>
+      <Button variant="outlined" label={t('actions.back')} onPress={() => editRejection(null)} />
+      <Button
+        variant="danger"
+        label={t(isSingle ? 'screens.review.reject' : 'screens.review.rejectAndNext')}
+        isPending={decision.isPending}
+        onPress={submitRejection}
+      />
+    </ButtonRow>
+  ) : (
+    <ButtonRow>
+      <Button
+        variant="outlined"
+        label={t('screens.review.reject')}
+        onPress={() => editRejection(EMPTY_REJECTION)}
+      />
+      <Button
+        icon="check"
+        label={t(isSingle ? 'screens.review.accept' : 'screens.review.acceptAndNext')}
+        // A double tap must not accept the next document unseen.
+        disabled={firstPage.isLoading}
+        isPending={decision.isPending}
+        onPress={() => decision.run({ status: 'accepted' })}
+      />
+    </ButtonRow>
+  );
+
+  const renderFooter = () =>
+    isOpen || decision.isPending ? (
+      <>
+        <InlineError
+          error={decision.error}
+          message={isReasonMissing && t('screens.review.reasonMissing')}
+        />
+        {decisionButtons}
+      </>
+    ) : (
+      <ClosedReviewFooter review={review} onOpenNext={isSingle ? null : onFinished} />
+    );
+
+  return (
+    <Screen title={t('tabs.review')} actions={<WaitingCount />} footer={review && renderFooter()}>
+      <QueryView query={query}>
+        {() => (
+          <ScrollView
+            ref={scrollRef}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            onTouchStart={renewLease}
+            onLayout={revealForm}
+            onContentSizeChange={revealForm}
+          >
+            <ReviewSubject review={review} />
+            <VersionViewer review={review} />
+            {isOpen && rejection && (
+              <RejectionForm
+                document={review.document}
+                rejection={rejection}
+                onChange={editRejection}
+              />
+            )}
+          </ScrollView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

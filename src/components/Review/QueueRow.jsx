@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useServices } from '../../store/services.js';
+import { capitalizeText } from '../../utils/format.js';
+import { Thumbnail } from '../Documents/Thumbnail.jsx';
+import { StatusChip } from '../Feedback/StatusChip.jsx';
+import { Card } from '../Layout/Card.jsx';
+import { contentStyles } from '../Layout/contentStyles.js';
+import { useWaitText } from './useWaitText.js';
+
+const THUMBNAIL_SIZE = { width: 56, height: 64 };
+
+export function QueueRow({ item, onPress }) {
+  const { id, legalName, label, pageCount, uploadedAt, isResent, holder } = item;
+  const { t } = useTranslation();
+  const { userId } = useServices();
+  const waitText = capitalizeText(useWaitText(uploadedAt));
+  const holderKey = holder?.id === userId ? 'screens.review.heldByYou' : 'screens.review.heldBy';
+
+  return (
+    <Card
+      leading={
+        <Thumbnail source={{ documentId: id, resource: 'thumbnail' }} size={THUMBNAIL_SIZE} />
+      }
+      title={legalName ?? t('roles.applicant')}
+      subtitle={`${label} · ${t('pageCount', { count: pageCount })}\n${waitText}`}
+      trailing={
+        (isResent || holder) && (
+          <View style={styles.chips}>
+            {isResent && (
+              <StatusChip tone="info" icon="refresh" label={t('screens.review.resent')} />
+            )}
+            {holder && (
+              <StatusChip tone="warning" icon="eye" label={t(holderKey, { name: holder.name })} />
+            )}
+          </View>
+        )
+      }
+      onPress={onPress}
+      style={[contentStyles.column, styles.row]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: SPACING.sm },
+  chips: { flexShrink: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,76 @@
+import { MAX_REJECT_REASON_LENGTH, REJECT_CODES } from '@larkway/domain/documents';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { ChoiceChip } from '../Controls/ChoiceChip.jsx';
+import { TextField } from '../Forms/TextField.jsx';
+import { contentStyles } from '../Layout/contentStyles.js';
+import { Text } from '../Theme/Text.jsx';
+
+/** Pages can be marked only in a document made from photos, where the others can carry over. */
+export function RejectionForm({ document, rejection, onChange }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { rejectCode, rejectReason, rejectedPages } = rejection;
+  const pageNumbers = (document.photos ?? []).map((_photo, index) => index + 1);
+  const hasPreset = Boolean(rejectCode) && rejectCode !== 'other';
+
+  const togglePage = (pageNumber) =>
+    onChange({
+      ...rejection,
+      rejectedPages: rejectedPages.includes(pageNumber)
+        ? rejectedPages.filter((rejectedPage) => rejectedPage !== pageNumber)
+        : [...rejectedPages, pageNumber],
+    });
+
+  return (
+    <View style={{ backgroundColor: colors.surface }}>
+      <View style={[contentStyles.column, styles.form]}>
+        <Text role="heading" variant="subheading">
+          {t('screens.review.reasonTitle')}
+        </Text>
+        <View role="radiogroup" aria-label={t('screens.review.reasonTitle')} style={styles.chips}>
+          {REJECT_CODES.map((code) => (
+            <ChoiceChip
+              key={code}
+              role="radio"
+              label={t(`rejectLabels.${code}`)}
+              isSelected={code === rejectCode}
+              onPress={() => onChange({ ...rejection, rejectCode: code })}
+            />
+          ))}
+        </View>
+        {pageNumbers.length > 1 && (
+          <View style={styles.chips}>
+            <Text variant="bodyStrong">{t('screens.review.pagesAtFault')}</Text>
+            {pageNumbers.map((pageNumber) => (
+              <ChoiceChip
+                key={pageNumber}
+                label={t('screens.documentPages.page', { pageNumber })}
+                isSelected={rejectedPages.includes(pageNumber)}
+                onPress={() => togglePage(pageNumber)}
+              />
+            ))}
+          </View>
+        )}
+        <TextField
+          multiline
+          label={t('screens.review.note')}
+          hint={
+            hasPreset &&
+            t('screens.review.presetHint', { message: t(`rejectMessages.${rejectCode}`) })
+          }
+          value={rejectReason}
+          maxLength={MAX_REJECT_REASON_LENGTH}
+          onChangeText={(text) => onChange({ ...rejection, rejectReason: text })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { padding: SPACING.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});

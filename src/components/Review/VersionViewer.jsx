@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { IconButton } from '../Controls/IconButton.jsx';
+import { SegmentedControl } from '../Controls/SegmentedControl.jsx';
+import { STATUS_APPEARANCES } from '../Documents/appearance.js';
+import { PageViewer } from '../Documents/PageViewer.jsx';
+import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
+import { Banner } from '../Feedback/Banner.jsx';
+import { Text } from '../Theme/Text.jsx';
+
+/** The document under review, with a switch to the version that was rejected before it. */
+export function VersionViewer({ review: { document, earlierDocument } }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { describeRejection } = useDocumentTexts();
+  const navigation = useNavigation();
+  const [selectedId, setSelectedId] = useState(document.id);
+  const isEarlier = selectedId === earlierDocument?.id;
+  const shownDocument = isEarlier ? earlierDocument : document;
+
+  const openPdfButton = !shownDocument.photos && (
+    <IconButton
+      icon="file-pdf-box"
+      color="onGradient"
+      background="scrim"
+      label={t('screens.review.openPdf')}
+      onPress={() => navigation.navigate('document-viewer', { document: shownDocument })}
+    />
+  );
+
+  return (
+    <View style={[styles.viewer, { backgroundColor: colors.viewer }]}>
+      {earlierDocument && (
+        <View style={styles.versions}>
+          <SegmentedControl
+            label={t('screens.review.versions')}
+            options={[document, earlierDocument].map(({ id, version }) => ({
+              value: id,
+              label: t('screens.review.version', { version }),
+            }))}
+            value={selectedId}
+            onChange={setSelectedId}
+          />
+        </View>
+      )}
+      {shownDocument.fileKey ? (
+        <PageViewer key={shownDocument.id} document={shownDocument} tools={openPdfButton} />
+      ) : (
+        <Text color="onGradient" align="center" style={styles.noFile}>
+          {t('screens.review.noFile')}
+        </Text>
+      )}
+      {isEarlier && (
+        <Banner
+          {...STATUS_APPEARANCES.rejected}
+          message={`${t(`rejectTitles.${earlierDocument.rejectCode}`)}. ${describeRejection(earlierDocument)}`}
+          style={styles.reason}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flexGrow: 1 },
+  versions: { alignItems: 'flex-start', paddingTop: SPACING.xs, paddingHorizontal: SPACING.sm },
+  noFile: { marginVertical: 'auto', padding: SPACING.xl },
+  reason: { borderRadius: 0 },
+});

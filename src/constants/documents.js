@@ -1,0 +1,3 @@
+/** About 175 dpi on a letter page, and under 1 MB as a JPEG, so that ten pages fit one document. */
+export const PHOTO_EDGE_PIXELS = 1920;
+export const PHOTO_QUALITY = 0.8;

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { DocumentPrompt } from '../../components/Documents/DocumentPrompt.jsx';
+import { DocumentRow } from '../../components/Documents/DocumentRow.jsx';
+import { NewDocumentSheet } from '../../components/Documents/NewDocumentSheet.jsx';
+import { ProgressCard } from '../../components/Documents/ProgressCard.jsx';
+import { useChecklist } from '../../components/Documents/useChecklist.js';
+import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
+import { QueryView } from '../../components/Feedback/QueryView.jsx';
+import { Screen } from '../../components/Layout/Screen.jsx';
+import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { SectionTitle } from '../../components/Layout/SectionTitle.jsx';
+import { SPACING } from '../../constants/theme.js';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+
+const SECTIONS = ['needsYou', 'onItsWay', 'done', 'optional'];
+
+export function DocumentsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { query, items } = useChecklist();
+  const [sheetProps, setSheetProps] = useState(null);
+
+  function renderItem(item) {
+    const { requirement, document, displayStatus } = item;
+    const openSheet = () => setSheetProps({ requirement, correctedDocument: document });
+    const openDocument = () => navigation.navigate('document', { requirementId: requirement.id });
+    return (
+      <DocumentRow
+        key={requirement.id}
+        item={item}
+        onPress={displayStatus === 'missing' ? openSheet : openDocument}
+      >
+        <DocumentPrompt item={item} onCorrect={openSheet} />
+      </DocumentRow>
+    );
+  }
+
+  function renderSection(section) {
+    const sectionItems = items.filter((item) => item.section === section);
+    if (sectionItems.length === 0) return [];
+    return [
+      <SectionTitle key={section}>{t(`screens.documents.sections.${section}`)}</SectionTitle>,
+      ...sectionItems.map(renderItem),
+    ];
+  }
+
+  return (
+    <Screen title={t('tabs.documents')} tipName="documents">
+      <QueryView query={query}>
+        {() => (
+          <ScrollContent onRefresh={query.refetch} contentStyle={styles.content}>
+            {items.length > 0 ? (
+              <ProgressCard items={items} />
+            ) : (
+              <EmptyState
+                title={t('screens.documents.emptyTitle')}
+                message={t('screens.documents.emptyMessage')}
+                actionLabel={t('screens.documents.emptyAction')}
+                onAction={() => openLink('application')}
+              />
+            )}
+            {SECTIONS.flatMap(renderSection)}
+          </ScrollContent>
+        )}
+      </QueryView>
+      {sheetProps && <NewDocumentSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.sm } });
