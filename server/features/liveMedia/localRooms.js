@@ -64,15 +64,18 @@ export function startLocalRooms(context, { serverId, listMembers }) {
   }
 
   // The refresh repairs a lost notification, and is also the media process's health check.
+  async function maintainRoom(liveRoomId, isHeld) {
+    const members = isHeld ? await refreshersByRoomId.get(liveRoomId)?.() : [];
+    if (members?.length > 0 || !refreshersByRoomId.delete(liveRoomId)) return;
+    await supervisor.runCommand('route', { liveRoomId, members: [] });
+  }
+
   async function renewRooms() {
-    if (refreshersByRoomId.size === 0) return;
-    const rooms = [...refreshersByRoomId];
-    const heldRoomIds = await renewLeases(context, [...refreshersByRoomId.keys()], serverId);
-    for (const [liveRoomId, refresh] of rooms) {
-      const members = heldRoomIds.includes(liveRoomId) ? await refresh() : [];
-      if (members.length > 0) continue;
-      refreshersByRoomId.delete(liveRoomId);
-      await supervisor.runCommand('route', { liveRoomId, members });
+    const liveRoomIds = [...refreshersByRoomId.keys()];
+    if (liveRoomIds.length === 0) return;
+    const heldRoomIds = await renewLeases(context, liveRoomIds, serverId);
+    for (const liveRoomId of liveRoomIds) {
+      await maintainRoom(liveRoomId, heldRoomIds.includes(liveRoomId)).catch(logLeaseError);
     }
   }
 

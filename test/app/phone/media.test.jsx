@@ -1,5 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices } from 'react-native-webrtc';
 import { createMediaAdapters } from '../../../src/device/phone/media/index.js';
@@ -82,6 +82,18 @@ describe('audio routing on Android', () => {
       outputs: [{ type: 'speaker' }, { type: 'bluetooth' }],
       selectedId: 'BLUETOOTH',
     });
+  });
+
+  test('choosing Bluetooth on Android 12 asks for permission and restarts routing', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
+    const onChange = jest.fn();
+    const routing = media.startAudioRouting(onChange);
+    await waitFor(() => expect(onChange).toHaveBeenCalled());
+    await routing.selectOutput(onChange.mock.lastCall[0].outputs[0].id);
+    routing.stop();
+    expect(InCallManager.start).toHaveBeenCalledTimes(2);
   });
 
   test('stopping ends the call mode and the events', () => {
