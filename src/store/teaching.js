@@ -16,10 +16,6 @@ const teachingApi = api.injectEndpoints({
       ...definePagedQuery(() => ({ url: '/sessions' })),
       providesTags: ['Calendar'],
     }),
-    getHostedSession: build.query({
-      query: (eventId) => `/events/${eventId}`,
-      providesTags: ['Calendar'],
-    }),
     addSession: build.mutation({
       query: ({ idempotencyKey, ...data }) => ({
         method: 'POST',
@@ -46,7 +42,6 @@ export const useGetTeachingOverviewQuery = createOfflineQueryHook(
 export const {
   useGetRosterInfiniteQuery,
   useGetHostedSessionsInfiniteQuery,
-  useGetHostedSessionQuery,
   useAddSessionMutation,
   useMoveSessionMutation,
   useCancelSessionMutation,

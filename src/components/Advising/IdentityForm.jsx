@@ -1,11 +1,12 @@
 import { createIdentitySchema } from '@larkway/domain/advising';
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useToday } from '../../hooks/useNow.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useCorrectIdentityMutation } from '../../store/advising.js';
 import { BirthDateField } from '../Account/BirthDateField.jsx';
 import { Button } from '../Controls/Button.jsx';
+import { UnsavedChangesGuard } from '../Dialogs/UnsavedChangesGuard.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { FormField } from '../Forms/FormField.jsx';
@@ -16,7 +17,7 @@ import { Text } from '../Theme/Text.jsx';
 
 export function IdentityForm({ applicant: { userId, profile } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
   const showToast = useToast();
   const [correctIdentity] = useCorrectIdentityMutation();
   const form = useSchemaForm({
@@ -25,7 +26,7 @@ export function IdentityForm({ applicant: { userId, profile } }) {
     async onSubmit(identity) {
       await correctIdentity({ userId, ...identity }).unwrap();
       showToast({ message: t('screens.applicantIdentity.saved') });
-      navigation.goBack();
+      setIsSaved(true);
     },
   });
 
@@ -52,6 +53,7 @@ export function IdentityForm({ applicant: { userId, profile } }) {
           <BirthDateField form={form} />
         </Card>
       </ScrollContent>
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { createSessionSchema } from '@larkway/domain/teaching';
 import { HOUR_MS } from '@larkway/domain/time';
-import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -9,7 +8,9 @@ import { useNow } from '../../hooks/useNow.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useAddSessionMutation } from '../../store/teaching.js';
+import { PeriodFields } from '../Calendar/Event/PeriodFields.jsx';
 import { Button } from '../Controls/Button.jsx';
+import { UnsavedChangesGuard } from '../Dialogs/UnsavedChangesGuard.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { FormField } from '../Forms/FormField.jsx';
@@ -17,7 +18,6 @@ import { RadioGroup } from '../Forms/RadioGroup.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { Screen } from '../Layout/Screen.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
-import { SessionPeriodFields } from './SessionPeriodFields.jsx';
 
 function getNextHourPeriod(now) {
   const startMs = Math.ceil(now / HOUR_MS) * HOUR_MS;
@@ -35,7 +35,7 @@ const toCourseOption = ({ id, code, title, programName, term }) => ({
 
 export function AddSessionForm({ courses, initialCourseId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
   const showToast = useToast();
   const now = useNow();
   const [addSession] = useAddSessionMutation();
@@ -46,7 +46,7 @@ export function AddSessionForm({ courses, initialCourseId }) {
     async onSubmit(values) {
       await addSession({ ...values, idempotencyKey }).unwrap();
       showToast({ message: t('screens.sessionForm.added') });
-      navigation.goBack();
+      setIsSaved(true);
     },
   });
   const { field: courseField } = useController({ control: form.control, name: 'courseId' });
@@ -74,7 +74,7 @@ export function AddSessionForm({ courses, initialCourseId }) {
             hint={t('screens.sessionForm.titleHint')}
             onSubmitEditing={Keyboard.dismiss}
           />
-          <SessionPeriodFields form={form} />
+          <PeriodFields form={form} />
         </Card>
         <Card isPadded icon="book-open-variant-outline" title={t('screens.sessionForm.course')}>
           <RadioGroup
@@ -85,6 +85,7 @@ export function AddSessionForm({ courses, initialCourseId }) {
           />
         </Card>
       </ScrollContent>
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -1,23 +1,24 @@
 import { createSessionMoveSchema } from '@larkway/domain/teaching';
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useCancelSessionMutation, useMoveSessionMutation } from '../../store/teaching.js';
+import { PeriodFields } from '../Calendar/Event/PeriodFields.jsx';
 import { Button } from '../Controls/Button.jsx';
 import { ConfirmButton } from '../Dialogs/ConfirmButton.jsx';
+import { UnsavedChangesGuard } from '../Dialogs/UnsavedChangesGuard.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { Screen } from '../Layout/Screen.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
-import { SessionPeriodFields } from './SessionPeriodFields.jsx';
 
 export function EditSessionForm({ session: { id, title, courseCode, startAt, endAt } }) {
   const { t } = useTranslation();
   const { formatRelativeDayTime } = useFormatter();
-  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
   const showToast = useToast();
   const now = useNow();
   const [moveSession] = useMoveSessionMutation();
@@ -26,7 +27,7 @@ export function EditSessionForm({ session: { id, title, courseCode, startAt, end
   async function finishRequest(request, message) {
     await request.unwrap();
     showToast({ message });
-    navigation.goBack();
+    setIsSaved(true);
   }
 
   const form = useSchemaForm({
@@ -60,7 +61,7 @@ export function EditSessionForm({ session: { id, title, courseCode, startAt, end
             time: formatRelativeDayTime(startAt, now),
           })}
         >
-          <SessionPeriodFields form={form} />
+          <PeriodFields form={form} eventId={id} />
         </Card>
         <ConfirmButton
           variant="textDanger"
@@ -76,6 +77,7 @@ export function EditSessionForm({ session: { id, title, courseCode, startAt, end
           onConfirm={() => finishRequest(cancelSession(id), t('screens.sessionForm.cancelled'))}
         />
       </ScrollContent>
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { ApplicantDeadlinesCard } from '../../components/Deadlines/ApplicantDead
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { ApplicantDocumentsCard } from '../../components/Review/ApplicantDocumentsCard.jsx';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetApplicantQuery } from '../../store/advising.js';
@@ -43,6 +44,7 @@ export function ApplicantScreen({ route }) {
             {application && <ApplicantApplicationCard application={application} />}
             {application?.program && (
               <>
+                <ApplicantDocumentsCard userId={userId} />
                 <ApplicantAidCard userId={userId} />
                 <ApplicantDeadlinesCard userId={userId} />
               </>
