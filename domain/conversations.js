@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, instantSchema } from './validation.js';
+import { createTextSchema, idSchema } from './validation.js';
 
 export const CONVERSATION_TYPES = ['direct', 'group'];
 /** Includes the group's creator. */
@@ -25,19 +25,6 @@ export const newConversationSchema = z
 
 export const searchQuerySchema = z.strictObject({
   q: createTextSchema(MAX_SEARCH_LENGTH).default(''),
-});
-
-/** The query of a list ordered by an instant and an id. Its cursor is `<instant>_<id>`. */
-export const instantPageSchema = z.strictObject({
-  cursor: z
-    .string()
-    .transform((cursor) => cursor.split('_'))
-    .pipe(z.tuple([instantSchema, idSchema]))
-    .optional(),
-});
-
-export const conversationPageSchema = instantPageSchema.extend({
-  filter: z.enum(['all', 'unread']).default('all'),
 });
 
 export const findMember = (conversation, userId) =>

@@ -37,7 +37,10 @@ const DESIGNS = {
   },
 };
 
+export const GIF_SIZE = { width: 300, height: 250 };
+
 export const getGifUrl = (gifId) => `/gifs/${gifId}.gif`;
+export const getGifStillUrl = (gifId) => `/gifs/${gifId}.png`;
 
 /** URLs are relative to the server's address. `stillUrl` is one frame, for Reduce Motion. */
 export const GIFS = Object.entries(DESIGNS).flatMap(([design, texts]) =>
@@ -49,7 +52,7 @@ export const GIFS = Object.entries(DESIGNS).flatMap(([design, texts]) =>
       language,
       title: texts[language],
       url: getGifUrl(id),
-      stillUrl: `/gifs/${id}.png`,
+      stillUrl: getGifStillUrl(id),
     };
   })
 );

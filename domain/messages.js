@@ -9,8 +9,7 @@ export const REPORT_REASONS = ['harassment', 'inappropriate', 'spam', 'safety', 
 
 const MAX_CLIENT_ID_LENGTH = 100;
 
-const sequenceSchema = z.int32().min(0);
-const sequenceParameterSchema = z.string().regex(/^\d+$/).transform(Number).pipe(sequenceSchema);
+export const sequenceSchema = z.int32().min(0);
 
 /** The `body` of a GIF message is the id of a GIF in the catalog. */
 export const newMessageSchema = z
@@ -29,9 +28,6 @@ export const messageDeletionSchema = z.strictObject({ messageId: idSchema });
 
 /** A receipt covers every message of the conversation up to `sequence`. */
 export const receiptSchema = z.strictObject({ conversationId: idSchema, sequence: sequenceSchema });
-
-export const messagePageSchema = z.strictObject({ cursor: sequenceParameterSchema.optional() });
-export const changesQuerySchema = z.strictObject({ after: sequenceParameterSchema.optional() });
 
 export const newReportSchema = z.strictObject({
   messageId: idSchema,

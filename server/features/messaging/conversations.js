@@ -2,9 +2,9 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { defineFactsQuery, selectJsonRecord } from '../../platform/database/facts.js';
 import { definePreparedQuery } from '../../platform/database/queries.js';
 import { requireFound } from '../../platform/errors.js';
+import { buildPage } from '../../platform/paging.js';
 import { isConversationMembership, isOwnMembership } from './access.js';
 import {
-  buildPage,
   getConversationFields,
   getPageLimit,
   selectUnreadCount,
@@ -58,9 +58,9 @@ const PAGE_QUERIES = {
 export async function listConversations(context, userId, { filter, cursor = FIRST_PAGE_CURSOR }) {
   const [cursorInstant, cursorId] = cursor;
   const rows = await PAGE_QUERIES[filter](context, { userId, cursorInstant, cursorId });
-  return buildPage(
-    rows.map(serializeConversation),
-    PAGE_SIZE,
-    ({ lastMessageAt, id }) => `${lastMessageAt}_${id}`
-  );
+  return buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getSortKey: ({ lastMessageAt, id }) => [lastMessageAt, id],
+    serializeRow: serializeConversation,
+  });
 }

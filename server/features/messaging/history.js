@@ -2,15 +2,10 @@ import { MESSAGE_PAGE_SIZE } from '@larkway/domain/messages';
 import { and, desc, eq, exists, gt, lt, lte, sql } from 'drizzle-orm';
 import { defineFactsQuery, selectJsonRecord } from '../../platform/database/facts.js';
 import { requireFound } from '../../platform/errors.js';
+import { buildPage } from '../../platform/paging.js';
 import { isOwnMembership } from './access.js';
 import { conversationFacts } from './conversations.js';
-import {
-  buildPage,
-  getPageLimit,
-  messageFields,
-  serializeConversation,
-  serializeMessage,
-} from './records.js';
+import { getPageLimit, messageFields, serializeConversation, serializeMessage } from './records.js';
 import { conversationMembers, messages } from './tables.js';
 
 const MAX_SEQUENCE = 2 ** 31 - 1;
@@ -37,7 +32,7 @@ const selectMessagePage = defineFactsQuery('message_page', {
           and(eq(conversationMembers.conversationId, conversationIdParameter), isOwnMembership)
         )
     ),
-  rows: defineMessagesFact(lt(messages.sequence, sql.placeholder('cursor')), messages.sequence),
+  rows: defineMessagesFact(lt(messages.sequence, sql.placeholder('before')), messages.sequence),
 });
 
 // One statement reads one snapshot, so the messages agree with the conversation's sequence.
@@ -51,11 +46,16 @@ const selectChanges = defineFactsQuery('conversation_changes', {
 });
 
 const buildMessagePage = (rows) =>
-  buildPage(rows.map(serializeMessage), MESSAGE_PAGE_SIZE, ({ sequence }) => String(sequence));
+  buildPage(rows, {
+    pageSize: MESSAGE_PAGE_SIZE,
+    getSortKey: ({ sequence }) => [sequence],
+    serializeRow: serializeMessage,
+  });
 
-/** Lists the messages before the sequence `cursor`, the newest first. */
-export async function listMessages(context, userId, conversationId, cursor = MAX_SEQUENCE) {
-  const { isMember, rows } = await selectMessagePage(context, { userId, conversationId, cursor });
+/** Lists messages, the newest first, starting at `cursor` or else below the sequence `before`. */
+export async function listMessages(context, userId, conversationId, query) {
+  const before = query.cursor?.[0] ?? query.before ?? MAX_SEQUENCE;
+  const { isMember, rows } = await selectMessagePage(context, { userId, conversationId, before });
   requireFound(isMember);
   return buildMessagePage(rows);
 }

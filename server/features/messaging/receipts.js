@@ -65,6 +65,7 @@ function buildReceiptUpdate(db, watermark, values) {
     });
 }
 
+/** The handler returns `{ change }`: the payload of `receipt:update`, or null for a repeated receipt. */
 function defineReceipt(name, watermark, values) {
   const updateReceipt = definePreparedQuery(name, (db) =>
     buildReceiptUpdate(db, watermark, values)
@@ -73,12 +74,13 @@ function defineReceipt(name, watermark, values) {
     const [change] = await updateReceipt(context, { ...input, userId, now: context.clock.now() });
     if (change) {
       emitChange(context, 'receipt:update', change);
-      return;
+      const { memberIds, ...payload } = change;
+      return { change: payload };
     }
-    // A repeated receipt is accepted without a change.
     const conversation = await getConversation(context, userId, input.conversationId);
     if (input.sequence > conversation.sequence)
       throw createValidationError({ sequence: 'invalid' });
+    return { change: null };
   };
 }
 

@@ -111,9 +111,3 @@ export function serializeConversation(row) {
 
 /** A literal: PostgreSQL plans a prepared query again on every call if its limit is a parameter. */
 export const getPageLimit = (pageSize) => sql`${pageSize + 1}`.inlineParams();
-
-/** Returns `{ items, next }` for `records`, which holds one record more than a page if more follow. */
-export function buildPage(records, pageSize, getCursor) {
-  const items = records.slice(0, pageSize);
-  return { items, next: records.length > pageSize ? getCursor(items.at(-1)) : null };
-}

@@ -2,17 +2,12 @@ import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { ApiError, requireFound } from '../../platform/errors.js';
+import { buildPage } from '../../platform/paging.js';
 import { defineRateLimit } from '../../platform/rateLimits/limits.js';
 import { users } from '../accounts/tables.js';
 import { isOwnConversation } from './access.js';
 import { deleteMessage, invalidateReports } from './deletion.js';
-import {
-  buildPage,
-  getPersonFields,
-  messageFields,
-  serializeMessage,
-  serializePerson,
-} from './records.js';
+import { getPersonFields, messageFields, serializeMessage, serializePerson } from './records.js';
 import { conversations, messages, reports } from './tables.js';
 
 const PAGE_SIZE = 30;
@@ -78,11 +73,11 @@ export async function listReports({ db }, advisorId, { cursor }) {
     .where(and(isOpen, isDecidableBy(advisorId), followsCursor))
     .orderBy(reports.createdAt, reports.id)
     .limit(PAGE_SIZE + 1);
-  return buildPage(
-    rows.map(serializeReport),
-    PAGE_SIZE,
-    ({ createdAt, id }) => `${createdAt.toISOString()}_${id}`
-  );
+  return buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getSortKey: ({ createdAt, id }) => [createdAt, id],
+    serializeRow: serializeReport,
+  });
 }
 
 /** `status` is 'dismissed' or 'removed'. It applies to every open report of the same message. */

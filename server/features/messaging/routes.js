@@ -1,18 +1,11 @@
-import {
-  conversationPageSchema,
-  instantPageSchema,
-  newConversationSchema,
-  searchQuerySchema,
-} from '@larkway/domain/conversations';
-import {
-  changesQuerySchema,
-  messagePageSchema,
-  newReportSchema,
-  reportDecisionSchema,
-} from '@larkway/domain/messages';
+import { newConversationSchema, searchQuerySchema } from '@larkway/domain/conversations';
+import { newReportSchema, reportDecisionSchema, sequenceSchema } from '@larkway/domain/messages';
 import { LEARNER_ROLES } from '@larkway/domain/roles';
+import { idSchema, instantSchema } from '@larkway/domain/validation';
+import { z } from 'zod';
 import { allowRoles, allowSignedIn } from '../../platform/http/access.js';
 import { acceptBody, acceptQuery } from '../../platform/http/input.js';
+import { createCursorSchema } from '../../platform/paging.js';
 import { acceptIdempotencyKey } from '../idempotency/service.js';
 import { blockPerson, listBlockedPeople, unblockPerson } from './blocks.js';
 import { listConversations } from './conversations.js';
@@ -21,6 +14,22 @@ import { listChanges, listMessages } from './history.js';
 import { leaveGroup, startConversation } from './membership.js';
 import { getOwnAdvisorId, searchPeople } from './people.js';
 import { decideReport, listReports, reportMessage } from './reports.js';
+
+const sequenceParameterSchema = z
+  .string()
+  .regex(/^\d+$/)
+  .transform(Number)
+  .pipe(sequenceSchema)
+  .optional();
+const changesQuerySchema = z.strictObject({ after: sequenceParameterSchema });
+const messagePageSchema = z.strictObject({
+  cursor: createCursorSchema(sequenceSchema),
+  before: sequenceParameterSchema,
+});
+const instantPageSchema = z.strictObject({ cursor: createCursorSchema(instantSchema, idSchema) });
+const conversationPageSchema = instantPageSchema.extend({
+  filter: z.enum(['all', 'unread']).default('all'),
+});
 
 function registerConversationRoutes(router, context) {
   router.get('/people', allowSignedIn(), acceptQuery(searchQuerySchema), async (req, res) =>

@@ -13,11 +13,17 @@ export const createChat = () => ({
   knownSequence: 0,
   // Changes that arrived ahead of an earlier one.
   pendingChanges: [],
+  // Counts the changes that can make a page of older messages, still in transit, outdated.
+  historyVersion: 0,
   // The sequence of the newest message that has been on this phone's screen.
   seenSequence: 0,
 });
 
 export const isChatBehind = (chat) => chat.knownSequence > (chat.conversation?.sequence ?? 0);
+
+export const hasUndeliveredMessages = ({ conversation }, userId) =>
+  conversation?.unreadCount > 0 &&
+  conversation.lastMessage.sequence > findMember(conversation, userId).deliveredSequence;
 
 /** Returns the fields that reduce `chat` to its newest page of messages. */
 export const getNewestPage = ({ messages, hasOlderMessages }) => ({
@@ -32,7 +38,9 @@ function applyNewMessage({ conversation, messages }, { message }, userId) {
   messages?.unshift(message);
 }
 
-function applyDeletion({ conversation, messages }, { message }, userId) {
+function applyDeletion(chat, { message }, userId) {
+  const { conversation, messages } = chat;
+  chat.historyVersion += 1;
   const { readSequence } = findMember(conversation, userId);
   if (message.senderId !== userId && message.sequence > readSequence) conversation.unreadCount -= 1;
   if (conversation.lastMessage.id === message.id) conversation.lastMessage = message;

@@ -33,23 +33,28 @@ export const chatsSlice = createSlice({
   initialState: {
     userId: null,
     byId: {},
-    hasList: false,
+    isListFetched: false,
     listCursor: null,
+    listError: null,
     openIds: [],
     focusedId: null,
   },
   reducers: {
-    restoreChats(state, { payload: { userId, chatsById, hasList } }) {
+    restoreChats(state, { payload: { userId, chatsById } }) {
       state.userId = userId;
       state.byId = { ...chatsById, ...state.byId };
-      state.hasList = hasList;
+    },
+
+    setListError(state, { payload: error }) {
+      state.listError = error;
     },
 
     /** `removedIds` are the chats that a refreshed list no longer contains. */
     receiveList(state, { payload: { items, next, removedIds = [] } }) {
       for (const id of removedIds) delete state.byId[id];
       for (const conversation of items) addConversation(state, conversation);
-      state.hasList = true;
+      state.isListFetched = true;
+      state.listError = null;
       state.listCursor = next;
     },
 
@@ -69,6 +74,7 @@ export const chatsSlice = createSlice({
       const isUsable = chat.messages ? conversation.sequence > chat.conversation.sequence : isReset;
       if (!isUsable) return;
       chat.messages = mergeMessages(isReset ? [] : current(chat.messages), items);
+      chat.historyVersion += 1;
       if (isReset) chat.hasOlderMessages = next !== null;
       setConversation(chat, conversation, state.userId);
     },
@@ -101,15 +107,17 @@ export const chatsSlice = createSlice({
       }
     },
 
-    /** Takes the id of the conversation whose screen is in front, or null. */
-    focusChat(state, { payload: conversationId }) {
-      state.focusedId = conversationId;
+    setChatFocus(state, { payload: { conversationId, isFocused } }) {
+      if (isFocused) state.focusedId = conversationId;
+      // The next screen can gain the focus before the previous one reports losing it.
+      else if (state.focusedId === conversationId) state.focusedId = null;
     },
   },
 });
 
 export const {
   restoreChats,
+  setListError,
   receiveList,
   receiveConversation,
   receiveChange,
@@ -119,5 +127,5 @@ export const {
   markSeen,
   openChat,
   closeChat,
-  focusChat,
+  setChatFocus,
 } = chatsSlice.actions;

@@ -4,7 +4,8 @@ export const selectChatsById = (state) => state.chats.byId;
 export const selectChat = (state, conversationId) => state.chats.byId[conversationId];
 export const selectConversation = (state, conversationId) =>
   selectChat(state, conversationId)?.conversation;
-export const selectHasList = (state) => state.chats.hasList;
+export const selectIsListFetched = (state) => state.chats.isListFetched;
+export const selectListError = (state) => state.chats.listError;
 export const selectListCursor = (state) => state.chats.listCursor;
 export const selectOpenChatIds = (state) => state.chats.openIds;
 export const selectFocusedChatId = (state) => state.chats.focusedId;

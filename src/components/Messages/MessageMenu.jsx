@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { dequeueMessage, setMessageError } from '../../store/messaging/outbox.js';
+import { useServices } from '../../store/services.js';
+import { useToast } from '../Feedback/ToastProvider.jsx';
+import { ListRow } from '../Layout/ListRow.jsx';
+
+export function MessageMenu({ message, onStepChange, onDone }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { device, userId } = useServices();
+  const { id, clientId, error } = message;
+  const isOwn = message.senderId === userId;
+
+  function copyText() {
+    device.clipboard.writeText(message.body);
+    showToast({ message: t('screens.chat.copied') });
+    onDone();
+  }
+
+  function retrySending() {
+    dispatch(setMessageError({ clientId, error: null }));
+    onDone();
+  }
+
+  function discardMessage() {
+    dispatch(dequeueMessage(clientId));
+    onDone();
+  }
+
+  return (
+    <View style={styles.menu}>
+      {error && (
+        <ListRow icon="refresh" title={t('screens.chat.sendAgain')} onPress={retrySending} />
+      )}
+      {message.kind === 'text' && (
+        <ListRow icon="content-copy" title={t('screens.chat.copy')} onPress={copyText} />
+      )}
+      {error && (
+        <ListRow
+          icon="delete-outline"
+          iconColor="danger"
+          title={t('screens.chat.discard')}
+          titleColor="danger"
+          onPress={discardMessage}
+        />
+      )}
+      {id && isOwn && (
+        <ListRow
+          icon="delete-outline"
+          iconColor="danger"
+          title={t('actions.delete')}
+          titleColor="danger"
+          onPress={() => onStepChange('delete')}
+        />
+      )}
+      {id && !isOwn && (
+        <ListRow
+          icon="flag-outline"
+          iconColor="danger"
+          title={t('screens.chat.report')}
+          titleColor="danger"
+          onPress={() => onStepChange('report')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ menu: { marginHorizontal: -SPACING.lg } });

@@ -1,0 +1,72 @@
+import { MAX_GROUP_TITLE_LENGTH, newConversationSchema } from '@larkway/domain/conversations';
+import { validateInput } from '@larkway/domain/validation';
+import { nanoid } from '@reduxjs/toolkit';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { SPACING } from '../../constants/theme.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { createGroup } from '../../store/messaging/actions.js';
+import { Button } from '../Controls/Button.jsx';
+import { InlineError } from '../Feedback/InlineError.jsx';
+import { TextField } from '../Forms/TextField.jsx';
+
+export function NewGroupForm({ members, onCreated }) {
+  const { t, translateFieldError } = useTranslation();
+  const dispatch = useDispatch();
+  const [title, setTitle] = useState('');
+  const [titleError, setTitleError] = useState(null);
+  // Retrying the same group reuses its key, so a lost response does not create a second one.
+  const { group, idempotencyKey } = useMemo(
+    () => ({ group: { title, memberIds: members.map(({ id }) => id) }, idempotencyKey: nanoid() }),
+    [title, members]
+  );
+
+  const { run, isPending, error } = useAsyncAction(async () => {
+    const { data, fields } = validateInput(newConversationSchema, group);
+    if (fields) setTitleError(fields.title);
+    else onCreated(await dispatch(createGroup(data, idempotencyKey)));
+  });
+
+  function updateTitle(text) {
+    setTitle(text);
+    setTitleError(null);
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <TextField
+            label={t('screens.newChat.groupName')}
+            value={title}
+            onChangeText={updateTitle}
+            maxLength={MAX_GROUP_TITLE_LENGTH}
+            errorMessage={titleError && translateFieldError(titleError)}
+          />
+        </View>
+        <Button
+          label={t('screens.newChat.create')}
+          disabled={members.length < 2}
+          isPending={isPending}
+          onPress={run}
+          style={styles.button}
+        />
+      </View>
+      <InlineError error={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  field: { flexGrow: 1, flexBasis: '62%' },
+  button: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,69 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { IconButton } from '../../components/Controls/IconButton.jsx';
+import { QueryView } from '../../components/Feedback/QueryView.jsx';
+import { Screen } from '../../components/Layout/Screen.jsx';
+import { ChatFooter } from '../../components/Messages/ChatFooter.jsx';
+import { ChatHistory } from '../../components/Messages/ChatHistory.jsx';
+import { ConversationAvatar } from '../../components/Messages/ConversationAvatar.jsx';
+import { getConversationSubtitle, getConversationTitle } from '../../components/Messages/labels.js';
+import { useThunkQuery } from '../../components/Messages/useThunkQuery.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { closeChat, openChat, setChatFocus } from '../../store/messaging/chats.js';
+import { fetchChanges } from '../../store/messaging/fetching.js';
+import { selectChat } from '../../store/messaging/selectors.js';
+import { useServices } from '../../store/services.js';
+
+const NOT_FOUND_ERROR = { code: 'not_found' };
+
+function useChatPresence(conversationId) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    dispatch(openChat(conversationId));
+    return () => dispatch(closeChat(conversationId));
+  }, [dispatch, conversationId]);
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(setChatFocus({ conversationId, isFocused: true }));
+      return () => dispatch(setChatFocus({ conversationId, isFocused: false }));
+    }, [dispatch, conversationId])
+  );
+}
+
+function useChatQuery(conversationId) {
+  const chat = useSelector((state) => selectChat(state, conversationId));
+  const query = useThunkQuery(fetchChanges, conversationId);
+  if (!chat?.conversation) return { ...query, error: query.error ?? NOT_FOUND_ERROR };
+  // If the messages cannot be loaded, the list's last message is shown, and writing still works.
+  const isLoading = !chat.messages && query.isFetching;
+  return { ...query, conversation: chat.conversation, data: isLoading ? undefined : chat };
+}
+
+export function ChatScreen({ navigation, route }) {
+  const { conversationId } = route.params;
+  const { t } = useTranslation();
+  const { userId } = useServices();
+  const { conversation, ...query } = useChatQuery(conversationId);
+  useChatPresence(conversationId);
+
+  const conversationProps = conversation && {
+    title: getConversationTitle(t, conversation, userId),
+    subtitle: getConversationSubtitle(t, conversation, userId),
+    leading: <ConversationAvatar conversation={conversation} />,
+    actions: (
+      <IconButton
+        icon="dots-vertical"
+        label={t(`screens.chatDetails.titles.${conversation.type}`)}
+        onPress={() => navigation.navigate('chat-details', { conversationId })}
+      />
+    ),
+    footer: <ChatFooter conversation={conversation} />,
+  };
+
+  return (
+    <Screen title={t('tabs.messages')} {...conversationProps}>
+      <QueryView query={query}>{(chat) => <ChatHistory chat={chat} />}</QueryView>
+    </Screen>
+  );
+}

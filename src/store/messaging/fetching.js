@@ -1,0 +1,91 @@
+import {
+  receiveCatchUp,
+  receiveList,
+  receiveOlderMessages,
+  removeChat,
+  setListError,
+} from './chats.js';
+import { selectOutbox } from './outbox.js';
+import { selectChat, selectChatsById, selectListCursor, selectOpenChatIds } from './selectors.js';
+
+/** Brings a chat up to date, loading its newest messages if it has none. */
+export const fetchChanges =
+  (conversationId) =>
+  async (dispatch, getState, { http }) => {
+    const chat = selectChat(getState(), conversationId);
+    const after = chat?.messages ? chat.conversation.sequence : 0;
+    const url = `/conversations/${encodeURIComponent(conversationId)}/changes`;
+    try {
+      dispatch(receiveCatchUp(await http.request({ url, params: { after } })));
+    } catch (error) {
+      if (error.code !== 'not_found') throw error;
+      dispatch(removeChat(conversationId));
+    }
+  };
+
+const getOldestSequence = (chat) => chat?.messages?.at(-1)?.sequence;
+
+export const fetchOlderMessages =
+  (conversationId) =>
+  async (dispatch, getState, { http }) => {
+    const chat = selectChat(getState(), conversationId);
+    if (!chat?.hasOlderMessages) return;
+    const before = getOldestSequence(chat);
+    const url = `/conversations/${conversationId}/messages`;
+    const page = await http.request({ url, params: { before } });
+
+    // A message of the page may have been deleted while the page was in transit.
+    const latestChat = selectChat(getState(), conversationId);
+    const isPageCurrent =
+      getOldestSequence(latestChat) === before && latestChat.historyVersion === chat.historyVersion;
+    if (isPageCurrent) dispatch(receiveOlderMessages({ conversationId, ...page }));
+    else await dispatch(fetchOlderMessages(conversationId));
+  };
+
+const requestList = (http, params) => http.request({ url: '/conversations', params });
+
+async function requestUnreadConversations(http, cursor) {
+  const { items, next } = await requestList(http, { filter: 'unread', cursor });
+  return next ? [...items, ...(await requestUnreadConversations(http, next))] : items;
+}
+
+/** Returns the first page and every unread conversation, so that the badges sum to the true total. */
+async function requestCurrentList(http) {
+  const { items, next } = await requestList(http);
+  return { items: next ? [...items, ...(await requestUnreadConversations(http))] : items, next };
+}
+
+const isChatInUse = (state, conversationId) =>
+  selectOpenChatIds(state).includes(conversationId) ||
+  selectOutbox(state).some((entry) => entry.conversationId === conversationId);
+
+/** Reloads the list. A stored chat that it omits may hold deleted text, so it is fetched or removed. */
+export const refreshList =
+  () =>
+  async (dispatch, getState, { http }) => {
+    const previousChats = selectChatsById(getState());
+    const list = await requestCurrentList(http).catch((error) => {
+      dispatch(setListError(error));
+      throw error;
+    });
+
+    const chats = selectChatsById(getState());
+    const wasRemovedMeanwhile = (id) => id in previousChats && !(id in chats);
+    const isRetained = (id) => chats[id] !== previousChats[id] || isChatInUse(getState(), id);
+    const items = list.items.filter(({ id }) => !wasRemovedMeanwhile(id));
+    const listedIds = new Set(items.map(({ id }) => id));
+    const omittedIds = Object.keys(chats).filter((id) => !listedIds.has(id));
+
+    const removedIds = omittedIds.filter((id) => !isRetained(id));
+    dispatch(receiveList({ items, next: list.next, removedIds }));
+    await Promise.all(omittedIds.filter(isRetained).map((id) => dispatch(fetchChanges(id))));
+  };
+
+export const fetchMoreConversations =
+  () =>
+  async (dispatch, getState, { http }) => {
+    const cursor = selectListCursor(getState());
+    if (!cursor) return;
+    const page = await requestList(http, { cursor });
+    if (cursor === selectListCursor(getState())) dispatch(receiveList(page));
+  };
