@@ -7,7 +7,7 @@ module.exports = {
   transform: { '\\.(jsx|mjs)$': 'babel-jest' },
   // These packages publish ES modules or JSX to React Native.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|@gorhom|@shopify|@notifee|@dr.pogodin|make-plural))',
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|@gorhom|@shopify|@notifee|@dr.pogodin|make-plural|autolinker))',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/app/support/setup.js'],
   maxWorkers: 2,
