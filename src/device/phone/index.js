@@ -7,6 +7,7 @@ import { links } from './links.js';
 import { locale } from './locale.js';
 import { permissions } from './permissions.js';
 import { PhoneDatePicker } from './PhoneDatePicker.jsx';
+import { screenReader } from './screenReader.js';
 import { SERVER_URL } from './serverUrl.js';
 import { storage } from './storage.js';
 import { createDocumentAdapters } from './documents/index.js';
@@ -24,6 +25,7 @@ export const createPhoneDevice = () => ({
   links,
   permissions,
   clipboard,
+  screenReader,
   ...createDocumentAdapters(),
   ...createNotificationAdapters(),
   ...createMediaAdapters(),
