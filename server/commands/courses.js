@@ -1,10 +1,11 @@
 import { isEnrolled } from '@larkway/domain/enrollment';
 import { and, eq, not } from 'drizzle-orm';
-import { findAccountByEmail } from '../features/accounts/users.js';
+import { findAccountByEmail, lockUser } from '../features/accounts/users.js';
 import { recordApplicantChange } from '../features/activity/service.js';
-import { modifyAdmission } from '../features/admissions/admission.js';
+import { loadAdmission } from '../features/admissions/admission.js';
 import { getCourseKey } from '../features/college/file/apply.js';
 import { courseMembers, courses } from '../features/college/tables.js';
+import { runTransaction } from '../platform/database/transaction.js';
 import { OperatorError } from '../platform/errors.js';
 import { emitInvalidation, getRoleRoom } from '../platform/realtime/emit.js';
 
@@ -25,25 +26,22 @@ async function changeMembership(context, selection, action, writeMembership) {
   const account = await findAccountByEmail(context, email);
   if (!account) throw new OperatorError(`${email} has no account.`);
 
-  return modifyAdmission(
-    context,
-    account.id,
-    async (transaction, { enrollment, program, term }) => {
-      if (!isEnrolled(enrollment?.status)) {
-        throw new OperatorError(`${email} has no confirmed enrollment.`);
-      }
-      const courseKey = getCourseKey(programKey ?? program.key, termKey ?? term.key, code);
-      const { id: courseId } = await getCourse(transaction, courseKey);
-      const userId = account.id;
-      const { rowCount } = await writeMembership(transaction, { courseId, userId });
-      if (rowCount > 0) {
-        const detail = { courseId };
-        await recordApplicantChange(transaction, { userId, actorId: null, action, detail });
-        emitInvalidation(transaction, [getRoleRoom('instructor')], ['Courses']);
-      }
-      return { courseKey, isChanged: rowCount > 0 };
+  return runTransaction(context, async (transaction) => {
+    const { id: userId } = await lockUser(transaction, account.id);
+    const { enrollment, program, term } = await loadAdmission(transaction, userId);
+    if (!isEnrolled(enrollment?.status)) {
+      throw new OperatorError(`${email} has no confirmed enrollment.`);
     }
-  );
+    const courseKey = getCourseKey(programKey ?? program.key, termKey ?? term.key, code);
+    const { id: courseId } = await getCourse(transaction, courseKey);
+    const { rowCount } = await writeMembership(transaction, { courseId, userId });
+    if (rowCount > 0) {
+      const detail = { courseId };
+      await recordApplicantChange(transaction, { userId, actorId: null, action, detail });
+      emitInvalidation(transaction, [getRoleRoom('instructor')], ['Courses']);
+    }
+    return { courseKey, isChanged: rowCount > 0 };
+  });
 }
 
 const insertMembership = ({ db }, membership) =>

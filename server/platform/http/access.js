@@ -2,7 +2,7 @@ import { ROLES } from '@larkway/domain/roles';
 import { idSchema } from '@larkway/domain/validation';
 import { ApiError, createNotFoundError } from '../errors.js';
 
-const ID_PARAMETER_PATTERN = /^id$|Id$/;
+export const ID_PARAMETER_PATTERN = /^id$|Id$/;
 
 export const getBearerToken = (req) => req.get('authorization')?.replace(/^Bearer /i, '');
 

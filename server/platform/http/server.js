@@ -3,8 +3,8 @@ import http from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '@larkway/domain/time';
 import { OperatorError } from '../errors.js';
 
-// A 10 MB upload at 20 kB/s takes 525 s, and Node's default is 300 s.
-const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+// Allows a 10 MB upload at 6 kB/s. Node's default of five minutes would need 35 kB/s.
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 const HEADERS_TIMEOUT_MS = 30 * SECOND_MS;
 const INACTIVITY_TIMEOUT_MS = MINUTE_MS;
 // Longer than a proxy's, so that the proxy never reuses a connection that is being closed.
