@@ -23,5 +23,7 @@ export function DueChip({ deadline, now }) {
   if (daysLeft <= 1) {
     return <StatusChip tone="warning" label={capitalizeText(formatRelativeDayTime(dueAt, now))} />;
   }
+  if (daysLeft >= 7)
+    return <StatusChip tone="info" label={t('deadlines.daysLeft', { daysLeft })} />;
   return <StatusChip tone="info" label={capitalizeText(formatRelativeDay(dueAt, now))} />;
 }
