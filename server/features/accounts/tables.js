@@ -41,6 +41,9 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.role),
+    index('users_staff_search_name_index')
+      .using('gin', sql`to_tsvector('simple', ${table.searchName})`)
+      .where(sql`${table.role} in ('advisor', 'instructor')`),
     index('users_search_name_index').using('gin', sql`to_tsvector('simple', ${table.searchName})`),
   ]
 );
