@@ -49,7 +49,8 @@ export const participantCommandSchema = roomCommandSchema.extend({ userId: idSch
 export const joinRoomSchema = roomCommandSchema.extend({
   isMicOn: z.boolean().default(false),
   isCameraOn: z.boolean().default(false),
-  isReconnection: z.boolean().default(false),
+  // Sent by an automatic reconnection: the room's version at this client's previous join.
+  resumeVersion: z.int().min(1).optional(),
 });
 
 export const deviceChangesSchema = roomCommandSchema.extend({

@@ -41,19 +41,24 @@ function assertCanJoin(room, userId, now) {
 
 async function upsertParticipant({ db, clock }, room, socket, input) {
   const { userId } = socket.data;
+  const resumedParticipant = input.resumeVersion ? findParticipant(room, userId) : undefined;
+  if (resumedParticipant?.joinSequence > input.resumeVersion) {
+    throw new ApiError(409, 'joined_elsewhere', 'Another client joined after resumeVersion.');
+  }
   // A reconnection never turns the microphone on: the host may have muted it in the meantime.
-  const staysMuted = input.isReconnection && findParticipant(room, userId)?.isMicOn === false;
+  const staysMuted = resumedParticipant?.isMicOn === false;
   const changes = {
     status: 'connected',
     socketId: socket.id,
     breakoutRoomId: getArrivalRoomId(room, userId),
     isMicOn: input.isMicOn && !staysMuted,
     isCameraOn: input.isCameraOn,
+    joinSequence: resumedParticipant?.joinSequence ?? room.version,
     lastSeenAt: clock.now(),
   };
   await db
     .insert(liveParticipants)
-    .values({ liveRoomId: room.id, userId, joinSequence: room.version, ...changes })
+    .values({ liveRoomId: room.id, userId, ...changes })
     .onConflictDoUpdate({
       target: [liveParticipants.liveRoomId, liveParticipants.userId],
       set: changes,

@@ -34,7 +34,12 @@ export function updateParticipants({ db }, room, participants, changes) {
 /** Addresses sockets by the ids stored in the database, so no Socket.IO room can hold a stale member. */
 export function emitToParticipants(transaction, participants, eventName, payload) {
   const socketIds = participants.filter(isConnected).map(({ socketId }) => socketId);
-  emitToRooms(transaction, socketIds, eventName, payload);
+  const { io } = transaction;
+  const localIds = socketIds.filter((socketId) => io.sockets.sockets.has(socketId));
+  const remoteIds = socketIds.filter((socketId) => !localIds.includes(socketId));
+  emitToRooms(transaction, remoteIds, eventName, payload);
+  // Sockets on this server need not wait for the adapter's round trip through PostgreSQL.
+  emitToRooms({ ...transaction, io: io.local }, localIds, eventName, payload);
 }
 
 /** Sends the room's new state to its participants and its media server. Returns the reloaded room. */

@@ -29,6 +29,13 @@ import {
 } from './participants.js';
 import { castVote, closePoll, createPoll } from './polls.js';
 import { assertHost, changeRoom } from './roomChanges.js';
+import { loadRoom } from './roomQueries.js';
+
+function requireActor(room, socket) {
+  const actor = findSocketParticipant(room, socket);
+  if (!actor) throw new ApiError(409, 'not_in_room', `Requires room:join for room ${room.id}.`);
+  return actor;
+}
 
 /** Declares an event for anyone in the room. `run(transaction, room, input, actor)` holds the room's lock. */
 const defineCommand = (name, schema, run) => ({
@@ -37,11 +44,9 @@ const defineCommand = (name, schema, run) => ({
   schema,
   handle: (context, socket, input) =>
     enqueueSocketTask(socket, () =>
-      changeRoom(context, input.liveRoomId, (transaction, room) => {
-        const actor = findSocketParticipant(room, socket);
-        if (!actor) throw new ApiError(409, 'not_in_room', `${name} requires room:join first.`);
-        return run(transaction, room, input, actor);
-      })
+      changeRoom(context, input.liveRoomId, (transaction, room) =>
+        run(transaction, room, input, requireActor(room, socket))
+      )
     ),
 });
 
@@ -53,9 +58,10 @@ const defineHostCommand = (name, schema, run) => ({
   roles: STAFF_ROLES,
 });
 
-const getChatHistory = async (transaction, room, _input, actor) => ({
-  messages: await listRoomMessages(transaction, room, actor),
-});
+async function handleChatList(context, socket, { liveRoomId }) {
+  const room = await loadRoom(context, liveRoomId);
+  return { messages: await listRoomMessages(context, room, requireActor(room, socket)) };
+}
 
 const visitBreakout = (transaction, room, { breakoutRoomId }, { userId }) =>
   moveParticipant(transaction, room, { userId, breakoutRoomId });
@@ -65,11 +71,11 @@ const endRoom = (transaction, room) => closeRoom(transaction, room, 'ended');
 export const liveSocketEvents = [
   { name: 'room:join', roles: ROLES, schema: joinRoomSchema, handle: handleJoin },
   { name: 'room:leave', roles: ROLES, schema: roomCommandSchema, handle: handleLeave },
+  { name: 'chat:list', roles: ROLES, schema: roomCommandSchema, handle: handleChatList },
   defineCommand('room:devices', deviceChangesSchema, updateDevices),
   defineCommand('hand:raise', roomCommandSchema, raiseHand),
   defineCommand('hand:lower', participantCommandSchema, lowerHand),
   defineCommand('chat:send', roomMessageSchema, sendRoomMessage),
-  defineCommand('chat:list', roomCommandSchema, getChatHistory),
   defineCommand('poll:vote', pollVoteSchema, castVote),
   defineHostCommand('hand:lower-all', roomCommandSchema, lowerAllHands),
   defineHostCommand('poll:create', createPollSchema, createPoll),

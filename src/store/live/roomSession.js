@@ -13,7 +13,11 @@ import {
   receiveSnapshot,
   resetRoom,
 } from './roomSlice.js';
-import { selectMembershipStatus, selectOwnBreakoutRoomId } from './selectors.js';
+import {
+  selectMembershipStatus,
+  selectOwnBreakoutRoomId,
+  selectStatusVersion,
+} from './selectors.js';
 
 const REJOIN_RETRY_DELAY_MS = 2000;
 
@@ -22,6 +26,7 @@ const CLOSE_REASON_BY_ERROR_CODE = {
   room_cancelled: 'cancelled',
   room_upcoming: 'moved',
   room_full: 'full',
+  joined_elsewhere: 'replaced',
 };
 
 /** One visit to a live room, from the lobby until its screen closes. `start()` returns its stop function. */
@@ -37,9 +42,9 @@ export function createRoomSession(store, services, liveRoomId) {
   /** Resolves with the acknowledgement, or rejects with `{ code }`. */
   const request = (eventName, payload) => socket.request(eventName, { liveRoomId, ...payload });
 
-  async function join({ isReconnection = false } = {}) {
+  async function join({ resumeVersion } = {}) {
     const { isMicOn, isCameraOn } = media.getState();
-    const snapshot = await request('room:join', { isMicOn, isCameraOn, isReconnection });
+    const snapshot = await request('room:join', { isMicOn, isCameraOn, resumeVersion });
     if (hasLeft) return;
     reportedDevices = { isMicOn: findParticipant(snapshot.room, userId).isMicOn, isCameraOn };
     if (isMicOn && !reportedDevices.isMicOn) dispatch(setMicRequested(false));
@@ -53,7 +58,7 @@ export function createRoomSession(store, services, liveRoomId) {
     clearTimeout(rejoinTimer);
     if (hasLeft || getStatus() !== 'reconnecting') return;
     try {
-      await join({ isReconnection: true });
+      await join({ resumeVersion: selectStatusVersion(getState()) });
     } catch (error) {
       const reason = CLOSE_REASON_BY_ERROR_CODE[error.code] ?? 'removed';
       if (isTransientError(error)) scheduleRejoin();

@@ -6,6 +6,7 @@ import { selectRecentSpeakerIds } from './controlsSlice.js';
 
 export const selectLiveRoomId = (state) => state.liveRoom.liveRoomId;
 export const selectMembershipStatus = (state) => state.liveRoom.status;
+export const selectStatusVersion = (state) => state.liveRoom.statusVersion;
 export const selectCloseReason = (state) => state.liveRoom.closeReason;
 export const selectRoom = (state) => state.liveRoom.room;
 const selectUserId = (state) => state.liveRoom.userId;

@@ -34,7 +34,7 @@ export function PollTotals({ poll }) {
         style={styles.option}
       >
         <View style={styles.labels}>
-          {isLeader && <Icon name="trophy" size={18} color="gold" />}
+          {isLeader && <Icon name="trending-up" size={18} color="gold" />}
           <Text variant={isLeader ? 'bodyStrong' : 'body'} style={styles.optionText}>
             {option}
           </Text>
