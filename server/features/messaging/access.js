@@ -44,8 +44,19 @@ export const selectCourseIds = (db, userId) =>
     db.select({ id: courses.id }).from(courses).where(eq(courses.instructorId, userId))
   );
 
-const sharesCourse = (db) =>
-  sql`array${selectCourseIds(db, users.id)} && array${selectCourseIds(db, actingUserId)}`;
+export const isOwnCourse = (db, courseId) => inArray(courseId, selectCourseIds(db, actingUserId));
+
+export const sharesCourse = (db) =>
+  inArray(
+    users.id,
+    unionAll(
+      db
+        .select({ id: courseMembers.userId })
+        .from(courseMembers)
+        .where(isOwnCourse(db, courseMembers.courseId)),
+      db.select({ id: courses.instructorId }).from(courses).where(isOwnCourse(db, courses.id))
+    )
+  );
 
 const sharesProgram = (db) =>
   exists(
@@ -80,7 +91,7 @@ const hasBlocked = (db, blockerId, blockedId) =>
   );
 
 /** Another active user, with no block in either direction. */
-const isAvailable = (db) =>
+export const isAvailable = (db) =>
   and(
     ne(users.id, actingUserId),
     isNull(users.deactivatedAt),
@@ -88,12 +99,13 @@ const isAvailable = (db) =>
     not(hasBlocked(db, users.id, actingUserId))
   );
 
-const isInDirectory = (db) => or(isStaffUser, isActorAdvisor(db), sharesCourse(db));
-const isReachable = (db) => or(isInDirectory(db), sharesProgram(db));
+/**
+ * Search lists staff and course-mates, and advisors find everyone. The alternatives are separate
+ * conditions, because a search needs a different index for each.
+ */
+export const listDirectoryConditions = (db) => [isStaffUser, isActorAdvisor(db), sharesCourse(db)];
 
-/** Search lists staff and course-mates who have a name. Advisors find everyone. */
-export const canFindUser = (db) =>
-  and(isAvailable(db), ne(users.searchName, ''), isInDirectory(db));
+const isReachable = (db) => or(sharesProgram(db), ...listDirectoryConditions(db));
 
 /** A conversation can be started with staff, and with people who share a course or a program. */
 export const canAddUser = (db) => and(isAvailable(db), isReachable(db));

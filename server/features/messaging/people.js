@@ -1,48 +1,64 @@
 import { localizeText } from '@larkway/domain/languages';
-import { and, desc, eq, inArray, max, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, ne, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { definePreparedQuery } from '../../platform/database/queries.js';
 import { ApiError } from '../../platform/errors.js';
 import { users } from '../accounts/tables.js';
-import { matchUserName } from '../accounts/users.js';
+import { buildNameQuery, matchNameQuery } from '../accounts/users.js';
 import { activity } from '../activity/tables.js';
 import { courses } from '../college/tables.js';
-import { actingUserId, canAddUser, canFindUser, isStaffUser, selectCourseIds } from './access.js';
+import {
+  canAddUser,
+  isAvailable,
+  isOwnCourse,
+  isStaffUser,
+  listDirectoryConditions,
+  selectCourseIds,
+  sharesCourse,
+} from './access.js';
 import { getPersonFields, serializePerson } from './records.js';
 
-const MAX_RESULT_COUNT = 30;
+const RESULT_LIMIT = sql`20`;
 
-const isOwnCourse = (db) => inArray(courses.id, selectCourseIds(db, actingUserId));
-
-function selectPeople(db, condition, ordering) {
-  const sharedCourse = db
+function selectPeople(db, condition, ordering = []) {
+  const sharedCourseTitle = db
     .select({ title: courses.title })
     .from(courses)
-    .where(and(isOwnCourse(db), inArray(courses.id, selectCourseIds(db, users.id))))
+    .where(and(isOwnCourse(db, courses.id), inArray(courses.id, selectCourseIds(db, users.id))))
     .orderBy(courses.code)
-    .limit(1);
+    .limit(sql`1`);
   return db
-    .select({ ...getPersonFields(users), sharedCourse: sql`${sharedCourse}` })
+    .select({
+      ...getPersonFields(users),
+      sharedCourse: sql`case when ${sharesCourse(db)} then ${sharedCourseTitle} end`,
+    })
     .from(users)
-    .where(and(condition, canFindUser(db)))
+    .where(and(condition, isAvailable(db)))
     .orderBy(...ordering, users.searchName, users.id)
-    .limit(MAX_RESULT_COUNT);
+    .limit(RESULT_LIMIT);
 }
 
-/** The user's own instructors come first, then advisors, then other instructors. */
-function selectSuggestions(db) {
-  const instructorIds = db
-    .select({ id: courses.instructorId })
-    .from(courses)
-    .where(isOwnCourse(db));
-  const isOwnInstructor = sql`(${inArray(users.id, instructorIds)}) is true`;
-  return selectPeople(db, isStaffUser, [desc(isOwnInstructor), users.role]);
-}
+const selectMatches = definePreparedQuery('people_matches', (db) => {
+  const matchesName = matchNameQuery(sql.placeholder('nameQuery'));
+  const idQueries = listDirectoryConditions(db).map((condition) =>
+    db.select({ id: users.id }).from(users).where(and(condition, matchesName))
+  );
+  return selectPeople(db, inArray(users.id, unionAll(...idQueries)));
+});
 
-/** Searches by name, or suggests staff if `searchText` is empty. */
-export async function searchPeople({ db }, user, searchText) {
-  const query = searchText
-    ? selectPeople(db, matchUserName(searchText), [])
-    : selectSuggestions(db);
-  const rows = await query.execute({ userId: user.id });
+// The user's own instructors come first, then advisors, then other instructors.
+const selectSuggestions = definePreparedQuery('people_suggestions', (db) =>
+  selectPeople(db, and(isStaffUser, ne(users.searchName, '')), [
+    desc(sql`(${sharesCourse(db)}) is true`),
+    users.role,
+  ])
+);
+
+/** Searches by name, or suggests staff if `searchText` has no words. */
+export async function searchPeople(context, user, searchText) {
+  const nameQuery = buildNameQuery(searchText);
+  const selectRows = nameQuery ? selectMatches : selectSuggestions;
+  const rows = await selectRows(context, { userId: user.id, nameQuery });
   const items = rows.map((row) => ({
     ...serializePerson(row),
     sharedCourse: localizeText(row.sharedCourse, user.language),

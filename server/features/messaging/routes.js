@@ -59,8 +59,7 @@ function registerConversationRoutes(router, context) {
     '/conversations/:id/messages',
     allowSignedIn(),
     acceptQuery(messagePageSchema),
-    async (req, res) =>
-      res.json(await listMessages(context, req.user.id, req.params.id, req.query.cursor))
+    async (req, res) => res.json(await listMessages(context, req.user.id, req.params.id, req.query))
   );
   router.get(
     '/conversations/:id/changes',

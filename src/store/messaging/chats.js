@@ -89,6 +89,10 @@ export const chatsSlice = createSlice({
       delete state.byId[conversationId];
     },
 
+    resetChat(state, { payload: conversationId }) {
+      state.byId[conversationId] = createChat();
+    },
+
     markSeen(state, { payload: { conversationId, sequence } }) {
       const chat = state.byId[conversationId];
       if (sequence > chat?.seenSequence) chat.seenSequence = sequence;
@@ -124,6 +128,7 @@ export const {
   receiveCatchUp,
   receiveOlderMessages,
   removeChat,
+  resetChat,
   markSeen,
   openChat,
   closeChat,

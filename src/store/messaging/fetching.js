@@ -3,10 +3,14 @@ import {
   receiveList,
   receiveOlderMessages,
   removeChat,
+  resetChat,
   setListError,
 } from './chats.js';
 import { selectOutbox } from './outbox.js';
 import { selectChat, selectChatsById, selectListCursor, selectOpenChatIds } from './selectors.js';
+
+/** True if the server's database was restored from a backup. `chat` is from before the request. */
+const isRolledBack = (conversation, chat) => conversation.sequence < chat?.knownSequence;
 
 /** Brings a chat up to date, loading its newest messages if it has none. */
 export const fetchChanges =
@@ -16,7 +20,9 @@ export const fetchChanges =
     const after = chat?.messages ? chat.conversation.sequence : 0;
     const url = `/conversations/${encodeURIComponent(conversationId)}/changes`;
     try {
-      dispatch(receiveCatchUp(await http.request({ url, params: { after } })));
+      const changes = await http.request({ url, params: { after } });
+      if (isRolledBack(changes.conversation, chat)) dispatch(resetChat(conversationId));
+      dispatch(receiveCatchUp(changes));
     } catch (error) {
       if (error.code !== 'not_found') throw error;
       dispatch(removeChat(conversationId));
@@ -76,7 +82,10 @@ export const refreshList =
     const listedIds = new Set(items.map(({ id }) => id));
     const omittedIds = Object.keys(chats).filter((id) => !listedIds.has(id));
 
-    const removedIds = omittedIds.filter((id) => !isRetained(id));
+    const rolledBackIds = items
+      .filter((item) => isRolledBack(item, previousChats[item.id]))
+      .map(({ id }) => id);
+    const removedIds = [...omittedIds.filter((id) => !isRetained(id)), ...rolledBackIds];
     dispatch(receiveList({ items, next: list.next, removedIds }));
     await Promise.all(omittedIds.filter(isRetained).map((id) => dispatch(fetchChanges(id))));
   };

@@ -18,8 +18,8 @@ export async function readStoredChats({ device: { storage }, userId }) {
 
 function getStoredChat(chat) {
   if (!chat?.conversation) return null;
-  const { conversation, seenSequence } = chat;
-  return { conversation, seenSequence, ...getNewestPage(chat) };
+  const { conversation, knownSequence, seenSequence } = chat;
+  return { conversation, knownSequence, seenSequence, ...getNewestPage(chat) };
 }
 
 /** Stores each chat with its newest page of messages whenever it changes. Returns the stop function. */
