@@ -3,7 +3,7 @@ import { joinLiveRoom } from '../live.js';
 import { createSyntheticClient } from './syntheticClient.js';
 
 /** Connects a synthetic client for a `socket` that has joined the room. */
-export async function connectMedia(socket, liveRoomId, clientOptions) {
+async function connectMedia(socket, liveRoomId, clientOptions) {
   async function sendRequest(eventName, payload) {
     const acknowledgement = await socket.emitWithAck(eventName, payload);
     if (acknowledgement.error) throw new Error(`${eventName}: ${acknowledgement.error.message}`);
