@@ -72,6 +72,11 @@ export function resolveDeadline(deadline, progress) {
   };
 }
 
+/** A personal deadline replaces a shared one for the same task. */
+export const isSuperseded = ({ userId, linkType, linkId }, deadlines) =>
+  !userId &&
+  deadlines.some((other) => other.userId && other.linkType === linkType && other.linkId === linkId);
+
 /** Returns the validation code of a due date that staff may not set at `now`, else null. */
 export function findDueAtError(dueAt, now) {
   const leadTimeMs = toEpochMs(dueAt) - toEpochMs(now);

@@ -1,5 +1,5 @@
 import { api } from './api.js';
-import { DEADLINE_TAGS, listApplicantTags } from './deadlines.js';
+import { applyResponseTo, DEADLINE_TAGS, listApplicantTags } from './deadlines.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
 
 const aidApi = api.injectEndpoints({
@@ -8,6 +8,7 @@ const aidApi = api.injectEndpoints({
     setAidItemDone: build.mutation({
       query: ({ id, done }) => ({ method: 'PATCH', url: `/aid/items/${id}`, data: { done } }),
       invalidatesTags: DEADLINE_TAGS,
+      onQueryStarted: applyResponseTo('getAid', (_aid, savedAid) => savedAid),
     }),
     getApplicantAid: build.query({
       query: ({ userId }) => `/applicants/${userId}/aid`,

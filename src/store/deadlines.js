@@ -7,6 +7,18 @@ export const listApplicantTags = (_result, _error, { userId }) => [
   { type: 'Applicant', id: userId },
 ];
 
+/** Returns an `onQueryStarted` that shows a saved change without waiting for the refetch. */
+export const applyResponseTo =
+  (endpointName, updateData) =>
+  async (_argument, { dispatch, queryFulfilled }) => {
+    // The control that sent the request shows a failure.
+    const result = await queryFulfilled.catch(() => null);
+    if (!result) return;
+    dispatch(
+      api.util.updateQueryData(endpointName, undefined, (data) => updateData(data, result.data))
+    );
+  };
+
 // Staff reach a deadline through its owner: an applicant's `userId`, or a `courseId`.
 const getCollectionUrl = ({ userId, courseId }) =>
   userId ? `/applicants/${userId}/deadlines` : `/courses/${courseId}/deadlines`;
@@ -23,6 +35,9 @@ const deadlinesApi = api.injectEndpoints({
     setDeadlineDone: build.mutation({
       query: ({ id, done }) => ({ method: 'PATCH', url: `/deadlines/${id}`, data: { done } }),
       invalidatesTags: DEADLINE_TAGS,
+      onQueryStarted: applyResponseTo('getDeadlines', (list, saved) => {
+        list.items = list.items.map((item) => (item.id === saved.id ? saved : item));
+      }),
     }),
     getApplicantDeadlines: build.query({
       query: getCollectionUrl,

@@ -1,4 +1,4 @@
-import { resolveAidItems } from '@larkway/domain/aid';
+import { resolveDeadline } from '@larkway/domain/deadlines';
 import { getAdmissionOutcome } from '@larkway/domain/enrollment';
 import { localizeText } from '@larkway/domain/languages';
 import { toEpochMs } from '@larkway/domain/time';
@@ -8,7 +8,7 @@ import { emitInvalidation, getRoleRoom } from '../../platform/realtime/emit.js';
 import { recordApplicantChange } from '../activity/service.js';
 import { runIdempotently } from '../idempotency/service.js';
 import { assertValidDueAt, insertDeadline, moveDeadline, removeDeadline } from './changes.js';
-import { buildDeadlines, selectDeadlineFacts } from './facts.js';
+import { buildDeadlines, buildProgress, selectDeadlineFacts } from './facts.js';
 import { assertLearnerExists, lockOpenAdmission } from './openAdmission.js';
 import { expireSchedules } from './schedules.js';
 import { getResolvedDeadline, saveDeadlineState } from './states.js';
@@ -16,19 +16,22 @@ import { getResolvedDeadline, saveDeadlineState } from './states.js';
 const APPLICATION_TITLE = { en: 'Submit your application', es: 'Envía tu solicitud' };
 const ENROLLMENT_TITLE = { en: 'Confirm your enrollment', es: 'Confirma tu inscripción' };
 
-/** Lists the tasks to which an advisor can attach a deadline. */
-function listTasks({ admission, requirements, aidItems }) {
+/** Lists the tasks to which an advisor can attach a deadline, undone ones first. */
+function listTasks(facts) {
+  const progress = buildProgress(facts);
+  const { admission, requirements, aidItems } = progress;
   if (!admission?.programId || getAdmissionOutcome(admission)) return [];
+  const isDone = (task) => Boolean(resolveDeadline({ ...task, dueAt: 0 }, progress)?.done);
   return [
     { linkType: 'application', linkId: null, title: APPLICATION_TITLE },
     ...requirements
       .toSorted((a, b) => a.sortIndex - b.sortIndex)
       .map(({ id, label }) => ({ linkType: 'document', linkId: id, title: label })),
-    ...resolveAidItems(aidItems, requirements)
+    ...aidItems
       .filter(({ requirement }) => !requirement)
       .map(({ id, title }) => ({ linkType: 'aid', linkId: id, title })),
     { linkType: 'enrollment', linkId: null, title: ENROLLMENT_TITLE },
-  ];
+  ].sort((a, b) => isDone(a) - isDone(b));
 }
 
 export async function listApplicantDeadlines(context, { language }, userId) {

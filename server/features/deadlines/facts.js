@@ -1,5 +1,5 @@
 import { resolveAidItems } from '@larkway/domain/aid';
-import { resolveDeadline } from '@larkway/domain/deadlines';
+import { isSuperseded, resolveDeadline } from '@larkway/domain/deadlines';
 import { localizeText } from '@larkway/domain/languages';
 import { toEpochMs } from '@larkway/domain/time';
 import { and, eq, not, or, sql } from 'drizzle-orm';
@@ -69,10 +69,19 @@ export const deadlineFacts = {
 
 export const selectDeadlineFacts = defineFactsQuery('deadlines', deadlineFacts);
 
+/** Converts the values of `deadlineFacts` to the `progress` argument of `resolveDeadline`. */
+export const buildProgress = ({ admission, requirements, aidStatus, aidItems }) => ({
+  admission,
+  requirements,
+  aidStatus,
+  aidItems: resolveAidItems(aidItems, requirements),
+});
+
 /** Returns the stored deadlines that apply to the user, with the user's own state, by due date. */
 export function resolveDeadlines(facts) {
-  const progress = { ...facts, aidItems: resolveAidItems(facts.aidItems, facts.requirements) };
+  const progress = buildProgress(facts);
   return facts.deadlines
+    .filter((deadline) => !isSuperseded(deadline, facts.deadlines))
     .flatMap((deadline) => {
       const resolved = resolveDeadline(deadline, progress);
       return resolved ? { ...deadline, ...resolved, sharedDueAt: deadline.dueAt } : [];

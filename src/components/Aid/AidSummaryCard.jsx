@@ -9,6 +9,9 @@ import { Text } from '../Theme/Text.jsx';
 import { AidStatusChip } from './AidStatusChip.jsx';
 import { AmountRow } from './AmountRow.jsx';
 
+// A longer amount does not fit a narrow phone at the large size.
+const MAX_LARGE_AMOUNT_LENGTH = 6;
+
 export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, outOfPocket } }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -38,10 +41,8 @@ export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, ou
             testID="out-of-pocket"
             variant="display"
             color="onGradient"
-            adjustsFontSizeToFit
-            numberOfLines={1}
             maxFontSizeMultiplier={1.2}
-            style={styles.amount}
+            style={formatMoney(outOfPocket).length <= MAX_LARGE_AMOUNT_LENGTH && styles.largeAmount}
           >
             {formatMoney(outOfPocket)}
           </Text>
@@ -69,6 +70,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   heading: { flexGrow: 1, flexBasis: '55%' },
-  amount: { fontSize: 54, lineHeight: 58 },
+  largeAmount: { fontSize: 54, lineHeight: 58 },
   bar: { height: 10, borderRadius: RADIUS.round },
 });

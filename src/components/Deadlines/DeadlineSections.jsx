@@ -5,10 +5,10 @@ import { useNow } from '../../hooks/useNow.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Banner } from '../Feedback/Banner.jsx';
-import { EmptyState } from '../Feedback/EmptyState.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { SectionTitle } from '../Layout/SectionTitle.jsx';
 import { DeadlineRows } from './DeadlineRows.jsx';
+import { NoDeadlinesState } from './NoDeadlinesState.jsx';
 
 const SECTION_NAMES = ['overdue', 'soon', 'later'];
 
@@ -23,15 +23,7 @@ export function DeadlineSections({ deadlines }) {
   const openLink = useOpenLink();
   const now = useNow();
 
-  if (deadlines.length === 0) {
-    return (
-      <EmptyState
-        mood="glad"
-        title={t('screens.deadlines.emptyTitle')}
-        message={t('screens.deadlines.emptyMessage')}
-      />
-    );
-  }
+  if (deadlines.length === 0) return <NoDeadlinesState />;
   return SECTION_NAMES.map((name) => {
     const sectionDeadlines = deadlines.filter((deadline) => getSectionName(deadline, now) === name);
     if (sectionDeadlines.length === 0) return null;

@@ -129,6 +129,13 @@ test('an extension moves the date for one person only', async () => {
   assert.equal((await findDeadline(other)).dueAt, PHOTO_ID_DUE_AT);
 });
 
+test('a personal deadline replaces the shared one for the same task', async () => {
+  const applicant = await createApplicant(server);
+  const { linkType, linkId } = await findDeadline(applicant);
+  const { body } = await requestNewDeadline(applicant, { linkType, linkId });
+  assert.deepEqual((await applicant.api.get('/deadlines')).items, [body]);
+});
+
 test('a repeated extension creates one notice, with the new date', async () => {
   const applicant = await createApplicant(server);
   await requestPhotoIdMove(applicant, { dueAt: LATER_DUE_AT });
