@@ -11,7 +11,7 @@ import { ButtonRow } from '../Layout/ButtonRow.jsx';
 
 /** Offer and Decline. Showing them puts a submitted application under review. */
 export function DecisionButtons({ applicant: { userId, profile, application } }) {
-  const { t } = useTranslation();
+  const { t, translateError } = useTranslation();
   const showToast = useToast();
   const isFocused = useIsFocused();
   const [startReview] = useStartApplicationReviewMutation();
@@ -27,6 +27,19 @@ export function DecisionButtons({ applicant: { userId, profile, application } })
     if (isFocused && isUnopened) startReview({ userId });
   }, [isFocused, isUnopened, startReview, userId]);
 
+  async function sendDecision(status) {
+    try {
+      // The request that the effect sent may have been lost.
+      if (isUnopened) await startReview({ userId }).unwrap();
+      await decideApplication({ userId, status }).unwrap();
+      showToast({ message: t(`screens.applicant.${status}.done`, values) });
+    } catch (error) {
+      if (error.code !== 'invalid_transition') throw error;
+      // The refetch that follows unmounts the dialog, and an inline error with it.
+      showToast({ message: translateError(error) });
+    }
+  }
+
   const getButtonProps = (status) => ({
     label: t(`screens.applicant.${status}.action`),
     dialog: {
@@ -35,12 +48,7 @@ export function DecisionButtons({ applicant: { userId, profile, application } })
       confirmLabel: t(`screens.applicant.${status}.confirm`),
       isDestructive: status === 'declined',
     },
-    async onConfirm() {
-      // The request that the effect sent may have been lost.
-      if (isUnopened) await startReview({ userId }).unwrap();
-      await decideApplication({ userId, status }).unwrap();
-      showToast({ message: t(`screens.applicant.${status}.done`, values) });
-    },
+    onConfirm: () => sendDecision(status),
   });
 
   return (
