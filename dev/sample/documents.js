@@ -27,17 +27,18 @@ const FILE_FACTORIES = {
   ],
 };
 
+const REVIEW_DELAY_HOURS = 30;
 const ACCEPTANCE = { status: 'accepted' };
 const CUT_OFF_REJECTION = {
   status: 'rejected',
   rejectCode: 'cut_off',
-  rejectReason: 'It is the back of the card.',
+  rejectReason: 'The back is cut off.',
   rejectedPages: [2],
 };
 
 const UPLOADS = [
   { name: 'marisol', type: 'agreement', ageHours: 120, decision: ACCEPTANCE },
-  { name: 'marisol', type: 'photo_id', ageHours: 96, decision: CUT_OFF_REJECTION },
+  { name: 'marisol', type: 'photo_id', ageHours: 30, decision: CUT_OFF_REJECTION },
   { name: 'marisol', type: 'transcript', ageHours: 44, isOpened: true },
   { name: 'marisol', type: 'aid_summary', ageHours: 3 },
   { name: 'samuel', type: 'photo_id', ageHours: 100, decision: CUT_OFF_REJECTION },
@@ -65,6 +66,14 @@ export async function seedDocuments({ context }, users) {
 
     // The API has no way to backdate an upload.
     const uploadedAt = new Date(context.clock.now() - ageHours * HOUR_MS);
-    await context.db.update(documents).set({ uploadedAt }).where(eq(documents.id, id));
+    const reviewedAt = new Date(context.clock.now() - (ageHours - REVIEW_DELAY_HOURS) * HOUR_MS);
+    await context.db
+      .update(documents)
+      .set({
+        uploadedAt,
+        reviewStartedAt: (decision || isOpened) && reviewedAt,
+        decidedAt: decision && reviewedAt,
+      })
+      .where(eq(documents.id, id));
   }
 }

@@ -33,6 +33,7 @@ export function createFileStore(directory) {
       const directories = [getPath(key), dirname(getPath(key)), rootDirectory];
       await Promise.all([...names.map((name) => getPath(key, name)), ...directories].map(syncPath));
     },
-    removeDirectory: (key) => rm(getPath(key), { recursive: true, force: true }),
+    // A refused upload may still be opening a file, which makes the first attempt fail.
+    removeDirectory: (key) => rm(getPath(key), { recursive: true, force: true, maxRetries: 2 }),
   };
 }

@@ -1,11 +1,13 @@
 import { buildUploadForm, createPdf, getChecklistItem } from '../../dev/sample/documentFiles.js';
 
 export {
-  buildUploadForm,
+  createIdCardJpegs,
   createPageJpeg,
   createPdf,
   getChecklistItem,
 } from '../../dev/sample/documentFiles.js';
+
+export const createHeicHeader = () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
 
 /** Returns a valid PDF of exactly `sizeBytes`, padded with white space before its last offset. */
 export async function createPdfOfSize(sizeBytes) {

@@ -1,6 +1,9 @@
 import { JPEG_TYPE } from '@larkway/domain/documentFiles';
+import { MINUTE_MS } from '@larkway/domain/time';
+import { and, eq, gt } from 'drizzle-orm';
 import { createNotFoundError, requireFound } from '../../platform/errors.js';
 import { recordActivity } from '../activity/service.js';
+import { activity } from '../activity/tables.js';
 import { enqueueDecode } from './decoding/decodeQueue.js';
 import { renderPdfPage } from './decoding/pdfs.js';
 import { downloadLimit } from './limits.js';
@@ -10,14 +13,20 @@ import { DOCUMENT_FILE_NAME, getPageFileName, THUMBNAIL_FILE_NAME } from './stor
 // FILES_DIR may lie below a dot directory.
 const SEND_OPTIONS = { cacheControl: false, dotfiles: 'allow' };
 
+/** Records that staff looked at a document. Its pages and refetches within a minute are one view. */
 export async function recordStaffView(context, viewer, { id, userId, requirementId }) {
   if (viewer.id === userId) return;
-  await recordActivity(context, {
+  const entry = {
     userId,
     actorId: viewer.id,
     action: 'document_viewed',
     detail: { documentId: id, requirementId },
-  });
+  };
+  const isSameView = and(
+    ...Object.entries(entry).map(([column, value]) => eq(activity[column], value)),
+    gt(activity.createdAt, new Date(context.clock.now() - MINUTE_MS))
+  );
+  if ((await context.db.$count(activity, isSameView)) === 0) await recordActivity(context, entry);
 }
 
 async function getStoredDocument(context, { user, params }) {

@@ -68,6 +68,8 @@ function drainRequest(req) {
  * Returns `{ fields, parts }`, where a part is `{ path, sizeBytes, header, originalname }`.
  */
 export async function receiveMultipart({ files }, req, fileKey) {
+  // multer would wait forever for the events of a request that is already closed.
+  if (req.destroyed) throw createDocumentError('upload_malformed');
   req.setTimeout(IDLE_TIMEOUT_MS);
   try {
     if (Number(req.get('content-length')) > MAX_BODY_BYTES) {

@@ -48,8 +48,8 @@ export function PageViewer({ document: { id, pageCount }, initialPageNumber = 1,
             disabled={pageNumber === 1}
             onPress={() => turnPage(-1)}
           />
-          <Text variant="label" color="onGradient" aria-live="polite">
-            {label}
+          <Text variant="label" color="onGradient" aria-live="polite" maxFontSizeMultiplier={1.3}>
+            {`${pageNumber}/${pageCount}`}
           </Text>
           <IconButton
             icon="chevron-right"
@@ -65,11 +65,11 @@ export function PageViewer({ document: { id, pageCount }, initialPageNumber = 1,
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, minHeight: 120 },
+  viewer: { flex: 1, minHeight: 220 },
   pager: {
     position: 'absolute',
-    bottom: SPACING.sm,
-    alignSelf: 'center',
+    top: SPACING.sm,
+    left: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.round,

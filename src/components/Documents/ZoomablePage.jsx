@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
-import { SPACING } from '../../constants/theme.js';
+import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
@@ -58,7 +58,12 @@ export function ZoomablePage({ source, label, rotation, tools, onSwipe }) {
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, padding: SPACING.lg, overflow: 'hidden' },
+  viewer: {
+    flex: 1,
+    padding: SPACING.md,
+    paddingTop: MIN_TARGET_SIZE + SPACING.md,
+    overflow: 'hidden',
+  },
   page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   tools: {
     position: 'absolute',

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createList, USER } from '../support/records.js';
+import { renderApp } from '../support/renderApp.jsx';
+import { createDocument, REQUIREMENT } from './records.js';
+
+const ADVISOR = { ...USER, id: 'advisor-1', role: 'advisor' };
+const DOCUMENT = createDocument();
+
+const openQueue = (holder) =>
+  renderApp({
+    user: ADVISOR,
+    link: 'review',
+    routes: {
+      'GET /reviews': createList([
+        { ...DOCUMENT, legalName: USER.legalName, label: REQUIREMENT.label, holder },
+      ]),
+      'POST /documents/document-1/claim': DOCUMENT,
+      'GET /documents/document-1/review': {
+        document: DOCUMENT,
+        earlierDocument: null,
+        requirement: REQUIREMENT,
+        applicant: USER,
+        holder,
+      },
+    },
+  });
+
+test('a rejection without a reason is not sent', async () => {
+  const { api } = await openQueue(null);
+  for (const text of [USER.legalName, 'Reject', 'Reject and open next']) {
+    fireEvent.press(await screen.findByText(text));
+  }
+  await screen.findByText(/^Pick a reason/);
+  expect(api.listRequests('POST /documents/document-1/decision')).toEqual([]);
+});
+
+test("a document in another advisor's hands is read-only", async () => {
+  await openQueue({ id: 'advisor-2', name: 'Omar' });
+  fireEvent.press(await screen.findByText('With Omar'));
+  await screen.findByText('Omar is reviewing this right now.');
+  expect(screen.queryByText('Reject')).toBeNull();
+});
