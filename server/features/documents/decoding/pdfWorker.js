@@ -27,8 +27,8 @@ function renderBitmap(page, edgePixels, options) {
   if (!(originalWidth > 0 && originalHeight > 0)) throw new Error('The page failed to load.');
   const scale = edgePixels / Math.max(originalWidth, originalHeight);
   return page.render({
-    width: Math.ceil(originalWidth * scale),
-    height: Math.ceil(originalHeight * scale),
+    width: Math.max(1, Math.round(originalWidth * scale)),
+    height: Math.max(1, Math.round(originalHeight * scale)),
     render: 'bitmap',
     ...options,
   });
