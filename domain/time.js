@@ -28,12 +28,30 @@ function getWallClockFormatter(timeZone) {
   return wallClockFormatters.get(timeZone);
 }
 
-function getZoneOffsetMs(epochMs, timeZone) {
+function readZoneOffsetMs(epochMs, timeZone) {
   const formatted = getWallClockFormatter(timeZone).format(epochMs);
   const [month, day, year, hour, minute] = formatted.match(/\d+/g).map(Number);
   // `hour12: false` prints the hour after midnight as 24.
   const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
   return wallClockMs - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+}
+
+const midnightOffsets = new Map();
+
+function getMidnightOffsetMs(utcDayIndex, timeZone) {
+  const key = `${timeZone} ${utcDayIndex}`;
+  if (!midnightOffsets.has(key)) {
+    midnightOffsets.set(key, readZoneOffsetMs(utcDayIndex * DAY_MS, timeZone));
+  }
+  return midnightOffsets.get(key);
+}
+
+// Intl is slow, so it is asked about the instant itself only on a day when the offset changes.
+function getZoneOffsetMs(epochMs, timeZone) {
+  const utcDayIndex = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(utcDayIndex, timeZone);
+  const isConstant = offsetMs === getMidnightOffsetMs(utcDayIndex + 1, timeZone);
+  return isConstant ? offsetMs : readZoneOffsetMs(epochMs, timeZone);
 }
 
 export function isValidTimeZone(timeZone) {

@@ -2,7 +2,12 @@ import { getDayOfMonth } from '@larkway/domain/calendarGrid';
 import { getJoinState } from '@larkway/domain/events';
 import { getDayKey, HOUR_MS, MINUTE_MS, toEpochMs } from '@larkway/domain/time';
 
-export const KIND_TONES = { class: 'primary', live: 'info', orientation: 'success', personal: 'personal' };
+export const KIND_TONES = {
+  class: 'primary',
+  live: 'info',
+  orientation: 'success',
+  personal: 'personal',
+};
 export const DEADLINE_TONE = 'warning';
 
 export const getEventTone = (event) => (event.cancelledAt ? 'muted' : KIND_TONES[event.kind]);

@@ -4,6 +4,6 @@ import { useDevice } from '../../../store/services.js';
 export function useIsScreenReaderEnabled() {
   const { screenReader } = useDevice();
   const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => screenReader?.subscribe(setIsEnabled), [screenReader]);
+  useEffect(() => screenReader.subscribe(setIsEnabled), [screenReader]);
   return isEnabled;
 }
