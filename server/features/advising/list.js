@@ -10,7 +10,7 @@ import { buildSearchParameters, matchesNameSearch } from './nameIndex.js';
 import { applicantCounts, applicantNameWords, applicantProgress } from './tables.js';
 
 const PAGE_SIZE = 40;
-const FIRST_CURSOR = ['', '', '00000000-0000-0000-0000-000000000000'];
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const VALUE_FILTERS = ['step', 'programId', 'status'];
 
 const sortKeySchema = createTextSchema(500);
@@ -42,7 +42,10 @@ function defineFilteredQuery(name, table, buildQuery) {
   };
 }
 
-const joinList = (values) => sql.join(values, sql`, `);
+function matchRowsAfterCursor(sortColumns) {
+  const placeholders = Object.keys(sortColumns).map((name) => sql.placeholder(name));
+  return sql`${Object.values(sortColumns)} > ${placeholders}`;
+}
 
 /** Selects the page after the cursor, in the order of `sortColumns`. */
 const selectPage = (db, sortColumns, condition) =>
@@ -61,12 +64,7 @@ const selectPage = (db, sortColumns, condition) =>
     .from(applicantProgress)
     .innerJoin(users, eq(users.id, applicantProgress.userId))
     .leftJoin(programs, eq(programs.id, applicantProgress.programId))
-    .where(
-      and(
-        condition,
-        sql`(${joinList(Object.values(sortColumns))}) > (${joinList(Object.keys(sortColumns).map((name) => sql.placeholder(name)))})`
-      )
-    )
+    .where(and(condition, matchRowsAfterCursor(sortColumns)))
     .orderBy(...Object.values(sortColumns))
     // With a bound limit, PostgreSQL would plan the statement again on every call.
     .limit(sql.raw(String(PAGE_SIZE + 1)));
@@ -103,25 +101,21 @@ const selectTotal = defineFilteredQuery('applicant_total', applicantCounts, (db,
     .where(matchesFilters)
 );
 
-async function searchApplicants(context, parameters, searchText) {
-  const rows = searchText.includes('@')
-    ? await selectByEmail(context, { ...parameters, email: searchText.toLowerCase() })
-    : await selectByName(context, { ...parameters, ...buildSearchParameters(searchText) });
-  return { rows, total: null };
-}
-
-async function filterApplicants(context, parameters) {
-  const [{ total }] = await selectTotal(context, parameters);
-  // Filters that exclude each other would otherwise scan a whole index to find nobody.
-  return total ? { rows: await selectAll(context, parameters), total } : { rows: [], total: 0 };
+function selectRows(context, filters, searchText, cursor) {
+  const search = buildSearchParameters(searchText);
+  const [word, sortName, userId] = cursor ?? [search.prefix, '', NIL_UUID];
+  const parameters = { ...filters, ...search, word, sortName, userId };
+  if (searchText === '') return selectAll(context, parameters);
+  return searchText.includes('@')
+    ? selectByEmail(context, { ...parameters, email: searchText.toLowerCase() })
+    : selectByName(context, parameters);
 }
 
 /** Returns `{ items, next, total }`. A search has a null `total`. */
-export async function listApplicants(context, { q, cursor = FIRST_CURSOR, ...filters }, language) {
-  const parameters = { ...filters, word: cursor[0], sortName: cursor[1], userId: cursor[2] };
-  const { rows, total } = q
-    ? await searchApplicants(context, parameters, q)
-    : await filterApplicants(context, parameters);
+export async function listApplicants(context, { q = '', cursor, ...filters }, language) {
+  const total = (await selectTotal(context, filters))[0].total ?? 0;
+  // Filters that match nobody would otherwise scan a whole index.
+  const rows = total > 0 ? await selectRows(context, filters, q, cursor) : [];
   const page = buildPage(rows, {
     pageSize: PAGE_SIZE,
     getSortKey: ({ word = '', sortName, userId }) => [word, sortName, userId],
@@ -130,5 +124,5 @@ export async function listApplicants(context, { q, cursor = FIRST_CURSOR, ...fil
       programName: localizeText(programName, language),
     }),
   });
-  return { ...page, total };
+  return { ...page, total: q ? null : total };
 }

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@larkway/domain/names';
-import { and, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, inArray, lt, sql } from 'drizzle-orm';
 import { applicantNameWords } from './tables.js';
 
 // A full-text index returns every match before it can sort. This index is ordered, so a search
@@ -45,9 +45,12 @@ export async function updateNameIndex({ db }, previousRows, nextRows) {
   if (wordRows.length > 0) await db.insert(applicantNameWords).values(wordRows);
 }
 
-/** Matches one row of each person for whom every searched word is a prefix of a word in their names. */
+/**
+ * Matches one row of each person for whom every searched word is a prefix of a word in their names.
+ * The caller's cursor, which starts at `prefix`, must be the only lower bound on `word`: given two,
+ * PostgreSQL can start its scan at the wrong one.
+ */
 export const matchesNameSearch = and(
-  gte(applicantNameWords.word, sql.placeholder('prefix')),
   lt(applicantNameWords.word, sql.placeholder('prefixEnd')),
   // "Mar" matches two words of "Maria Martinez"; only the first one counts.
   lt(applicantNameWords.previousWord, sql.placeholder('prefix')),

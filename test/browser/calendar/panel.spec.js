@@ -27,6 +27,7 @@ async function openBusyDay({ server, openPhone }, options) {
   );
   await insertPersonalEvents(server, user, startTimes, 30 * MINUTE_MS);
   const page = await openCalendar(openPhone, { user, ...options });
+  await page.getByTestId('now-line').waitFor();
   return { page, pointer: await createPointer(page) };
 }
 

@@ -8,6 +8,14 @@ export const getTiles = (page) => page.getByTestId(/^tile-/);
 export const expectRoomName = (page, roomName) =>
   expect(page.getByTestId('live-room-name')).toContainText(roomName);
 
+/** Waits until the VideoView with `testId` has a picture and its playback position advances. */
+export async function expectPlayingVideo(page, testId) {
+  const video = page.getByTestId(testId).locator('xpath=descendant-or-self::video');
+  const getPosition = () =>
+    video.evaluate(({ videoWidth, currentTime }) => (videoWidth > 0 ? currentTime : 0));
+  await expect.poll(getPosition).toBeGreaterThan(await getPosition());
+}
+
 /** Takes `user` through the lobby into the room, camera on, and returns the page. */
 export async function enterRoom(openPhone, { user, liveRoomId, isMicOn = false, ...phoneOptions }) {
   const page = await openPhone({

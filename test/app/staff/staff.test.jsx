@@ -1,0 +1,150 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '../support/fakeApi.js';
+import { createList } from '../support/records.js';
+import { renderApp } from '../support/renderApp.jsx';
+import {
+  ADVISING_OVERVIEW,
+  ADVISOR,
+  APPLICANT_PATH,
+  APPLICANT_ROW,
+  COURSE,
+  createApplicantPage,
+  INSTRUCTOR,
+  SESSION,
+} from './records.js';
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const settleRequests = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
+describe('an advisor', () => {
+  const renderAdvisorApp = (link, routes) =>
+    renderApp({
+      user: ADVISOR,
+      link,
+      routes: {
+        'GET /advising/overview': ADVISING_OVERVIEW,
+        'GET /applicants': { ...createList([APPLICANT_ROW]), total: 1 },
+        [`GET /${APPLICANT_PATH}`]: createApplicantPage('under_review'),
+        [`GET /${APPLICANT_PATH}/history`]: createList([]),
+        ...routes,
+      },
+    });
+
+  test('opens the filtered list from Home', async () => {
+    const { api } = await renderAdvisorApp();
+    fireEvent.press(await screen.findByText('12 have something overdue'));
+    expect(await screen.findByText('Marisol Vega')).toBeOnTheScreen();
+    expect(api.listRequests('GET /applicants')).toMatchObject([
+      { params: { attention: 'overdue' } },
+    ]);
+  });
+
+  test('sends one search request after typing stops', async () => {
+    const { api } = await renderAdvisorApp('applicants');
+    const searchField = await screen.findByLabelText('Search by name or email');
+    for (const text of ['m', 'ma', 'mar']) fireEvent.changeText(searchField, text);
+    await settleRequests();
+    expect(api.listRequests('GET /applicants').map(({ params }) => params.q)).toEqual([
+      undefined,
+      'mar',
+    ]);
+  });
+
+  test('does not refetch a list of six pages when an applicant changes', async () => {
+    const { api, socket } = await renderAdvisorApp('applicants', {
+      'GET /applicants': ({ params: { cursor } }) => ({
+        items: [{ ...APPLICANT_ROW, userId: `user-${cursor}` }],
+        next: Number(cursor) < 5 ? String(Number(cursor) + 1) : null,
+        total: 6,
+      }),
+    });
+    await screen.findByText('6 people');
+    while (screen.queryByText('Show more')) {
+      fireEvent.press(screen.getByText('Show more'));
+      await settleRequests();
+    }
+    act(() => socket.receiveEvent('cache:invalidate', { tags: ['Applicants'] }));
+    await settleRequests();
+    expect(api.listRequests('GET /applicants')).toHaveLength(6);
+  });
+
+  test('can offer after the request that opens the application was lost', async () => {
+    const startReview = jest
+      .fn()
+      .mockRejectedValueOnce(new Refusal(503, 'unavailable'))
+      .mockResolvedValue({});
+    await renderAdvisorApp(APPLICANT_PATH, {
+      [`GET /${APPLICANT_PATH}`]: createApplicantPage('submitted'),
+      [`POST /${APPLICANT_PATH}/review`]: startReview,
+      [`POST /${APPLICANT_PATH}/decision`]: {},
+    });
+    await waitFor(() => expect(startReview).toHaveBeenCalledTimes(1));
+    await pressButton('Offer');
+    await pressButton('Send offer');
+    expect(await screen.findByText('Offer sent to Marisol Vega')).toBeOnTheScreen();
+    expect(startReview).toHaveBeenCalledTimes(2);
+  });
+
+  test('is told when another advisor decided first', async () => {
+    const { api } = await renderAdvisorApp(APPLICANT_PATH, {
+      [`POST /${APPLICANT_PATH}/decision`]: () =>
+        Promise.reject(new Refusal(409, 'invalid_transition')),
+    });
+    await pressButton('Decline');
+    api.routes[`GET /${APPLICANT_PATH}`] = createApplicantPage('offered');
+    await pressButton('Decline application');
+    await settleRequests();
+    expect(screen.getByText(/This changed in the meantime/)).toBeOnTheScreen();
+  });
+});
+
+describe('an instructor', () => {
+  const renderInstructorApp = (link, routes) =>
+    renderApp({
+      user: INSTRUCTOR,
+      link,
+      routes: { 'GET /teaching/overview': { sessions: [SESSION], courses: [COURSE] }, ...routes },
+    });
+
+  test('gets Join on Home ten minutes before class', async () => {
+    await renderInstructorApp();
+    await screen.findByText(/Your next class/);
+    expect(screen.queryByText('Join')).toBeNull();
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    expect(screen.getByText('Join')).toBeOnTheScreen();
+  });
+
+  test('opens a roster from Courses', async () => {
+    await renderInstructorApp('courses', {
+      [`GET /courses/${COURSE.id}/students`]: createList([
+        { id: 'theo', displayName: 'Theo', avatarUrl: null },
+      ]),
+    });
+    await pressButton(/1 student/);
+    expect(await screen.findByLabelText('Message Theo')).toBeOnTheScreen();
+  });
+
+  test('cannot edit a cancelled session', async () => {
+    await renderInstructorApp('sessions', {
+      'GET /sessions': createList([{ ...SESSION, cancelledAt: '2027-01-07T15:00:00.000Z' }]),
+    });
+    await screen.findByText('Cancelled');
+    expect(screen.queryByLabelText(/Move or cancel/)).toBeNull();
+  });
+
+  test('retries a failed addition with the same title and idempotency key', async () => {
+    const addSession = jest
+      .fn()
+      .mockRejectedValueOnce(new Refusal(503, 'unavailable'))
+      .mockResolvedValue(SESSION);
+    const { api } = await renderInstructorApp('sessions/new', { 'POST /sessions': addSession });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Office hours');
+    await pressButton('Add and tell students');
+    await screen.findByRole('alert');
+    await pressButton('Add and tell students');
+    await screen.findByText(/Session added/);
+    const [first, second] = api.listRequests('POST /sessions');
+    expect(second.body.title).toBe('Office hours');
+    expect(second.headers['Idempotency-Key']).toMatch(first.headers['Idempotency-Key']);
+  });
+});
