@@ -6,6 +6,11 @@ export function NextPageButton({ query }) {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
-    <Button variant="text" label={t('actions.showMore')} isPending={query.isFetching} onPress={query.fetchNextPage} />
+    <Button
+      variant="text"
+      label={t('actions.showMore')}
+      isPending={query.isFetching}
+      onPress={query.fetchNextPage}
+    />
   );
 }

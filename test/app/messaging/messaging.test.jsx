@@ -1,8 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createList, USER } from '../support/records.js';
-import { CONVERSATION_ID, createConversation, createMessage, DANA, OMAR, pressButton, receiveMessageEvent, renderWithChat, typeMessage } from './support.js';
+import {
+  CONVERSATION_ID,
+  createConversation,
+  createMessage,
+  DANA,
+  OMAR,
+  pressButton,
+  receiveMessageEvent,
+  renderWithChat,
+  typeMessage,
+} from './support.js';
 
-const createOwnChat = (body, others) => createConversation({ message: createMessage(1, body, USER.id), others });
+const createOwnChat = (body, others) =>
+  createConversation({ message: createMessage(1, body, USER.id), others });
 
 describe('the list', () => {
   it("shows a new message with the same count as the tab's badge", async () => {
@@ -92,7 +103,9 @@ describe('a message', () => {
   });
 
   it('opens its web address', async () => {
-    const { device } = await renderWithChat({ conversation: createOwnChat('See https://college.test/aid.') });
+    const { device } = await renderWithChat({
+      conversation: createOwnChat('See https://college.test/aid.'),
+    });
     fireEvent.press(await screen.findByRole('link'));
     expect(device.links.openUrl).toHaveBeenCalledWith('https://college.test/aid');
   });
@@ -107,13 +120,20 @@ describe('a message', () => {
   it('leaves "Message deleted" after its sender deletes it', async () => {
     const conversation = createOwnChat('Oops');
     const handleDeletion = jest.fn();
-    const { socket } = await renderWithChat({ conversation, socketHandlers: { 'message:delete': handleDeletion } });
+    const { socket } = await renderWithChat({
+      conversation,
+      socketHandlers: { 'message:delete': handleDeletion },
+    });
     fireEvent.press(await screen.findByText('Oops'));
     await pressButton('Delete');
     await pressButton('Delete message');
     expect(handleDeletion).toHaveBeenCalledWith({ messageId: conversation.lastMessage.id });
 
-    const message = { ...conversation.lastMessage, body: '', deletedAt: '2027-01-08T15:00:00.000Z' };
+    const message = {
+      ...conversation.lastMessage,
+      body: '',
+      deletedAt: '2027-01-08T15:00:00.000Z',
+    };
     await receiveMessageEvent(socket, 'message:deleted', message, 2);
     expect(screen.getByText('Message deleted')).toBeOnTheScreen();
   });
@@ -124,7 +144,9 @@ describe('a message', () => {
     await pressButton('Report');
     fireEvent.press(screen.getByRole('radio', { name: 'Spam or a scam' }));
     await pressButton('Send report');
-    expect(api.listRequests('POST /reports')).toMatchObject([{ body: { messageId: 'message-1', reason: 'spam' } }]);
+    expect(api.listRequests('POST /reports')).toMatchObject([
+      { body: { messageId: 'message-1', reason: 'spam' } },
+    ]);
   });
 });
 
@@ -140,11 +162,16 @@ describe('groups', () => {
     await pressButton('Create');
 
     expect(await screen.findByText('3 people')).toBeOnTheScreen();
-    expect(api.listRequests('POST /conversations')).toMatchObject([{ body: { title: 'Study group', memberIds: [OMAR.id, DANA.id] } }]);
+    expect(api.listRequests('POST /conversations')).toMatchObject([
+      { body: { title: 'Study group', memberIds: [OMAR.id, DANA.id] } },
+    ]);
   });
 
   it('leave the list when the user leaves them', async () => {
-    await renderWithChat({ conversation, routes: { [`POST /conversations/${CONVERSATION_ID}/leave`]: null } });
+    await renderWithChat({
+      conversation,
+      routes: { [`POST /conversations/${CONVERSATION_ID}/leave`]: null },
+    });
     await pressButton('Group details');
     await pressButton('Leave group');
     await pressButton('Leave');
@@ -164,7 +191,13 @@ it('replaces the composer after blocking the other person', async () => {
 });
 
 it('lets an advisor remove a reported message', async () => {
-  const report = { id: 'report', reason: 'spam', message: createMessage(1, 'Buy now'), sender: OMAR, reporter: null };
+  const report = {
+    id: 'report',
+    reason: 'spam',
+    message: createMessage(1, 'Buy now'),
+    sender: OMAR,
+    reporter: null,
+  };
   const decideReport = jest.fn(() => null);
   await renderWithChat({
     user: { ...USER, role: 'advisor' },
@@ -175,5 +208,7 @@ it('lets an advisor remove a reported message', async () => {
   await pressButton('Remove message');
   await pressButton('Remove');
 
-  await waitFor(() => expect(decideReport.mock.calls).toMatchObject([[{ body: { status: 'removed' } }]]));
+  await waitFor(() =>
+    expect(decideReport.mock.calls).toMatchObject([[{ body: { status: 'removed' } }]])
+  );
 });

@@ -62,11 +62,14 @@ export function renderWithChat({ conversation = createConversation(), routes, ..
 }
 
 export const receiveMessageEvent = (socket, eventName, message, sequence = message.sequence) =>
-  act(async () => socket.receiveEvent(eventName, { conversationId: CONVERSATION_ID, sequence, message }));
+  act(async () =>
+    socket.receiveEvent(eventName, { conversationId: CONVERSATION_ID, sequence, message })
+  );
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
 
-export const typeMessage = async (text) => fireEvent.changeText(await screen.findByLabelText('Message'), text);
+export const typeMessage = async (text) =>
+  fireEvent.changeText(await screen.findByLabelText('Message'), text);

@@ -2,7 +2,10 @@ import { createStudent } from '../../support/users.js';
 import { getButton, getText, openTab, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 
-test('a classmate found by name receives a GIF, and the sender sees Read', async ({ server, openPhone }) => {
+test('a classmate found by name receives a GIF, and the sender sees Read', async ({
+  server,
+  openPhone,
+}) => {
   const sender = await createStudent(server, { legalName: 'Theo Brandt' });
   const recipient = await createStudent(server, { legalName: 'Rosa Núñez' });
   const senderPage = await openPhone({ user: sender });

@@ -1,7 +1,21 @@
 import { sendMessage } from '../../../server/features/messaging/send.js';
-import { buildMessage, emitAs, listAllMessages, listBodies, sendText, startChat } from '../../support/messaging.js';
+import {
+  buildMessage,
+  emitAs,
+  listAllMessages,
+  listBodies,
+  sendText,
+  startChat,
+} from '../../support/messaging.js';
 import { createUser, getAdvisor } from '../../support/users.js';
-import { getButton, getText, getTextbox, pressButton, restartApp, setOffline } from '../support/actions.js';
+import {
+  getButton,
+  getText,
+  getTextbox,
+  pressButton,
+  restartApp,
+  setOffline,
+} from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { getChatText, sendChatMessage, setForeground } from '../support/messaging.js';
 
@@ -45,8 +59,14 @@ test('messages and a draft written offline survive a restart', async ({ server, 
   expect(listBodies(await listAllMessages(advisor, chat))).toEqual(['Hello', 'First', 'Second']);
 });
 
-test('text deleted while the reader is offline leaves the phone on reconnecting', async ({ server, openPhone }) => {
-  const { page, advisor, messages } = await openAdvisorChat({ server, openPhone }, ['Secret', 'Later']);
+test('text deleted while the reader is offline leaves the phone on reconnecting', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, advisor, messages } = await openAdvisorChat({ server, openPhone }, [
+    'Secret',
+    'Later',
+  ]);
   await pressButton(page, 'Go back');
   await setOffline(page, true);
   await expect(getText(page, 'Offline')).toBeVisible();
@@ -58,8 +78,13 @@ test('text deleted while the reader is offline leaves the phone on reconnecting'
   await expect.poll(() => readPhoneStorage(page)).not.toContain('Secret');
 });
 
-test('reconnecting with the chat open fills the gap and marks it Read', async ({ server, openPhone }) => {
-  const { page, advisor, chat, getReceipt } = await openAdvisorChat({ server, openPhone }, ['Hello']);
+test('reconnecting with the chat open fills the gap and marks it Read', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, advisor, chat, getReceipt } = await openAdvisorChat({ server, openPhone }, [
+    'Hello',
+  ]);
   await setOffline(page, true);
   await expect(getText(page, 'Offline')).toBeVisible();
   await sendText(server, advisor, chat, 'Missed first');
@@ -71,8 +96,13 @@ test('reconnecting with the chat open fills the gap and marks it Read', async ({
   await expect.poll(getReceipt).toMatchObject({ readSequence: sequence });
 });
 
-test('a message that arrives in the background is Delivered, and Read on return', async ({ server, openPhone }) => {
-  const { page, advisor, chat, getReceipt } = await openAdvisorChat({ server, openPhone }, ['Hello']);
+test('a message that arrives in the background is Delivered, and Read on return', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, advisor, chat, getReceipt } = await openAdvisorChat({ server, openPhone }, [
+    'Hello',
+  ]);
   await setForeground(page, false);
 
   const { sequence } = await sendText(server, advisor, chat, 'Are you there?');
@@ -83,7 +113,10 @@ test('a message that arrives in the background is Delivered, and Read on return'
   await expect.poll(getReceipt).toMatchObject({ readSequence: sequence });
 });
 
-test('history loads on scrolling up, where a new message stays unread until the jump', async ({ server, openPhone }) => {
+test('history loads on scrolling up, where a new message stays unread until the jump', async ({
+  server,
+  openPhone,
+}) => {
   const bodies = Array.from({ length: 100 }, (_, index) => `Message ${index + 1}`);
   const { page, advisor, chat, getReceipt } = await openAdvisorChat({ server, openPhone }, bodies);
   await getChatText(page, 'Message 100').hover();
@@ -100,7 +133,10 @@ test('history loads on scrolling up, where a new message stays unread until the 
   await expect.poll(getReceipt).toMatchObject({ readSequence: sequence });
 });
 
-test('an open chat shows Deleted user when its partner deletes their account', async ({ server, openPhone }) => {
+test('an open chat shows Deleted user when its partner deletes their account', async ({
+  server,
+  openPhone,
+}) => {
   const { page, advisor } = await openAdvisorChat({ server, openPhone }, ['Hello']);
 
   await advisor.api.delete('/me', { password: advisor.password });

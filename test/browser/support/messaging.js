@@ -1,7 +1,8 @@
 import { getText, getTextbox, pressButton } from './actions.js';
 
 /** Matches text inside the open chat's history, and not in a preview or a notification. */
-export const getChatText = (page, text) => page.getByTestId('message-list').locator(getText(page, text));
+export const getChatText = (page, text) =>
+  page.getByTestId('message-list').locator(getText(page, text));
 
 export async function sendChatMessage(page, text) {
   await getTextbox(page, 'Message').fill(text);
