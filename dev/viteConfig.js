@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import babel from '@rolldown/plugin-babel';
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 
 // Libraries ship their own browser files under this extension. The app has none.
@@ -10,12 +10,28 @@ const rolldownOptions = {
   moduleTypes: { '.js': 'jsx' },
 };
 
-const workletsPreset = {
-  preset: () => ({ plugins: ['react-native-worklets/plugin'] }),
-  rolldown: { filter: { code: /worklet|react-native-(reanimated|gesture-handler)/ } },
-};
-
 const resolvePath = (path) => fileURLToPath(new URL(path, import.meta.url));
+
+const workletsPlugin = {
+  name: 'larkway-worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: resolvePath('../src/**'),
+      code: /worklet|react-native-(reanimated|gesture-handler)/,
+    },
+    async handler(source, filename) {
+      const { code, map } = await transformAsync(source, {
+        filename,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return { code, map };
+    },
+  },
+};
 
 export const createViteConfig = (mode) => ({
   configFile: false,
@@ -23,7 +39,7 @@ export const createViteConfig = (mode) => ({
   root: resolvePath('browser'),
   cacheDir: resolvePath('../.cache/vite'),
   logLevel: 'warn',
-  plugins: [react(), babel({ include: resolvePath('../src/**'), presets: [workletsPreset] })],
+  plugins: [react(), workletsPlugin],
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   // Metro gives a default import the `default` member of a transpiled CommonJS module.
   legacy: { inconsistentCjsInterop: true },

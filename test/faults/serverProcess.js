@@ -15,7 +15,7 @@ const { writeFile } = files;
 files.writeFile = async (key, name, content) => {
   if (!controls.isVolumeFull) return writeFile(key, name, content);
   await writeFile(key, name, 'partial');
-  throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+  throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC', syscall: 'write' });
 };
 
 process.on('message', (changes) => Object.assign(controls, changes));

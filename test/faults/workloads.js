@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { buildUploadForm, createPdfOfSize, getChecklistItem } from '../support/documents.js';
+import { buildUploadForm } from '../../dev/sample/documentFiles.js';
+import { createPdfOfSize, getChecklistItem } from '../support/documents.js';
 import { createLiveRoom, joinLiveRoom } from '../support/live.js';
 import { createApplicant, createStudent, getAdvisor } from '../support/users.js';
 
