@@ -33,7 +33,7 @@ import { loadRoom } from './roomQueries.js';
 
 function requireActor(room, socket) {
   const actor = findSocketParticipant(room, socket);
-  if (!actor) throw new ApiError(409, 'not_in_room', `Requires room:join for room ${room.id}.`);
+  if (!actor) throw new ApiError(409, 'not_in_room', 'Requires room:join for liveRoomId.');
   return actor;
 }
 
