@@ -79,3 +79,8 @@ body,
 .workbench code {
   user-select: all;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -17,6 +17,7 @@ import { clearPendingLink, selectPendingLinkPath } from '../store/shell.js';
 import { watchState } from '../store/watchState.js';
 import { createLinkAction } from './links.js';
 import { listStackRoutes } from './routes.js';
+import { renderScene } from './Scene.jsx';
 import { TabsNavigator } from './TabsNavigator.jsx';
 
 const Stack = createStackNavigator();
@@ -74,6 +75,7 @@ export function RootNavigator() {
     >
       <ToastProvider>
         <Stack.Navigator
+          screenLayout={renderScene}
           screenOptions={{
             headerShown: false,
             cardStyle: contentStyles.fill,

@@ -1,20 +1,7 @@
 // Fails unless every language has the keys and placeholders of English, and every literal key exists.
 import { readdirSync, readFileSync } from 'node:fs';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@larkway/domain/languages';
-
-const flattenMessages = (node, prefix = '') =>
-  Object.entries(node).flatMap(([name, value]) =>
-    typeof value === 'string'
-      ? [[prefix + name, value]]
-      : flattenMessages(value, `${prefix}${name}.`)
-  );
-
-const readMessages = (language) =>
-  new Map(
-    readdirSync('locales')
-      .filter((name) => name.endsWith(`${language}.json`))
-      .flatMap((name) => flattenMessages(JSON.parse(readFileSync(`locales/${name}`, 'utf8'))))
-  );
+import { readMessages } from '../support/locales.js';
 
 const listPlaceholders = (message) => [...new Set(message.match(/%\{\w+\}/g))].sort().join();
 

@@ -52,7 +52,7 @@ async function launchServer({ environment, clock, mailbox, logDestination }) {
 }
 
 /** Starts a server on its own database, with the test college applied. `close()` removes everything. */
-export async function startTestServer({ editCollege, logDestination } = {}) {
+export async function startTestServer({ hasCollege = true, editCollege, logDestination } = {}) {
   const { environment, removeEnvironment } = await createTestEnvironment();
   const clock = createTestClock(TEST_START_TIME);
   const server = await launchServer({
@@ -61,7 +61,7 @@ export async function startTestServer({ editCollege, logDestination } = {}) {
     mailbox: createMailbox(),
     logDestination,
   });
-  await applyTestCollege(server, editCollege);
+  if (hasCollege) await applyTestCollege(server, editCollege);
 
   return Object.assign(server, {
     /** Stops the server and starts it again on the same port, database and files. */

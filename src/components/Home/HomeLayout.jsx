@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectUser } from '../../store/account.js';
-import { Pip } from '../Brand/Pip.jsx';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { Banner } from '../Feedback/Banner.jsx';
 import { QueryView } from '../Feedback/QueryView.jsx';
@@ -11,6 +10,13 @@ import { Screen } from '../Layout/Screen.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
 import { NoticeBell } from '../Notices/NoticeBell.jsx';
 import { NotificationsBanner } from '../Notices/NotificationsBanner.jsx';
+
+const TIP_NAMES_BY_ROLE = {
+  applicant: 'home',
+  student: 'home',
+  advisor: 'advisorHome',
+  instructor: 'instructorHome',
+};
 
 /** The frame of every role's Home: greeting, bell, cog and banners around `children(query.data)`. */
 export function HomeLayout({ query, unreadNoticeCount, children }) {
@@ -20,7 +26,8 @@ export function HomeLayout({ query, unreadNoticeCount, children }) {
   return (
     <Screen
       title={t('screens.home.greeting', { name: getGreetingName(user) })}
-      leading={<Pip size={42} />}
+      hasMascot
+      tipName={TIP_NAMES_BY_ROLE[user.role]}
       actions={
         <>
           <NoticeBell unreadCount={unreadNoticeCount} />

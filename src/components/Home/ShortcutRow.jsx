@@ -34,9 +34,11 @@ export function ShortcutRow({ overdueCount }) {
           >
             <View style={[styles.tile, { backgroundColor: colors.primaryTint }]}>
               <Icon name={icon} color="primary" />
-              <CountBadge count={badgeCount} style={styles.badge} />
             </View>
-            <Text variant="label">{label}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+            <CountBadge count={badgeCount} style={styles.badge} />
           </Pressable>
         );
       })}
@@ -55,5 +57,5 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.6 },
   tile: { padding: SPACING.md, borderRadius: RADIUS.card },
-  badge: { position: 'absolute', top: -6, right: -SPACING.sm },
+  badge: { position: 'absolute', top: -6, left: '50%', marginLeft: SPACING.md },
 });

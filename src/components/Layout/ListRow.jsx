@@ -20,6 +20,7 @@ export function ListRow({
   trailing,
   action,
   hasDivider = false,
+  hasChevron = !trailing && !action,
   onPress,
   ...rowProps
 }) {
@@ -41,7 +42,7 @@ export function ListRow({
         </View>
         {trailing}
       </View>
-      {onPress && !trailing && !action && <Icon name="chevron-right" color="muted" />}
+      {onPress && hasChevron && <Icon name="chevron-right" color="muted" />}
     </View>
   );
 

@@ -9,6 +9,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectIsTipDismissed, setTipDismissed } from '../../store/shell.js';
+import { PipButton } from '../Brand/PipButton.jsx';
 import { PipTip } from '../Brand/PipTip.jsx';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { OfflineBanner } from '../Feedback/OfflineBanner.jsx';
@@ -17,9 +18,10 @@ import { ScreenHeader } from './ScreenHeader.jsx';
 
 /**
  * The frame of a screen: header, offline banner, content, Pip's tip and a footer of buttons, clear
- * of the keyboard and system bars. Remaining props go to ScreenHeader.
+ * of the keyboard and system bars. With `hasMascot`, Pip in the header replaces the help icon.
+ * Remaining props go to ScreenHeader.
  */
-export function Screen({ tipName, actions, footer, children, ...headerProps }) {
+export function Screen({ tipName, hasMascot = false, actions, footer, children, ...headerProps }) {
   const { colors, dark } = useTheme();
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -44,9 +46,13 @@ export function Screen({ tipName, actions, footer, children, ...headerProps }) {
       ]}
     >
       {isFocused && <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />}
-      <ScreenHeader hasBackButton={!isTab} {...headerProps}>
+      <ScreenHeader
+        hasBackButton={!isTab}
+        leading={hasMascot && <PipButton label={t('actions.help')} onPress={toggleTip} />}
+        {...headerProps}
+      >
         {actions}
-        {tipName && (
+        {tipName && !hasMascot && (
           <IconButton icon="help-circle-outline" label={t('actions.help')} onPress={toggleTip} />
         )}
       </ScreenHeader>

@@ -7,6 +7,8 @@ export const getText = (page, text) =>
     .getByText(text, { exact: true })
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true });
+export const getScreen = (page, routeName) =>
+  page.locator(`[data-testid="screen-${routeName}"]:not([inert])`);
 
 export const pressButton = (page, name) => getButton(page, name).click();
 export const openTab = (page, name) => page.getByTestId(`tab-${name}`).click();

@@ -1,6 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { createSession } from '../../../server/features/accounts/sessions.js';
 import { getKeyPrefix } from '../../../src/store/persistence/keys.js';
+import { readMessages } from '../../support/locales.js';
 
 const DEFAULT_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
@@ -9,9 +9,9 @@ const DEFAULT_CONTEXT_OPTIONS = {
   reducedMotion: 'reduce',
 };
 
-const TIP_NAMES = readdirSync('locales')
-  .filter((name) => name.endsWith('en.json'))
-  .flatMap((name) => Object.keys(JSON.parse(readFileSync(`locales/${name}`, 'utf8')).tips ?? {}));
+const TIP_NAMES = [...readMessages('en').keys()].flatMap(
+  (key) => key.match(/^tips\.(\w+)\.title$/)?.[1] ?? []
+);
 
 /** Returns the localStorage entries of a phone on which `user` has signed in. */
 async function buildSignedInStorage(server, user, showsTips) {
