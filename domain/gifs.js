@@ -29,6 +29,16 @@ const DESIGNS = {
   'laugh': { en: 'Ha ha ha!', es: '¡Ja, ja, ja!', tags: 'hahaha lol funny laugh jajaja risa' },
   'good-luck': { en: 'Good luck!', es: '¡Mucha suerte!', tags: 'exam test clover examen éxito' },
   'sorry': { en: 'So sorry', es: 'Lo siento', tags: 'oops sad rain perdón disculpa triste' },
+  'see-you': {
+    en: 'See you in class',
+    es: 'Nos vemos en clase',
+    tags: 'later soon bye online laptop hasta luego pronto',
+  },
+  'you-are-welcome': {
+    en: "You're welcome",
+    es: 'De nada',
+    tags: 'anytime no problem pleasure con gusto placer',
+  },
   'good-morning': { en: 'Good morning', es: 'Buenos días', tags: 'sun coffee sol café' },
   'good-night': {
     en: 'Good night',

@@ -1,4 +1,4 @@
-// Draws the GIF catalog: `node dev/gifs/draw.js`. The files that it writes are committed.
+// Draws the GIF catalog: `npm run gifs`. The files that it writes are committed.
 import { copyFile, mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';

@@ -157,7 +157,7 @@ export const SCENES = {
         y: 190,
         scale: 0.66,
         capLift: 58 * getBounce(phase),
-        capAngle: 180 - 180 * Math.cos(Math.PI * phase),
+        capAngle: 24 * getWave(phase),
         ...spreadWings(30 + 90 * getBounce(phase)),
       }),
     ],
@@ -250,6 +250,34 @@ export const SCENES = {
       ),
       drawPip({ mood: 'worried', y: 192, scale: 0.66, angle: 3 * getWave(phase), capAngle: -7 }),
       transformShape({ x: 152 + 4 * getWave(phase), y: 44, scale: 1.25 }, SHAPES.cloud),
+    ],
+  },
+  'see-you': {
+    ...TONES.sky,
+    drawLayers: (phase) => [
+      drawPip({
+        mood: phase < 0.5 ? 'calm' : 'glad',
+        y: 168,
+        scale: 0.8,
+        angle: 2 * getWave(phase),
+        rightWing: 100 + 28 * getWave(phase, 2),
+      }),
+      transformShape({ x: 150, y: 164 }, SHAPES.laptop),
+    ],
+  },
+  'you-are-welcome': {
+    ...TONES.rose,
+    drawLayers: (phase) => [
+      emitParticles(drawSparkle(coral), SIDE_POINTS, phase),
+      drawPip({
+        mood: 'glad',
+        y: 188,
+        scale: 0.78,
+        angle: -9 * getBounce(phase),
+        leftWing: 85 + 45 * getBounce(phase),
+        capLift: 20 * getBounce(phase),
+        capAngle: -16 * getBounce(phase),
+      }),
     ],
   },
   'good-morning': {

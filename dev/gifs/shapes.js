@@ -64,6 +64,10 @@ export const SHAPES = {
   mug:
     strokePath('M17 -8 a10 10 0 0 1 0 20', COLORS.teal, 6) +
     fillPath('M-20 -17 H20 V10 a11 11 0 0 1 -11 11 H-9 a11 11 0 0 1 -11 -11z', COLORS.teal),
+  laptop:
+    fillPath('M-44 -30 H44 q6 0 6 6 V22 H-50 V-24 q0 -6 6 -6z', COLORS.teal) +
+    drawCircle(7, COLORS.aqua, [0, -4]) +
+    strokePath('M-58 25 H58', '#04343D', 7),
   lifeRing:
     strokePath('M-66 -8 Q0 26 66 -8', COLORS.white, 24) +
     `<path d="M-66 -8 Q0 26 66 -8" fill="none" stroke="${COLORS.coral}" stroke-width="24" stroke-dasharray="23 23" stroke-dashoffset="-11"/>`,
