@@ -23,6 +23,8 @@ export const setOffline = (page, isOffline) => page.context().setOffline(isOffli
 
 /** Kills and reopens the app. It works offline too, because a phone holds its own bundle. */
 export async function restartApp(page) {
+  // Chromium treats a fulfilled page as public, and then blocks its requests to loopback.
+  await page.context().grantPermissions(['local-network-access']);
   const bundleUrls = `${new URL(page.url()).origin}/**`;
   await page.route(bundleUrls, async (route) => route.fulfill({ response: await route.fetch() }));
   await page.reload();
