@@ -14,17 +14,16 @@ const TOPICS_BY_KIND = {
   aid_denied: 'aid',
   aid_updated: 'aid',
   deadline_set: 'deadline',
-  deadline_reminder: 'reminder',
+  deadline_reminder: 'deadline',
   session_added: 'session',
   session_moved: 'session',
   session_cancelled: 'session',
+  applicant_confirmed: 'applicant',
+  applicant_withdrew: 'applicant',
+  student_joined: 'roster',
 };
 
-const CATEGORIES_BY_TOPIC = {
-  deadline: 'deadlines',
-  reminder: 'deadlines',
-  session: 'liveSessions',
-};
+const CATEGORIES_BY_TOPIC = { deadline: 'deadlines', session: 'liveSessions' };
 
 const TOGGLES_BY_CATEGORY = {
   deadlines: 'notifyDeadlines',

@@ -2,6 +2,10 @@ import { HOUR_MS, toEpochMs } from './time.js';
 
 const REMINDER_LEAD_HOURS = [72, 24];
 
+/** A date that is set this late has already missed a reminder. */
+export const isShortNotice = ({ dueAt }, now) =>
+  toEpochMs(dueAt) - toEpochMs(now) <= REMINDER_LEAD_HOURS[0] * HOUR_MS;
+
 /**
  * Returns the reminders of the undone `deadlines` that are later than `after`, earliest first, as
  * `{ key, deadline, leadHours, remindAt }`. `key` changes when the deadline moves.

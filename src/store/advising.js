@@ -2,9 +2,13 @@ import { api } from './api.js';
 import { definePagedQuery } from './paging.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
 
-// Invalidation refetches every loaded page, and any applicant's change causes one. A longer list
-// is therefore refreshed by a pull, and row by row as applicants are opened.
 const MAX_LIVE_PAGE_COUNT = 5;
+
+/**
+ * Invalidation refetches every loaded page, and any applicant's progress causes one. A longer list
+ * is therefore reloaded on returning to its top, and row by row as applicants are opened.
+ */
+export const isListLive = (list) => !list || list.pages.length <= MAX_LIVE_PAGE_COUNT;
 
 const getApplicantTag = (userId) => ({ type: 'Applicant', id: userId });
 
@@ -37,7 +41,7 @@ const advisingApi = api.injectEndpoints({
     }),
     getApplicants: build.infiniteQuery({
       ...definePagedQuery((filters) => ({ url: '/applicants', params: filters })),
-      providesTags: (result) => (result?.pages.length > MAX_LIVE_PAGE_COUNT ? [] : ['Applicants']),
+      providesTags: (list) => (isListLive(list) ? ['Applicants'] : []),
       keepUnusedDataFor: 0,
     }),
     getApplicant: build.query({

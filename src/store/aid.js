@@ -1,5 +1,6 @@
+import { DEADLINE_TAGS } from '@larkway/domain/deadlines';
 import { api } from './api.js';
-import { applyResponseTo, DEADLINE_TAGS, listApplicantTags } from './deadlines.js';
+import { applyResponseTo, listApplicantTags } from './deadlines.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
 
 const aidApi = api.injectEndpoints({

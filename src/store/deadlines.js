@@ -1,7 +1,6 @@
+import { DEADLINE_TAGS } from '@larkway/domain/deadlines';
 import { api } from './api.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
-
-export const DEADLINE_TAGS = ['Deadlines', 'Aid', 'Dashboard', 'Calendar'];
 
 export const listApplicantTags = (_result, _error, { userId }) => [
   { type: 'Applicant', id: userId },

@@ -43,6 +43,8 @@ export function createFormatter(language, { timeZone, uses24HourClock }) {
   const formatTime = (instant) =>
     formatInstant('time', { ...clockOptions, hour: 'numeric', minute: '2-digit' }, instant);
 
+  const formatDate = (instant, style) => formatDayKey(getDayKey(instant, timeZone), style);
+
   /** Returns "today", "tomorrow", "yesterday", a weekday within six days, or else the date. */
   function formatRelativeDay(instant, now) {
     const dayKey = getDayKey(instant, timeZone);
@@ -69,7 +71,8 @@ export function createFormatter(language, { timeZone, uses24HourClock }) {
     formatTime,
     formatRelativeDay,
     formatMoney,
-    formatDate: (instant, style) => formatDayKey(getDayKey(instant, timeZone), style),
+    formatDate,
+    formatDateTime: (instant, style) => `${formatDate(instant, style)}, ${formatTime(instant)}`,
     formatHour: (instant) => formatInstant('hour', { ...clockOptions, hour: 'numeric' }, instant),
     formatRelativeDayTime: (instant, now) =>
       `${formatRelativeDay(instant, now)}, ${formatTime(instant)}`,

@@ -29,6 +29,6 @@ export async function recordApplicantChange(transaction, { userId, actorId, acti
   emitInvalidation(
     transaction,
     [getRoleRoom('advisor')],
-    ['Applicants', 'ReviewQueue', { type: 'Applicant', id: userId }]
+    ['ReviewQueue', { type: 'Applicant', id: userId }]
   );
 }

@@ -1,22 +1,18 @@
 import { evaluateProgress } from '@larkway/domain/advising';
 import { evaluateJourney } from '@larkway/domain/journey';
-import { isLearner } from '@larkway/domain/roles';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { requireFound } from '../../platform/errors.js';
 import { updateUser } from '../accounts/profile.js';
-import { findUser, lockUser } from '../accounts/users.js';
 import { recordActivity, recordApplicantChange } from '../activity/service.js';
 import { loadAdmission } from '../admissions/admission.js';
 import { serializeApplication } from '../admissions/applications.js';
+import { getLearner, lockLearner } from '../admissions/openAdmission.js';
 import { loadProgressFacts } from './facts.js';
-
-/** Returns `user`, or throws a 404 if they do not exist or are staff. */
-export const requireLearner = (user) => requireFound(user && isLearner(user) && user);
 
 /** Returns the applicant's page and records that `advisor` saw it. */
 export async function viewApplicant(context, advisor, userId) {
   const [user, admission, facts] = await Promise.all([
-    findUser(context, userId).then(requireLearner),
+    getLearner(context, userId),
     loadAdmission(context, userId),
     loadProgressFacts(context, userId).then(requireFound),
   ]);
@@ -37,7 +33,7 @@ export async function viewApplicant(context, advisor, userId) {
 /** `identity` is `{ legalName, dob }`. Saving the current values records nothing. */
 export function correctIdentity(context, advisor, userId, identity) {
   return runTransaction(context, async (transaction) => {
-    const user = requireLearner(await lockUser(transaction, userId));
+    const user = await lockLearner(transaction, userId);
     if (user.legalName === identity.legalName && user.dob === identity.dob) return;
     await updateUser(transaction, advisor, userId, identity);
     await recordApplicantChange(transaction, {

@@ -2,23 +2,21 @@ import { sql } from 'drizzle-orm';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { applicantCounts, GROUP_FIELDS } from './tables.js';
 
-/** Returns the group fields of a row, or the group columns of a table. */
-export const pickGroupFields = (source) =>
-  Object.fromEntries(GROUP_FIELDS.map((name) => [name, source[name]]));
-
-/** Inserts one row for each group of `rows` whose counts do not cancel out. */
+/** Inserts one row for each group of `rows` with a non-zero sum. Returns false if there is none. */
 async function insertNetCounts({ db }, rows) {
   const netRows = new Map();
   for (const row of rows) {
-    const group = pickGroupFields(row);
+    const group = Object.fromEntries(GROUP_FIELDS.map((name) => [name, row[name]]));
     const key = JSON.stringify(group);
     netRows.set(key, { ...group, count: (netRows.get(key)?.count ?? 0) + row.count });
   }
   const nonZeroRows = [...netRows.values()].filter(({ count }) => count !== 0);
-  if (nonZeroRows.length > 0) await db.insert(applicantCounts).values(nonZeroRows);
+  if (nonZeroRows.length === 0) return false;
+  await db.insert(applicantCounts).values(nonZeroRows);
+  return true;
 }
 
-/** Moves applicants from the groups of their previous progress rows to those of their next ones. */
+/** Moves applicants between the groups of their progress rows. Returns whether a count changed. */
 export const updateCounts = (transaction, previousRows, nextRows) =>
   insertNetCounts(transaction, [
     ...previousRows.map((row) => ({ ...row, count: -1 })),

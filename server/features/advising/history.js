@@ -5,10 +5,11 @@ import { and, desc, eq, lt, notInArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { buildPage, createCursorSchema } from '../../platform/paging.js';
 import { users } from '../accounts/tables.js';
-import { findUser } from '../accounts/users.js';
 import { activity } from '../activity/tables.js';
+import { getLearner } from '../admissions/openAdmission.js';
+import { aidItems } from '../aid/tables.js';
 import { documentRequirements } from '../college/tables.js';
-import { requireLearner } from './applicant.js';
+import { deadlines } from '../deadlines/tables.js';
 
 const PAGE_SIZE = 10;
 
@@ -17,22 +18,23 @@ export const historyQuerySchema = z.strictObject({
   cursor: createCursorSchema(z.int()),
 });
 
-/** Lists an applicant's activity, newest first. */
+const matchDetailId = (table, name) => eq(table.id, sql`(${activity.detail} ->> ${name})::uuid`);
+
+/** Lists an applicant's activity, newest first. `subject` names its document, deadline or aid item. */
 export async function listHistory(context, userId, { includeViews, cursor }, language) {
-  requireLearner(await findUser(context, userId));
+  await getLearner(context, userId);
   const rows = await context.db
     .select({
       entry: activity,
       legalName: users.legalName,
       preferredName: users.preferredName,
-      documentLabel: documentRequirements.label,
+      subject: sql`coalesce(${documentRequirements.label}, ${deadlines.title}, ${aidItems.title})`,
     })
     .from(activity)
     .leftJoin(users, eq(users.id, activity.actorId))
-    .leftJoin(
-      documentRequirements,
-      eq(documentRequirements.id, sql`(${activity.detail} ->> 'requirementId')::uuid`)
-    )
+    .leftJoin(documentRequirements, matchDetailId(documentRequirements, 'requirementId'))
+    .leftJoin(deadlines, matchDetailId(deadlines, 'deadlineId'))
+    .leftJoin(aidItems, matchDetailId(aidItems, 'itemId'))
     .where(
       and(
         eq(activity.userId, userId),
@@ -46,12 +48,12 @@ export async function listHistory(context, userId, { includeViews, cursor }, lan
   return buildPage(rows, {
     pageSize: PAGE_SIZE,
     getSortKey: ({ entry }) => [entry.id],
-    serializeRow: ({ entry, documentLabel, ...actor }) => ({
+    serializeRow: ({ entry, subject, ...actor }) => ({
       id: entry.id,
       action: entry.action,
       createdAt: entry.createdAt,
       actorName: getDisplayName(actor),
-      documentLabel: localizeText(documentLabel, language),
+      subject: localizeText(subject, language),
     }),
   });
 }

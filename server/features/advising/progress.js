@@ -1,7 +1,7 @@
 import { evaluateProgress } from '@larkway/domain/advising';
 import { eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { runTransaction } from '../../platform/database/transaction.js';
+import { runBatches } from '../../platform/jobs/batches.js';
 import { emitInvalidation, getRoleRoom } from '../../platform/realtime/emit.js';
 import { users } from '../accounts/tables.js';
 import { updateCounts } from './counts.js';
@@ -10,8 +10,6 @@ import { buildSortName, updateNameIndex } from './nameIndex.js';
 import { applicantProgress } from './tables.js';
 
 const BATCH_SIZE = 100;
-// Bounds how long a college-wide refresh delays the other periodic tasks.
-const MAX_BATCHES_PER_RUN = 50;
 
 const EXCLUDED_VALUES = Object.fromEntries(
   Object.keys(getTableColumns(applicantProgress)).map((name) => [
@@ -56,8 +54,9 @@ async function replaceRows(transaction, previousRows, nextRows) {
       .values(nextRows)
       .onConflictDoUpdate({ target: applicantProgress.userId, set: EXCLUDED_VALUES });
   }
-  await updateCounts(transaction, previousRows, nextRows);
   await updateNameIndex(transaction, previousRows, nextRows);
+  const hasChanged = await updateCounts(transaction, previousRows, nextRows);
+  if (hasChanged) emitInvalidation(transaction, [getRoleRoom('advisor')], ['Applicants']);
 }
 
 /** Recomputes the progress of `userIds`. The caller holds their user locks. */
@@ -91,7 +90,6 @@ export async function expireProgress(transaction, userIds) {
     .where(inArray(applicantProgress.userId, lockedIds));
 }
 
-/** Returns how many rows it refreshed. */
 async function refreshExpiredBatch(transaction) {
   const rows = await transaction.db
     .select({ userId: users.id })
@@ -101,19 +99,9 @@ async function refreshExpiredBatch(transaction) {
     .orderBy(applicantProgress.expiresAt)
     .limit(BATCH_SIZE)
     .for('no key update', { skipLocked: true });
-  await refreshProgress(
-    transaction,
-    rows.map(({ userId }) => userId)
-  );
-  return rows.length;
+  const userIds = rows.map(({ userId }) => userId);
+  await refreshProgress(transaction, userIds);
+  return rows.length === BATCH_SIZE;
 }
 
-export async function refreshExpiredProgress(context) {
-  let refreshedCount = 0;
-  for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex += 1) {
-    const rowCount = await runTransaction(context, refreshExpiredBatch);
-    refreshedCount += rowCount;
-    if (rowCount < BATCH_SIZE) break;
-  }
-  if (refreshedCount > 0) emitInvalidation(context, [getRoleRoom('advisor')], ['Applicants']);
-}
+export const refreshExpiredProgress = (context) => runBatches(context, refreshExpiredBatch);

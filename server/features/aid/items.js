@@ -2,8 +2,8 @@ import { and, eq, not } from 'drizzle-orm';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { ApiError, requireFound } from '../../platform/errors.js';
 import { recordApplicantChange } from '../activity/service.js';
+import { lockOpenAdmission } from '../admissions/openAdmission.js';
 import { syncRows } from '../college/file/syncRows.js';
-import { lockOpenAdmission } from '../deadlines/openAdmission.js';
 import { aidItemCompletions, aidItems } from './tables.js';
 
 export const createNotManualError = () =>

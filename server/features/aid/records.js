@@ -14,10 +14,10 @@ import { runTransaction } from '../../platform/database/transaction.js';
 import { createValidationError } from '../../platform/errors.js';
 import { recordApplicantChange } from '../activity/service.js';
 import { isCurrentApplication } from '../admissions/facts.js';
+import { lockOpenAdmission } from '../admissions/openAdmission.js';
 import { applications } from '../admissions/tables.js';
 import { programs, terms } from '../college/tables.js';
 import { buildDeadlines, deadlineFacts } from '../deadlines/facts.js';
-import { lockOpenAdmission } from '../deadlines/openAdmission.js';
 import { createNotices } from '../notices/service.js';
 import { aidRecords } from './tables.js';
 
@@ -63,7 +63,7 @@ export async function getAid(context, userId, language) {
   const { aid } = facts;
   if (!aid) return null;
   const items = resolveAidItems(facts.aidItems, facts.requirements);
-  const deadlines = buildDeadlines(facts, { id: userId, language });
+  const deadlines = buildDeadlines(facts, { language });
   return {
     id: aid.applicationId,
     userId,

@@ -3,7 +3,7 @@ import { completionSchema } from '@larkway/domain/deadlines';
 import { LEARNER_ROLES } from '@larkway/domain/roles';
 import { allowRoles } from '../../platform/http/access.js';
 import { acceptBody } from '../../platform/http/input.js';
-import { assertLearnerExists } from '../deadlines/openAdmission.js';
+import { getLearner } from '../admissions/openAdmission.js';
 import { setAidItemDone } from './items.js';
 import { getAid, updateAid } from './records.js';
 
@@ -19,7 +19,7 @@ export function registerRoutes(router, context) {
   });
 
   router.get('/applicants/:userId/aid', allowRoles('advisor'), async (req, res) => {
-    await assertLearnerExists(context, req.params.userId);
+    await getLearner(context, req.params.userId);
     await sendAid(req, res);
   });
   router.patch(

@@ -1,15 +1,15 @@
 import { resolveDeadline } from '@larkway/domain/deadlines';
 import { getAdmissionOutcome } from '@larkway/domain/enrollment';
-import { localizeText } from '@larkway/domain/languages';
+import { DEFAULT_LANGUAGE, localizeText } from '@larkway/domain/languages';
 import { toEpochMs } from '@larkway/domain/time';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { ApiError, createValidationError } from '../../platform/errors.js';
 import { emitInvalidation, getRoleRoom } from '../../platform/realtime/emit.js';
 import { recordApplicantChange } from '../activity/service.js';
+import { getLearner, lockOpenAdmission } from '../admissions/openAdmission.js';
 import { runIdempotently } from '../idempotency/service.js';
-import { assertValidDueAt, insertDeadline, moveDeadline, removeDeadline } from './changes.js';
+import { assertValidDueAt, moveDeadline, removeDeadline, upsertTaskDeadline } from './changes.js';
 import { buildDeadlines, buildProgress, selectDeadlineFacts } from './facts.js';
-import { assertLearnerExists, lockOpenAdmission } from './openAdmission.js';
 import { expireSchedules } from './schedules.js';
 import { getResolvedDeadline, saveDeadlineState } from './states.js';
 
@@ -35,7 +35,7 @@ function listTasks(facts) {
 }
 
 export async function listApplicantDeadlines(context, { language }, userId) {
-  await assertLearnerExists(context, userId);
+  await getLearner(context, userId);
   const facts = await selectDeadlineFacts(context, { userId });
   return {
     items: buildDeadlines(facts, { language }),
@@ -67,9 +67,9 @@ export function createApplicantDeadline(context, { advisor, userId, idempotencyK
 
     // The task's own title keeps its translations.
     const isTaskTitle = input.title === localizeText(task.title, advisor.language);
-    const title = isTaskTitle ? task.title : { en: input.title };
-    const fields = { title, linkType, linkId, dueAt };
-    const deadlineId = await insertDeadline(transaction, getAudience(application, scope), fields);
+    const fields = { dueAt, customTitle: isTaskTitle ? null : { [DEFAULT_LANGUAGE]: input.title } };
+    const audience = getAudience(application, scope);
+    const deadlineId = await upsertTaskDeadline(transaction, audience, task, fields);
     const action = 'deadline_set';
     await recordDeadlineChange(transaction, { advisor, userId, action, deadlineId, scope });
     return { deadlineId };

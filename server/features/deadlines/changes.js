@@ -1,6 +1,6 @@
 import { findDueAtError } from '@larkway/domain/deadlines';
 import { toEpochMs } from '@larkway/domain/time';
-import { and, eq, not } from 'drizzle-orm';
+import { and, desc, eq, isNull, not } from 'drizzle-orm';
 import { ApiError, createValidationError } from '../../platform/errors.js';
 import { expireSchedules } from './schedules.js';
 import { deadlines } from './tables.js';
@@ -12,9 +12,17 @@ export function assertValidDueAt({ clock }, dueAt) {
   if (errorCode) throw createValidationError({ dueAt: errorCode });
 }
 
+/** Matches the unarchived deadlines whose columns equal `values`. */
+const matchDeadlines = (values) =>
+  and(
+    not(deadlines.isArchived),
+    ...Object.entries(values).map(([column, value]) =>
+      value === null ? isNull(deadlines[column]) : eq(deadlines[column], value)
+    )
+  );
+
 async function assertBelowLimit({ db }, audience) {
-  const conditions = Object.entries(audience).map(([column, id]) => eq(deadlines[column], id));
-  const deadlineCount = await db.$count(deadlines, and(...conditions, not(deadlines.isArchived)));
+  const deadlineCount = await db.$count(deadlines, matchDeadlines(audience));
   if (deadlineCount >= MAX_DEADLINES_PER_AUDIENCE) {
     const message = `A user, course or program has at most ${MAX_DEADLINES_PER_AUDIENCE} deadlines.`;
     throw new ApiError(409, 'too_many_deadlines', message);
@@ -42,6 +50,24 @@ async function updateDeadline(transaction, deadlineId, changes) {
     .where(eq(deadlines.id, deadlineId))
     .returning();
   await expireSchedules(transaction, row, scheduledAt);
+}
+
+/**
+ * Returns the id of the audience's deadline for `task`. An existing one is moved, because a second
+ * would leave people overdue for the earlier date.
+ */
+export async function upsertTaskDeadline(transaction, audience, task, { customTitle, dueAt }) {
+  const { linkType, linkId } = task;
+  const [existing] = await transaction.db
+    .select()
+    .from(deadlines)
+    .where(matchDeadlines({ ...audience, linkType, linkId }))
+    .orderBy(desc(deadlines.dueAt));
+  const title = customTitle ?? existing?.title ?? task.title;
+  if (!existing) return insertDeadline(transaction, audience, { title, linkType, linkId, dueAt });
+  assertValidDueAt(transaction, dueAt);
+  await updateDeadline(transaction, existing.id, { title, movedDueAt: dueAt });
+  return existing.id;
 }
 
 /** Moves a resolved `deadline` for its whole audience. Returns false if it already had that date. */

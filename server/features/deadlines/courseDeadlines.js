@@ -1,11 +1,11 @@
-import { and, eq, not } from 'drizzle-orm';
+import { DEADLINE_TAGS } from '@larkway/domain/deadlines';
+import { DEFAULT_LANGUAGE } from '@larkway/domain/languages';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { createNotFoundError } from '../../platform/errors.js';
 import { emitInvalidation, getRoleRoom, getUserRoom } from '../../platform/realtime/emit.js';
-import { courses } from '../college/tables.js';
 import { runIdempotently } from '../idempotency/service.js';
+import { assertCourseTaught } from '../teaching/courses.js';
 import { insertDeadline, moveDeadline, removeDeadline } from './changes.js';
-import { DEADLINE_TAGS } from './schedules.js';
 import { getResolvedDeadline } from './states.js';
 
 function refreshStaffScreens(transaction, instructor) {
@@ -15,17 +15,10 @@ function refreshStaffScreens(transaction, instructor) {
 
 export function createCourseDeadline(context, { instructor, courseId, idempotencyKey }, input) {
   return runIdempotently(context, instructor.id, idempotencyKey, async (transaction) => {
-    const isOwnCourse = and(
-      eq(courses.id, courseId),
-      eq(courses.instructorId, instructor.id),
-      not(courses.isArchived)
-    );
-    if ((await transaction.db.$count(courses, isOwnCourse)) === 0) throw createNotFoundError();
-    const deadlineId = await insertDeadline(
-      transaction,
-      { courseId },
-      { title: { en: input.title }, dueAt: input.dueAt, linkType: 'course', linkId: courseId }
-    );
+    await assertCourseTaught(transaction, instructor, courseId);
+    const title = { [DEFAULT_LANGUAGE]: input.title };
+    const fields = { title, dueAt: input.dueAt, linkType: 'course', linkId: courseId };
+    const deadlineId = await insertDeadline(transaction, { courseId }, fields);
     refreshStaffScreens(transaction, instructor);
     return { deadlineId };
   });

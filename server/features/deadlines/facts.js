@@ -78,7 +78,7 @@ export const buildProgress = ({ admission, requirements, aidStatus, aidItems }) 
 });
 
 /** Returns the stored deadlines that apply to the user, with the user's own state, by due date. */
-export function resolveDeadlines(facts) {
+function resolveDeadlines(facts) {
   const progress = buildProgress(facts);
   return facts.deadlines
     .filter((deadline) => !isSuperseded(deadline, facts.deadlines))

@@ -1,47 +1,24 @@
-import { listDeadlineReminders, listDueReminders } from '@larkway/domain/reminders';
+import { DEADLINE_TAGS } from '@larkway/domain/deadlines';
+import { listDeadlineReminders } from '@larkway/domain/reminders';
 import { HOUR_MS, toEpochMs } from '@larkway/domain/time';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
-import { runTransaction } from '../../platform/database/transaction.js';
 import { runHooks } from '../../platform/hooks.js';
-import { emitInvalidation, getRoleRoom, getUserRoom } from '../../platform/realtime/emit.js';
+import { runBatches } from '../../platform/jobs/batches.js';
+import { emitInvalidation, getUserRoom } from '../../platform/realtime/emit.js';
 import { users } from '../accounts/tables.js';
 import { applications } from '../admissions/tables.js';
 import { courseMembers } from '../college/tables.js';
-import { createNotices } from '../notices/service.js';
+import { createDueNotices, listDueNotices } from './dueNotices.js';
 import { loadResolvedDeadlines } from './facts.js';
 import { deadlineSchedules } from './tables.js';
 
-export const DEADLINE_TAGS = ['Deadlines', 'Dashboard', 'Calendar', 'Aid'];
-
 const BATCH_SIZE = 100;
-const SWEEP_TIME_LIMIT_MS = 8000;
 // Bounds the effect of a change that no hook reports, such as a draft moving to the next term.
 const MAX_VALIDITY_MS = 6 * HOUR_MS;
 
 const getPrecedingInstant = (instant) => new Date(toEpochMs(instant) - 1);
 
 const capValidUntil = (instant) => sql`least(${deadlineSchedules.validUntil}, ${instant})`;
-
-const buildNotice = ({ id, title, dueAt, link }, fields) => ({
-  ...fields,
-  link,
-  params: { deadlineId: id, title, dueAt },
-});
-
-function listDueNotices(undoneDeadlines, validUntil, now) {
-  const announcements = undoneDeadlines
-    .filter(({ scheduledAt }) => scheduledAt && toEpochMs(scheduledAt) > toEpochMs(validUntil))
-    .map((deadline) =>
-      buildNotice(deadline, {
-        kind: 'deadline_set',
-        key: `deadline/${deadline.id}/set/${toEpochMs(deadline.scheduledAt)}`,
-      })
-    );
-  const reminders = listDueReminders(undoneDeadlines, validUntil, now).map(({ deadline, key }) =>
-    buildNotice(deadline, { kind: 'deadline_reminder', key, mailDelayMs: 0 })
-  );
-  return [...announcements, ...reminders];
-}
 
 async function evaluateSchedule(transaction, { userId, validUntil }) {
   const deadlines = await loadResolvedDeadlines(transaction, userId);
@@ -61,23 +38,8 @@ async function evaluateSchedule(transaction, { userId, validUntil }) {
       validUntil: getPrecedingInstant(nextCheckAt),
       hasChanges: false,
     },
-    notices: listDueNotices(undoneDeadlines, validUntil, now),
+    notices: listDueNotices(userId, undoneDeadlines, validUntil, now),
   };
-}
-
-/** Users who are due the same notice share one insert and one socket event. */
-async function createGroupedNotices(transaction, results) {
-  const groups = new Map();
-  for (const { schedule, notices } of results) {
-    for (const notice of notices) {
-      const groupKey = `${notice.key}/${notice.params.dueAt}`;
-      if (!groups.has(groupKey)) groups.set(groupKey, { notice, userIds: [] });
-      groups.get(groupKey).userIds.push(schedule.userId);
-    }
-  }
-  for (const { notice, userIds } of groups.values()) {
-    await createNotices(transaction, userIds, notice);
-  }
 }
 
 /** Creates the notices that are due for the locked `storedSchedules`, and renews those rows. */
@@ -85,7 +47,8 @@ async function renewSchedules(transaction, storedSchedules) {
   const results = [];
   for (const stored of storedSchedules) results.push(await evaluateSchedule(transaction, stored));
   const schedules = results.map(({ schedule }) => schedule);
-  await createGroupedNotices(transaction, results);
+  const dueNotices = results.flatMap(({ notices }) => notices);
+  await createDueNotices(transaction, dueNotices);
   await transaction.db
     .insert(deadlineSchedules)
     .values(schedules)
@@ -111,7 +74,6 @@ async function renewSchedules(transaction, storedSchedules) {
   );
   if (movedSchedules.length === 0) return;
   await runHooks(transaction, 'onEarliestDeadlinesChanged', { schedules: movedSchedules });
-  emitInvalidation(transaction, [getRoleRoom('advisor')], ['Applicants']);
 }
 
 /** Renews one user's schedule. The caller holds the user's lock. */
@@ -128,7 +90,7 @@ export async function renewUserSchedule(transaction, userId) {
   await renewSchedules(transaction, storedSchedules);
 }
 
-/** Renews one batch of expired schedules that no other transaction holds, and returns its size. */
+/** Renews one batch of expired schedules that no other transaction holds. */
 async function renewExpiredBatch(transaction) {
   const rows = await transaction.db
     .select({ schedule: deadlineSchedules })
@@ -138,13 +100,9 @@ async function renewExpiredBatch(transaction) {
     .orderBy(deadlineSchedules.validUntil)
     .limit(BATCH_SIZE)
     .for('no key update', { skipLocked: true });
-  if (rows.length > 0) {
-    await renewSchedules(
-      transaction,
-      rows.map(({ schedule }) => schedule)
-    );
-  }
-  return rows.length;
+  const storedSchedules = rows.map(({ schedule }) => schedule);
+  if (storedSchedules.length > 0) await renewSchedules(transaction, storedSchedules);
+  return rows.length === BATCH_SIZE;
 }
 
 function matchAudienceSchedules({ db }, { userId, courseId, termId, programId }) {
@@ -182,11 +140,4 @@ export async function expireSchedules(transaction, audience, changedAt) {
   await renewExpiredBatch(transaction);
 }
 
-/** The reminder sweep. Each batch commits alone, so a crash loses no work and leaves no lock. */
-export async function sweepDeadlineSchedules(context) {
-  const stopTime = performance.now() + SWEEP_TIME_LIMIT_MS;
-  let rowCount;
-  do {
-    rowCount = await runTransaction(context, renewExpiredBatch);
-  } while (rowCount === BATCH_SIZE && performance.now() < stopTime);
-}
+export const sweepDeadlineSchedules = (context) => runBatches(context, renewExpiredBatch);

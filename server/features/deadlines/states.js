@@ -57,8 +57,9 @@ const deletePersonalDeadlines = ({ db }, userId) =>
   db.delete(deadlines).where(eq(deadlines.userId, userId));
 
 export async function handleApplicantChange(transaction, { userId, action, detail }) {
-  if (['document_rejected', 'document_reopened'].includes(action))
+  if (['document_rejected', 'document_reopened'].includes(action)) {
     await reopenDocumentDeadlines(transaction, userId, detail.requirementId);
+  }
   if (action === 'application_started') await deletePersonalDeadlines(transaction, userId);
   await renewUserSchedule(transaction, userId);
 }

@@ -33,7 +33,19 @@ const TEMPLATES = {
       message: 'Actualizamos tu ayuda financiera. Abre Larkway para verla.',
     },
   },
-  reminder: {
+  session: {
+    en: {
+      subject: 'Your class schedule changed',
+      message: 'One of your live sessions was moved or cancelled. Open Larkway to see which.',
+      footer: 'You can turn these emails off in Settings.',
+    },
+    es: {
+      subject: 'Tu horario de clases cambió',
+      message: 'Una de tus sesiones en vivo se movió o se canceló. Abre Larkway para ver cuál.',
+      footer: 'Puedes desactivar estos correos en Ajustes.',
+    },
+  },
+  deadline: {
     en: {
       subject: 'Reminder: you have a deadline coming up',
       message:
@@ -70,7 +82,7 @@ export function composeNoticeMail({ kind, link, params }, { email, language }, c
     params.dueAt &&
       `${template.dueLabel}: ${formatDueAt(params.dueAt, language, college.timeZone)}`,
     // The item's own link would reveal the outcome of an application.
-    `larkway://${kind === 'deadline_reminder' ? link : 'notices'}`,
+    `larkway://${params.deadlineId ? link : 'notices'}`,
     template.footer,
     `${college.name}\n${college.supportEmail}`,
   ];

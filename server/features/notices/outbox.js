@@ -1,8 +1,8 @@
 import { getNoticeCategory, isCategoryEnabled } from '@larkway/domain/notices';
 import { listDueReminders } from '@larkway/domain/reminders';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@larkway/domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS, toEpochMs } from '@larkway/domain/time';
 import { eq, inArray, lte } from 'drizzle-orm';
-import { runTransaction } from '../../platform/database/transaction.js';
+import { runBatches } from '../../platform/jobs/batches.js';
 import { users } from '../accounts/tables.js';
 import { userColumns } from '../accounts/users.js';
 import { getCollege } from '../college/service.js';
@@ -11,23 +11,26 @@ import { composeNoticeMail } from './noticeMail.js';
 import { notices } from './tables.js';
 
 const BATCH_SIZE = 10;
-const RUN_TIME_LIMIT_MS = 15 * SECOND_MS;
 const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 const MAX_MAIL_AGE_MS = 7 * DAY_MS;
 
-/** A reminder that waited out an outage is obsolete if its deadline is done, moved or past. */
-async function isReminderCurrent(transaction, notice) {
-  const deadlines = await loadResolvedDeadlines(transaction, notice.userId);
-  const reminders = listDueReminders(deadlines, 0, transaction.clock.now());
-  return reminders.some(({ key }) => key === notice.key);
+/** Mail that waited out an outage is obsolete if its deadline is done, moved, past or due a later reminder. */
+async function isDeadlineNoticeCurrent(transaction, { userId, params, createdAt }) {
+  const deadlines = await loadResolvedDeadlines(transaction, userId);
+  return listDueReminders(deadlines, 0, transaction.clock.now()).some(
+    ({ deadline, remindAt }) =>
+      deadline.id === params.deadlineId &&
+      deadline.dueAt === params.dueAt &&
+      remindAt <= toEpochMs(createdAt)
+  );
 }
 
 async function shouldSendMail(transaction, { notice, user }) {
   if (!user.emailConfirmed || user.deactivatedAt) return false;
   if (!isCategoryEnabled(user, getNoticeCategory(notice.kind))) return false;
   if (transaction.clock.now() - notice.createdAt > MAX_MAIL_AGE_MS) return false;
-  return notice.kind !== 'deadline_reminder' || isReminderCurrent(transaction, notice);
+  return !notice.params.deadlineId || isDeadlineNoticeCurrent(transaction, notice);
 }
 
 async function scheduleRetry({ db, clock, logger }, { id, mailFailureCount }, error) {
@@ -80,10 +83,4 @@ async function sendMailBatch(transaction) {
   return rows.length === BATCH_SIZE && !isOutage;
 }
 
-export async function sendNoticeMail(context) {
-  const stopTime = performance.now() + RUN_TIME_LIMIT_MS;
-  let shouldContinue = true;
-  while (shouldContinue && performance.now() < stopTime) {
-    shouldContinue = await runTransaction(context, sendMailBatch);
-  }
-}
+export const sendNoticeMail = (context) => runBatches(context, sendMailBatch);

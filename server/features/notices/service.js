@@ -1,4 +1,5 @@
 import { localizeText } from '@larkway/domain/languages';
+import { getDisplayName } from '@larkway/domain/names';
 import { getNoticeCategory, isCategoryEnabled } from '@larkway/domain/notices';
 import { and, desc, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 import { defineFactsQuery } from '../../platform/database/facts.js';
@@ -56,8 +57,9 @@ export async function createNotices(transaction, userIds, { mailDelayMs, ...fiel
 
 const selectNoticePage = definePreparedQuery('notice_page', (db) =>
   db
-    .select()
+    .select({ notice: notices, legalName: users.legalName, preferredName: users.preferredName })
     .from(notices)
+    .leftJoin(users, eq(users.id, notices.subjectId))
     .where(
       and(
         eq(notices.userId, sql.placeholder('userId')),
@@ -68,21 +70,19 @@ const selectNoticePage = definePreparedQuery('notice_page', (db) =>
     .limit(PAGE_SIZE + 1)
 );
 
-const serializeNotice = ({ id, kind, link, params, createdAt, readAt }, language) => ({
-  id,
-  kind,
-  link,
-  params: { ...params, title: localizeText(params.title, language) },
-  createdAt,
-  readAt,
-});
+function serializeNotice({ notice, ...subject }, language) {
+  const { id, kind, link, createdAt, readAt } = notice;
+  const title = localizeText(notice.params.title, language);
+  const params = { ...notice.params, title, name: getDisplayName(subject) };
+  return { id, kind, link, params, createdAt, readAt };
+}
 
 /** Returns one page of the user's notices, newest first. */
 export async function listNotices(context, user, [beforeId] = [Number.MAX_SAFE_INTEGER]) {
   const rows = await selectNoticePage(context, { userId: user.id, beforeId });
   return buildPage(rows, {
     pageSize: PAGE_SIZE,
-    getSortKey: ({ id }) => [id],
+    getSortKey: ({ notice }) => [notice.id],
     serializeRow: (row) => serializeNotice(row, user.language),
   });
 }

@@ -17,6 +17,8 @@ export const notices = pgTable(
   {
     id: bigserial({ mode: 'number' }).primaryKey(),
     userId: defineUserIdColumn().notNull(),
+    // The person whom a notice to staff is about. Deleting their account deletes the notice.
+    subjectId: defineUserIdColumn(),
     kind: text().notNull(),
     link: text().notNull(),
     params: jsonb().notNull().default({}),
@@ -30,6 +32,9 @@ export const notices = pgTable(
   },
   (table) => [
     index().on(table.userId, table.id),
+    index('notices_subject_index')
+      .on(table.subjectId)
+      .where(sql`${table.subjectId} is not null`),
     uniqueIndex('notices_key_index')
       .on(table.userId, table.key)
       .where(sql`${table.key} is not null`),

@@ -1,6 +1,7 @@
 import { localizeText } from '@larkway/domain/languages';
 import { getDayKey } from '@larkway/domain/time';
 import { and, eq, lt, not } from 'drizzle-orm';
+import { createNotFoundError } from '../../platform/errors.js';
 import { courseMembers, courses, programs, terms } from '../college/tables.js';
 
 /** Matches the instructor's courses or, with `courseId`, that one of them. */
@@ -10,6 +11,11 @@ export const matchTaughtCourses = (instructor, courseId) =>
     not(courses.isArchived),
     courseId && eq(courses.id, courseId)
   );
+
+export async function assertCourseTaught({ db }, instructor, courseId) {
+  const courseCount = await db.$count(courses, matchTaughtCourses(instructor, courseId));
+  if (courseCount === 0) throw createNotFoundError();
+}
 
 /** Lists the instructor's courses by term, with past terms last. */
 export async function listTaughtCourses({ db, clock }, instructor) {

@@ -1,11 +1,10 @@
 import { createTextSchema, idSchema } from '@larkway/domain/validation';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { createNotFoundError } from '../../platform/errors.js';
 import { buildPage, createCursorSchema } from '../../platform/paging.js';
 import { users } from '../accounts/tables.js';
-import { courseMembers, courses } from '../college/tables.js';
-import { matchTaughtCourses } from './courses.js';
+import { courseMembers } from '../college/tables.js';
+import { assertCourseTaught } from './courses.js';
 
 const PAGE_SIZE = 50;
 
@@ -16,11 +15,9 @@ export const rosterQuerySchema = z.strictObject({
 // Sorting by the legal name would reveal it through the order and the cursor.
 const displayName = sql`coalesce(${users.preferredName}, ${users.legalName})`;
 
-export async function listRoster({ db }, instructor, courseId, cursor) {
-  if ((await db.$count(courses, matchTaughtCourses(instructor, courseId))) === 0) {
-    throw createNotFoundError();
-  }
-  const rows = await db
+export async function listRoster(context, instructor, courseId, cursor) {
+  await assertCourseTaught(context, instructor, courseId);
+  const rows = await context.db
     .select({ id: users.id, displayName, avatarUrl: users.avatarUrl })
     .from(courseMembers)
     .innerJoin(users, eq(users.id, courseMembers.userId))

@@ -16,11 +16,14 @@ import { matchTaughtCourses } from './courses.js';
 /** Notifies the audience of `event`, and refreshes their calendars and the host's. */
 async function announceSession(transaction, event, kind) {
   const audienceIds = await listAudienceIds(transaction, event);
-  await createNotices(
-    transaction,
-    audienceIds.filter((userId) => userId !== event.hostId),
-    { kind, link: `events/${event.id}`, params: { title: event.title, startAt: event.startAt } }
-  );
+  const recipientIds = audienceIds.filter((userId) => userId !== event.hostId);
+  await createNotices(transaction, recipientIds, {
+    kind,
+    link: `events/${event.id}`,
+    params: { title: event.title, startAt: event.startAt },
+    // A closed app still holds the reminder for the previous time.
+    mailDelayMs: kind === 'session_added' ? undefined : 0,
+  });
   await runHooks(transaction, 'onSessionChanged', { event, audienceIds });
   emitInvalidation(transaction, audienceIds.map(getUserRoom), [
     'Calendar',

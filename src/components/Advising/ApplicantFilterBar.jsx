@@ -1,10 +1,7 @@
-import { APPLICANT_STATUSES, ATTENTION_FLAGS } from '@larkway/domain/advising';
-import { JOURNEY_STEPS } from '@larkway/domain/journey';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { useGetProgramsQuery } from '../../store/application.js';
 import { Button } from '../Controls/Button.jsx';
 import { ChoiceChip } from '../Controls/ChoiceChip.jsx';
 import { IconButton } from '../Controls/IconButton.jsx';
@@ -13,22 +10,9 @@ import { BottomSheet } from '../Dialogs/BottomSheet.jsx';
 import { ButtonRow } from '../Layout/ButtonRow.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
 import { Text } from '../Theme/Text.jsx';
+import { useFilterOptions } from './useFilterOptions.js';
 
 const FILTER_NAMES = ['step', 'programId', 'status', 'attention'];
-
-/** Returns every filter value as `{ name, value, label }`. */
-function useFilterOptions() {
-  const { t } = useTranslation();
-  const programs = useGetProgramsQuery().data?.items ?? [];
-  const listOptions = (name, values, keyPrefix) =>
-    values.map((value) => ({ name, value, label: t(`${keyPrefix}.${value}`) }));
-  return [
-    ...listOptions('step', JOURNEY_STEPS, 'applicantSteps'),
-    ...programs.map((program) => ({ name: 'programId', value: program.id, label: program.name })),
-    ...listOptions('status', APPLICANT_STATUSES, 'admissionStatuses'),
-    ...listOptions('attention', Object.keys(ATTENTION_FLAGS), 'attentions'),
-  ];
-}
 
 /** The search field, chips for the active and the most used filters, and a sheet with all of them. */
 export function ApplicantFilterBar({ searchText, filters, onChangeSearchText, onChangeFilters }) {

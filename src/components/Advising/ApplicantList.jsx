@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useRefreshControl } from '../../hooks/useRefreshControl.jsx';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { isListLive } from '../../store/advising.js';
 import { listPageItems } from '../../store/paging.js';
 import { NextPageButton } from '../Feedback/NextPageButton.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
@@ -20,7 +21,8 @@ export function ApplicantList({ query }) {
   const { t } = useTranslation();
   const { data, hasNextPage, fetchNextPage, refetch } = query;
   const applicants = useMemo(() => listPageItems(data), [data]);
-  const refreshControl = useRefreshControl(() => refetch({ refetchCachedPages: false }));
+  const reloadFirstPage = () => refetch({ refetchCachedPages: false });
+  const refreshControl = useRefreshControl(reloadFirstPage);
   const [{ total }] = data.pages;
 
   return (
@@ -30,6 +32,7 @@ export function ApplicantList({ query }) {
         data={applicants}
         keyExtractor={getItemKey}
         renderItem={renderItem}
+        onStartReached={() => !isListLive(data) && reloadFirstPage()}
         onEndReached={() => hasNextPage && fetchNextPage()}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         refreshControl={refreshControl}

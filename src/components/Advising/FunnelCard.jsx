@@ -12,7 +12,9 @@ export function FunnelCard({ overview: { funnel, termNames }, onOpenApplicants }
     <Card
       icon="chart-bar"
       title={t('screens.advisorHome.funnel')}
-      subtitle={[...termNames, t('screens.applicants.total', { count: totalCount })].join(' · ')}
+      subtitle={[...termNames, t('screens.advisorHome.funnelTotal', { count: totalCount })].join(
+        ' · '
+      )}
       onPress={() => onOpenApplicants({})}
       style={styles.card}
     >

@@ -10,7 +10,9 @@ export function FunnelRow({ label, count, maxCount, onPress }) {
     <TouchableRipple role="button" onPress={onPress}>
       <View style={styles.row}>
         <Text style={styles.label}>{label}</Text>
-        <View style={styles.track}>{count > 0 && <View style={[styles.bar, barStyle]} />}</View>
+        <View style={[styles.track, { backgroundColor: colors.mutedTint }]}>
+          {count > 0 && <View style={[styles.bar, barStyle]} />}
+        </View>
         <Text variant="bodyStrong" align="right" style={styles.count}>
           {count}
         </Text>
@@ -30,7 +32,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   label: { minWidth: '36%', paddingRight: SPACING.xs },
-  track: { width: '48%' },
-  bar: { minWidth: SPACING.xs, height: SPACING.lg, borderRadius: SPACING.xs },
+  track: { width: '48%', height: SPACING.lg, borderRadius: SPACING.xs },
+  bar: { minWidth: SPACING.xs, height: '100%', borderRadius: SPACING.xs },
   count: { flexGrow: 1 },
 });

@@ -18,9 +18,9 @@ const getActionIcon = (action) =>
     ? 'eye-outline'
     : (SUBJECT_ICONS[action.split('_')[0]] ?? 'text-box-outline');
 
-export function HistoryRow({ entry: { action, actorName, documentLabel, createdAt } }) {
+export function HistoryRow({ entry: { action, actorName, subject, createdAt } }) {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const description = t(`historyActions.${action}`, {
     defaults: [{ scope: 'historyActions.unknown' }],
   });
@@ -29,10 +29,8 @@ export function HistoryRow({ entry: { action, actorName, documentLabel, createdA
       hasDivider
       icon={getActionIcon(action)}
       iconColor="muted"
-      title={documentLabel ? `${description}: ${documentLabel}` : description}
-      subtitle={[actorName, `${formatDate(createdAt)}, ${formatTime(createdAt)}`]
-        .filter(Boolean)
-        .join(' · ')}
+      title={subject ? `${description}: ${subject}` : description}
+      subtitle={[actorName, formatDateTime(createdAt)].filter(Boolean).join(' · ')}
     />
   );
 }

@@ -10,7 +10,7 @@ export function AidChecklistCard({ aid: { items, isReadOnly } }) {
     <Card
       icon="format-list-checks"
       title={t('screens.aid.checklist')}
-      subtitle={t('screens.aid.checklistProgress', { doneCount, totalCount: items.length })}
+      subtitle={t('deadlines.progress', { doneCount, totalCount: items.length })}
     >
       {items.map((item) => (
         <AidItemRow key={item.id} item={item} isReadOnly={isReadOnly} />

@@ -10,12 +10,13 @@ import { IconButton } from '../Controls/IconButton.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 
-function describeItem({ done, doneAt, dueAt, documentStatus }, isLate, { t, formatDate }) {
+function describeItem(item, isLate, t, { formatDate, formatDateTime }) {
+  const { done, doneAt, dueAt, documentStatus } = item;
   const dueKey = isLate ? 'screens.aid.overdueSince' : 'screens.aid.dueOn';
   const parts = [
     documentStatus && t(`screens.aid.documentStatuses.${documentStatus}`),
     doneAt && t('screens.aid.doneOn', { date: formatDate(doneAt, 'short') }),
-    !done && dueAt && t(dueKey, { date: formatDate(dueAt, 'short') }),
+    !done && dueAt && t(dueKey, { date: formatDateTime(dueAt, 'short') }),
   ];
   return parts.filter(Boolean).join(' · ') || t('screens.aid.notDone');
 }
@@ -23,7 +24,7 @@ function describeItem({ done, doneAt, dueAt, documentStatus }, isLate, { t, form
 /** The row opens the item's document or deadline. An item that is not a document also has a checkbox. */
 export function AidItemRow({ item, isReadOnly }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const openLink = useOpenLink();
   const now = useNow();
   const [setItemDone, { isLoading, error }] = useSetAidItemDoneMutation();
@@ -44,7 +45,8 @@ export function AidItemRow({ item, isReadOnly }) {
           iconColor={iconColor}
           title={item.title}
           titleColor={isLate ? 'danger' : 'text'}
-          subtitle={describeItem(item, isLate, { t, formatDate })}
+          subtitle={describeItem(item, isLate, t, formatter)}
+          hasChevron={Boolean(item.link)}
           onPress={isReadOnly ? undefined : handlePress}
         />
         {hasCheckbox && (

@@ -1,9 +1,9 @@
 import { isAidDecided } from '@larkway/domain/aid';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import { RADIUS, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { GradientProgressBar } from '../Deadlines/GradientProgressBar.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { AidStatusChip } from './AidStatusChip.jsx';
@@ -13,12 +13,10 @@ import { AmountRow } from './AmountRow.jsx';
 const MAX_LARGE_AMOUNT_LENGTH = 6;
 
 export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, outOfPocket } }) {
-  const { colors } = useTheme();
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const isEstimate = aidAmount !== null && !isAidDecided(status);
   const heading = t(isEstimate ? 'screens.aid.estimatedOutOfPocket' : 'screens.aid.outOfPocket');
-  const coveredPercent = outOfPocket === 0 ? 100 : (100 * aidAmount) / tuitionCost;
 
   return (
     <GradientCard style={styles.card}>
@@ -46,11 +44,7 @@ export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, ou
           >
             {formatMoney(outOfPocket)}
           </Text>
-          <View style={[styles.bar, { backgroundColor: colors.gradientOverlay }]}>
-            <View
-              style={[styles.bar, { backgroundColor: colors.gold, width: `${coveredPercent}%` }]}
-            />
-          </View>
+          <GradientProgressBar fraction={outOfPocket === 0 ? 1 : aidAmount / tuitionCost} />
         </>
       )}
       <View>
@@ -71,5 +65,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   heading: { flexGrow: 1, flexBasis: '55%' },
   largeAmount: { fontSize: 54, lineHeight: 58 },
-  bar: { height: 10, borderRadius: RADIUS.round },
 });

@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetApplicantAidQuery } from '../../store/aid.js';
 import { Button } from '../Controls/Button.jsx';
-import { CardQueryView } from '../Deadlines/CardQueryView.jsx';
+import { CardQueryView } from '../Feedback/CardQueryView.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { AidItemRow } from './AidItemRow.jsx';
 import { AidSheet } from './AidSheet.jsx';

@@ -17,12 +17,9 @@ import { Text } from '../Theme/Text.jsx';
 import { DueChip } from './DueChip.jsx';
 import { TASK_ICONS } from './taskIcons.js';
 
-const formatDueAt = ({ formatDate, formatTime }, dueAt) =>
-  `${formatDate(dueAt, 'weekdayMonthDay')}, ${formatTime(dueAt)}`;
-
 function getTaskLink({ linkType, linkId, link }, user) {
   if (linkType !== 'course') return link;
-  return isLearner(user) ? 'enrollment' : `courses/${linkId}`;
+  return isLearner(user) ? 'my-courses' : `courses/${linkId}`;
 }
 
 export function DeadlineDetail({ deadline }) {
@@ -32,11 +29,9 @@ export function DeadlineDetail({ deadline }) {
   const user = useSelector(selectUser);
   const locale = useSelector(selectLocale);
   const { timeZone } = useGetCollegeQuery().data ?? locale;
-  const localTime = formatDueAt(useFormatter(), deadline.dueAt);
-  const collegeTime = formatDueAt(
-    createFormatter(language, { ...locale, timeZone }),
-    deadline.dueAt
-  );
+  const formatDueAt = ({ formatDateTime }) => formatDateTime(deadline.dueAt, 'weekdayMonthDay');
+  const localTime = formatDueAt(useFormatter());
+  const collegeTime = formatDueAt(createFormatter(language, { ...locale, timeZone }));
   const taskName = deadline.courseCode ?? t(`deadlines.tasks.${deadline.linkType}`);
 
   return (

@@ -11,14 +11,14 @@ import { useIsOverdue } from './useIsOverdue.js';
 /** Opens the deadline's task, unless `onPress` is given. `isDetailed` adds an icon and the exact time. */
 export function DeadlineRow({ deadline, isDetailed = false, ...rowProps }) {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const openLink = useOpenLink();
   const now = useNow();
   const { title, dueAt, linkType, link, courseCode, isExtended } = deadline;
   const overdueColor = useIsOverdue(deadline, now) ? 'danger' : undefined;
   const details = [
     courseCode,
-    isDetailed && capitalizeText(`${formatDate(dueAt, 'short')}, ${formatTime(dueAt)}`),
+    isDetailed && capitalizeText(formatDateTime(dueAt, 'short')),
     isDetailed && isExtended && t('deadlines.extended'),
   ];
 

@@ -1,5 +1,3 @@
-import { isOverdue } from '@larkway/domain/deadlines';
-import { DAY_MS, toEpochMs } from '@larkway/domain/time';
 import { Fragment } from 'react';
 import { useNow } from '../../hooks/useNow.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
@@ -8,41 +6,53 @@ import { Banner } from '../Feedback/Banner.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { SectionTitle } from '../Layout/SectionTitle.jsx';
 import { DeadlineRows } from './DeadlineRows.jsx';
+import { DeadlineSummaryCard } from './DeadlineSummaryCard.jsx';
+import { DoneDeadlineRows } from './DoneDeadlineRows.jsx';
+import { groupDeadlines, URGENCIES } from './groupDeadlines.js';
 import { NoDeadlinesState } from './NoDeadlinesState.jsx';
 
-const SECTION_NAMES = ['overdue', 'soon', 'later'];
-
-function getSectionName(deadline, now) {
-  if (isOverdue(deadline, now)) return 'overdue';
-  return toEpochMs(deadline.dueAt) - now <= 7 * DAY_MS ? 'soon' : 'later';
-}
-
-/** Groups the undone `deadlines` by urgency. */
 export function DeadlineSections({ deadlines }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const now = useNow();
+  const groups = groupDeadlines(deadlines, useNow());
+  const urgencies = URGENCIES.filter((urgency) => groups[urgency].length > 0);
 
-  if (deadlines.length === 0) return <NoDeadlinesState />;
-  return SECTION_NAMES.map((name) => {
-    const sectionDeadlines = deadlines.filter((deadline) => getSectionName(deadline, now) === name);
-    if (sectionDeadlines.length === 0) return null;
-    return (
-      <Fragment key={name}>
-        <SectionTitle>{t(`screens.deadlines.sections.${name}`)}</SectionTitle>
+  const renderSection = (urgency) => (
+    <Fragment key={urgency}>
+      <SectionTitle>{t(`screens.deadlines.sections.${urgency}`)}</SectionTitle>
+      <Card>
+        <DeadlineRows deadlines={groups[urgency]} hasLeadingDivider={false} />
+      </Card>
+      {urgency === 'overdue' && (
+        <Banner
+          tone="primary"
+          icon="hand-heart-outline"
+          message={t('screens.deadlines.overdueHelp')}
+          actionLabel={t('screens.deadlines.askForTime')}
+          onAction={() => openLink('messages/advisor')}
+        />
+      )}
+    </Fragment>
+  );
+
+  return (
+    <>
+      {urgencies.length > 0 ? (
+        <DeadlineSummaryCard
+          urgency={urgencies[0]}
+          deadlines={groups[urgencies[0]]}
+          doneCount={groups.done.length}
+          totalCount={deadlines.length}
+        />
+      ) : (
+        <NoDeadlinesState />
+      )}
+      {urgencies.map(renderSection)}
+      {groups.done.length > 0 && (
         <Card>
-          <DeadlineRows deadlines={sectionDeadlines} hasLeadingDivider={false} />
+          <DoneDeadlineRows deadlines={groups.done} />
         </Card>
-        {name === 'overdue' && (
-          <Banner
-            tone="primary"
-            icon="hand-heart-outline"
-            message={t('screens.deadlines.overdueHelp')}
-            actionLabel={t('screens.deadlines.askForTime')}
-            onAction={() => openLink('messages/advisor')}
-          />
-        )}
-      </Fragment>
-    );
-  });
+      )}
+    </>
+  );
 }

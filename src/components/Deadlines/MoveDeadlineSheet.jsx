@@ -6,11 +6,11 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useMoveDeadlineMutation, useRemoveDeadlineMutation } from '../../store/deadlines.js';
 import { Button } from '../Controls/Button.jsx';
+import { ChipGroup } from '../Controls/ChipGroup.jsx';
 import { BottomSheet } from '../Dialogs/BottomSheet.jsx';
 import { ConfirmButton } from '../Dialogs/ConfirmButton.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
-import { ChipGroup } from './ChipGroup.jsx';
 import { DueAtField } from './DueAtField.jsx';
 import { ScopeField } from './ScopeField.jsx';
 

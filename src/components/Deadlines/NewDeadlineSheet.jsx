@@ -1,4 +1,8 @@
-import { applicantDeadlineSchema, courseDeadlineSchema } from '@larkway/domain/deadlines';
+import {
+  applicantDeadlineSchema,
+  courseDeadlineSchema,
+  END_OF_DAY_MINUTE,
+} from '@larkway/domain/deadlines';
 import { addDaysToKey, resolveWallClock } from '@larkway/domain/time';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
@@ -8,16 +12,15 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useCreateDeadlineMutation } from '../../store/deadlines.js';
 import { Button } from '../Controls/Button.jsx';
+import { ChipGroup } from '../Controls/ChipGroup.jsx';
 import { BottomSheet } from '../Dialogs/BottomSheet.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { FormField } from '../Forms/FormField.jsx';
-import { ChipGroup } from './ChipGroup.jsx';
 import { DueAtField } from './DueAtField.jsx';
 import { ScopeField } from './ScopeField.jsx';
 
 const DEFAULT_LEAD_DAYS = 7;
-const LAST_MINUTE_OF_DAY = 23 * 60 + 59;
 
 /** `owner` is `{ courseId }`, or `{ userId }` with the applicant's `tasks` to choose from. */
 export function NewDeadlineSheet({ owner, tasks, onClose }) {
@@ -28,7 +31,7 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
   const [idempotencyKey] = useState(() => nanoid());
   const [taskIndex, setTaskIndex] = useState(0);
   const dueDay = addDaysToKey(useToday(), DEFAULT_LEAD_DAYS);
-  const dueAt = resolveWallClock(dueDay, LAST_MINUTE_OF_DAY, timeZone).toISOString();
+  const dueAt = resolveWallClock(dueDay, END_OF_DAY_MINUTE, timeZone).toISOString();
 
   const form = useSchemaForm({
     schema: tasks ? applicantDeadlineSchema : courseDeadlineSchema,
@@ -36,8 +39,9 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
     async onSubmit(values) {
       const data = { ...values, dueAt: values.dueAt.toISOString() };
       const deadline = await createDeadline({ owner, idempotencyKey, data }).unwrap();
+      const awaitsOffer = data.linkType === 'enrollment' && !deadline.dueAt;
       showToast({
-        message: t(deadline.dueAt ? 'deadlines.form.created' : 'deadlines.form.awaitsOffer'),
+        message: t(awaitsOffer ? 'deadlines.form.awaitsOffer' : 'deadlines.form.created'),
       });
       onClose();
     },

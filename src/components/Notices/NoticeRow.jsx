@@ -4,7 +4,6 @@ import { RADIUS } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { capitalizeText } from '../../utils/format.js';
 import { StatusChip } from '../Feedback/StatusChip.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 import { Icon } from '../Theme/Icon.jsx';
@@ -23,19 +22,22 @@ const APPEARANCES = {
   session_added: { icon: 'video-plus-outline', tone: 'info' },
   session_moved: { icon: 'calendar-arrow-right', tone: 'info' },
   session_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
+  applicant_confirmed: { icon: 'school-outline', tone: 'success' },
+  applicant_withdrew: { icon: 'account-arrow-left-outline', tone: 'warning' },
+  student_joined: { icon: 'account-plus-outline', tone: 'success' },
   unknown: { icon: 'bell-outline', tone: 'primary' },
 };
 
-export function NoticeRow({ notice, isNew, now }) {
+export function NoticeRow({ notice, isNew }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { formatDate, formatTime, formatRelativeDayTime } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const openLink = useOpenLink();
   const kind = notice.kind in APPEARANCES ? notice.kind : 'unknown';
   const { icon, tone } = APPEARANCES[kind];
-  const { title, dueAt, startAt } = notice.params;
+  const { title, name, dueAt, startAt } = notice.params;
   const instant = dueAt ?? startAt;
-  const when = instant && `${formatDate(instant, 'weekdayMonthDayShort')}, ${formatTime(instant)}`;
+  const when = instant && formatDateTime(instant, 'weekdayMonthDayShort');
 
   return (
     <ListRow
@@ -44,9 +46,9 @@ export function NoticeRow({ notice, isNew, now }) {
           <Icon name={icon} size={22} color={tone} />
         </View>
       }
-      title={t(`screens.notices.kinds.${kind}`, { title, when })}
+      title={t(`screens.notices.kinds.${kind}`, { title, name })}
       titleVariant={isNew ? 'bodyStrong' : 'body'}
-      subtitle={capitalizeText(formatRelativeDayTime(notice.createdAt, now))}
+      subtitle={t(`screens.notices.details.${kind}`, { when })}
       trailing={isNew && <StatusChip tone="primary" label={t('screens.notices.new')} />}
       onPress={() => openLink(notice.link)}
     />

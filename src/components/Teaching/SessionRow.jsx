@@ -38,7 +38,7 @@ export function SessionRow({ session, hasDivider }) {
       secondaryTime={capitalizeText(formatDate(startAt, 'weekdayShort'))}
       tone={isCancelled ? 'muted' : KIND_TONES[kind]}
       title={title}
-      subtitle={`${formatTime(startAt)} – ${formatTime(endAt)} · ${describeEvent(session, now, t)}`}
+      subtitle={`${formatTime(startAt)} – ${formatTime(endAt)}\n${describeEvent(session, now, t)}`}
       isStruck={isCancelled}
       mark={isCancelled && <StatusChip tone="danger" label={t('screens.calendar.cancelled')} />}
       action={

@@ -1,19 +1,24 @@
+import { getJoinState } from '@larkway/domain/events';
 import { FunnelCard } from '../../components/Advising/FunnelCard.jsx';
 import { StuckApplicantsCard } from '../../components/Advising/StuckApplicantsCard.jsx';
 import { WorkloadCard } from '../../components/Advising/WorkloadCard.jsx';
 import { HomeLayout } from '../../components/Home/HomeLayout.jsx';
-import { HostedSessionCard } from '../../components/Advising/HostedSessionCard.jsx';
+import { NextSessionCard } from '../../components/Home/NextSessionCard.jsx';
+import { useNow } from '../../hooks/useNow.js';
 import { useGetAdvisingOverviewQuery } from '../../store/advising.js';
 
 export function AdvisorHomeScreen({ navigation }) {
   const query = useGetAdvisingOverviewQuery();
+  const now = useNow();
   const openApplicants = (filters) => navigation.navigate('applicants', filters);
   return (
     <HomeLayout query={query}>
       {(overview) => (
         <>
           <WorkloadCard overview={overview} onOpenApplicants={openApplicants} />
-          {overview.nextSession && <HostedSessionCard session={overview.nextSession} />}
+          {overview.nextSession && getJoinState(overview.nextSession, now) !== 'ended' && (
+            <NextSessionCard event={overview.nextSession} now={now} />
+          )}
           <FunnelCard overview={overview} onOpenApplicants={openApplicants} />
           <StuckApplicantsCard overview={overview} onOpenApplicants={openApplicants} />
         </>

@@ -40,7 +40,6 @@ export function ApplicantScreen({ route }) {
         {({ application }) => (
           <ScrollContent onRefresh={query.refetch}>
             <ApplicantJourneyCard applicant={applicant} />
-            <ApplicantProfileCard applicant={applicant} />
             {application && <ApplicantApplicationCard application={application} />}
             {application?.program && (
               <>
@@ -49,6 +48,7 @@ export function ApplicantScreen({ route }) {
                 <ApplicantDeadlinesCard userId={userId} />
               </>
             )}
+            <ApplicantProfileCard applicant={applicant} />
             <ApplicantHistoryCard userId={userId} />
           </ScrollContent>
         )}

@@ -34,6 +34,15 @@ export function ApplicantsScreen({ route: { params } }) {
   const query = useGetApplicantsInfiniteQuery(queryArgs);
   const isFiltered = Object.values(queryArgs).some(Boolean);
 
+  const emptyStateProps = isFiltered
+    ? {
+        title: t('screens.applicants.noMatchTitle'),
+        message: t('screens.applicants.noMatchMessage'),
+        actionLabel: t('screens.applicants.showEveryone'),
+        onAction: () => resetFilters({}),
+      }
+    : { title: t('screens.applicants.emptyTitle'), message: t('screens.applicants.emptyMessage') };
+
   return (
     <Screen
       title={t('tabs.applicants')}
@@ -53,18 +62,7 @@ export function ApplicantsScreen({ route: { params } }) {
             <ApplicantList query={query} />
           ) : (
             <ScrollContent onRefresh={query.refetch}>
-              <EmptyState
-                title={t(
-                  isFiltered ? 'screens.applicants.noMatchTitle' : 'screens.applicants.emptyTitle'
-                )}
-                message={t(
-                  isFiltered
-                    ? 'screens.applicants.noMatchMessage'
-                    : 'screens.applicants.emptyMessage'
-                )}
-                actionLabel={isFiltered && t('screens.applicants.showEveryone')}
-                onAction={() => resetFilters({})}
-              />
+              <EmptyState {...emptyStateProps} />
             </ScrollContent>
           )
         }

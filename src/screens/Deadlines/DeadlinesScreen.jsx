@@ -1,5 +1,4 @@
 import { DeadlineSections } from '../../components/Deadlines/DeadlineSections.jsx';
-import { DoneDeadlinesCard } from '../../components/Deadlines/DoneDeadlinesCard.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
@@ -16,8 +15,7 @@ export function DeadlinesScreen() {
         {({ items }) => (
           <ScrollContent onRefresh={query.refetch}>
             <NotificationsBanner />
-            <DeadlineSections deadlines={items.filter(({ done }) => !done)} />
-            <DoneDeadlinesCard deadlines={items.filter(({ done }) => done)} />
+            <DeadlineSections deadlines={items} />
           </ScrollContent>
         )}
       </QueryView>

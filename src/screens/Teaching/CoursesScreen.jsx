@@ -28,7 +28,7 @@ export function CoursesScreen() {
         subtitle={`${formatDayKey(termStart, 'short')} – ${formatDayKey(termEnd)}`}
       >
         {courses.map((course) => (
-          <CourseRow key={course.id} course={course} />
+          <CourseRow key={course.id} course={course} detail={course.programName} />
         ))}
       </Card>
     );

@@ -40,7 +40,7 @@ export function InstructorHomeScreen({ navigation }) {
             onPress={() => navigation.navigate('courses')}
           >
             {currentCourses.map((course) => (
-              <CourseRow key={course.id} course={course} />
+              <CourseRow key={course.id} course={course} detail={course.term} />
             ))}
           </Card>
         )}

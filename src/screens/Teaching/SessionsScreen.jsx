@@ -43,14 +43,7 @@ export function SessionsScreen({ navigation }) {
     <Screen
       title={t('screens.sessions.title')}
       tipName="sessions"
-      actions={
-        <IconButton
-          icon="plus"
-
-          label={t('screens.sessions.add')}
-          onPress={addSession}
-        />
-      }
+      actions={<IconButton icon="plus" label={t('screens.sessions.add')} onPress={addSession} />}
     >
       <QueryView query={query}>{renderSessions}</QueryView>
     </Screen>

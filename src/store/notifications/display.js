@@ -27,7 +27,7 @@ export const showNotice =
   (dispatch, getState) => {
     const topic = getNoticeTopic(kind);
     // The phone schedules deadline reminders itself. An unknown kind comes from a newer server.
-    if (!topic || topic === 'reminder') return;
+    if (!topic || kind === 'deadline_reminder') return;
     const { t } = createTranslator(selectLanguage(getState()));
     dispatch(
       showNotification({

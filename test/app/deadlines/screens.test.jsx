@@ -36,6 +36,24 @@ test('an overdue deadline is red and says so in words', async () => {
   expect(screen.getByText(DEADLINE.title)).toHaveStyle({ color: THEMES.light.colors.danger });
 });
 
+test.each([
+  ['2027-01-09T04:59:00Z', /^Today, 11:59\sPM$/],
+  ['2027-01-09T05:59:00Z', /^Tonight, 12:59\sAM$/],
+  ['2027-01-13T05:59:00Z', 'Tuesday night'],
+])('a deadline at %s reads %s in New York', async (dueAt, expectedLabel) => {
+  const deadlines = [{ ...DEADLINE, dueAt }];
+  await renderApp({ link: 'deadlines', routes: createRoutes({ deadlines }) });
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('the summary opens the task of the first undone deadline', async () => {
+  const doneDeadline = { ...DEADLINE, id: 'deadline-0', link: 'application', done: true };
+  const deadlines = [doneDeadline, DEADLINE];
+  await renderApp({ link: 'deadlines', routes: createRoutes({ deadlines }) });
+  fireEvent.press(await screen.findByText('Next: File for aid'));
+  expect(await screen.findByText('Aid checklist')).toBeOnTheScreen();
+});
+
 test('done deadlines are collapsed until their card is pressed', async () => {
   await renderApp({
     link: 'deadlines',

@@ -136,6 +136,13 @@ test('a personal deadline replaces the shared one for the same task', async () =
   assert.deepEqual((await applicant.api.get('/deadlines')).items, [body]);
 });
 
+test("a second deadline for the same task moves the person's first", async () => {
+  const applicant = await createApplicant(server);
+  const first = await requestNewDeadline(applicant, { dueAt: '2027-01-12T12:00:00Z' });
+  const second = await requestNewDeadline(applicant);
+  assert.deepEqual([second.body.id, second.body.dueAt], [first.body.id, LATER_DUE_AT]);
+});
+
 test('a repeated extension creates one notice, with the new date', async () => {
   const applicant = await createApplicant(server);
   await requestPhotoIdMove(applicant, { dueAt: LATER_DUE_AT });
@@ -181,6 +188,14 @@ test('a program deadline reaches that program only', async () => {
   await requestNewDeadline(applicant, { title: 'Apply early', scope: 'program' });
   assert.equal((await listNotices(peer, 'deadline_set'))[0].params.title, 'Apply early');
   assert.equal(await findDeadline(outsider, 'Apply early'), undefined);
+});
+
+test("a program deadline for a task in the college file moves the file's deadline", async () => {
+  const applicant = await createApplicant(server, { programIndex: 1 });
+  const { id, linkType, linkId } = await findDeadline(applicant);
+  const input = { title: 'Photo ID', linkType, linkId, dueAt: '2027-01-20T17:00:00.000Z' };
+  const { body } = await requestNewDeadline(applicant, { ...input, scope: 'program' });
+  assert.deepEqual([body.id, body.dueAt], [id, input.dueAt]);
 });
 
 test("an advisor's move for a program survives applying the same file", async () => {

@@ -8,7 +8,13 @@ import { listNoticeMail, listNotices } from '../../support/deadlines.js';
 import { rejectDocument, uploadDocument } from '../../support/documents.js';
 import { startServerForFile } from '../../support/fileServer.js';
 import { connectSocket, waitForEvent } from '../../support/socket.js';
-import { createApplicant, createUser, getAdvisor } from '../../support/users.js';
+import {
+  createApplicant,
+  createStudent,
+  createUser,
+  getAdvisor,
+  getInstructor,
+} from '../../support/users.js';
 
 const server = await startServerForFile();
 const advisor = await getAdvisor(server);
@@ -63,6 +69,37 @@ test('mail about a rejection names neither the person, the document nor the reas
 
 test('the mail for an offer is the same as for a decline', async () => {
   assert.deepEqual(await readDecisionMail('offered'), await readDecisionMail('declined'));
+});
+
+test('a withdrawal is reported to the advisor who handled the applicant', async () => {
+  const applicant = await createApplicant(server, { stage: 'under_review' });
+  await applicant.api.post('/application/withdraw');
+  const [{ params, link }] = await listNotices(advisor, 'applicant_withdrew');
+  assert.deepEqual([params.name, link], [applicant.legalName, `applicants/${applicant.id}`]);
+});
+
+test('a withdrawal is not reported to an advisor who only viewed the applicant', async () => {
+  const applicant = await createApplicant(server);
+  const viewer = await createUser(server, { role: 'advisor' });
+  await viewer.api.get(`/applicants/${applicant.id}`);
+  await applicant.api.post('/application/withdraw');
+  assert.deepEqual(await listNotices(viewer), []);
+});
+
+test('an instructor is told of a new student by display name', async () => {
+  const instructor = await getInstructor(server);
+  await createStudent(server, { preferredName: 'Mari' });
+  const [{ params }] = await listNotices(instructor, 'student_joined');
+  assert.deepEqual(params, { name: 'Mari', title: 'College Algebra' });
+});
+
+test('deleting an account deletes the notices about it', async () => {
+  const student = await createStudent(server);
+  const hasNotice = async () =>
+    (await listNotices(advisor)).some(({ link }) => link === `applicants/${student.id}`);
+  assert.equal(await hasNotice(), true);
+  await student.api.delete('/me', { password: student.password });
+  assert.equal(await hasNotice(), false);
 });
 
 test('marking notices read leaves a newer one unread', async () => {

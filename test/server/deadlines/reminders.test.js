@@ -28,6 +28,13 @@ async function countMailAt(applicant, hourMarks) {
   return counts;
 }
 
+const setDeadlineInHours = (applicant, hours) =>
+  advisor.api.post(`/applicants/${applicant.id}/deadlines`, {
+    title: 'Finish applying',
+    linkType: 'application',
+    dueAt: new Date(server.clock.now().getTime() + hours * HOUR_MS),
+  });
+
 async function sweepDuringMailOutage(t) {
   const { mock } = t.mock.method(server.mailbox, 'sendMail', () =>
     Promise.reject(new Error('SMTP is down'))
@@ -81,6 +88,18 @@ test('reminders move with the deadline', async () => {
   const dueAt = new Date(Date.parse(PHOTO_ID_DUE_AT) + 100 * HOUR_MS);
   await advisor.api.patch(`/applicants/${applicant.id}/deadlines/${id}`, { dueAt });
   assert.deepEqual(await countMailAt(applicant, [72, 24, 72 - 100, 24 - 100]), [0, 0, 1, 2]);
+});
+
+test('a deadline set too late for its reminders is mailed at once', async () => {
+  const applicant = await createApplicant(server);
+  await setDeadlineInHours(applicant, 20);
+  assert.equal((await listNoticeMail(server, applicant)).length, 1);
+});
+
+test('a deadline set in time for both reminders is not mailed before them', async () => {
+  const applicant = await createApplicant(server);
+  await setDeadlineInHours(applicant, 73);
+  assert.deepEqual(await listNoticeMail(server, applicant), []);
 });
 
 test('a restart neither repeats nor loses a reminder', async () => {

@@ -127,10 +127,17 @@ describe("an applicant's page", () => {
 
   test('names the document of a history entry', async () => {
     const entries = await listHistory(await createApplicant(server, { stage: 'offered' }));
-    assert.deepEqual(entries.map(({ documentLabel }) => documentLabel).filter(Boolean), [
+    assert.deepEqual(entries.map(({ subject }) => subject).filter(Boolean), [
       'Transcript',
       'Photo ID',
     ]);
+  });
+
+  test('names the deadline of a history entry', async () => {
+    const applicant = await createApplicant(server);
+    const deadline = { title: 'Apply', linkType: 'application', dueAt: '2027-01-20T00:00:00Z' };
+    await advisor.api.post(`/applicants/${applicant.id}/deadlines`, deadline);
+    assert.equal((await listHistory(applicant))[0].subject, 'Apply');
   });
 });
 

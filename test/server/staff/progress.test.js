@@ -4,6 +4,7 @@ import { DAY_MS } from '@larkway/domain/time';
 import { applicantCounts } from '../../../server/features/advising/tables.js';
 import { applyTestCollege } from '../../support/college.js';
 import { startServerForFile } from '../../support/fileServer.js';
+import { connectSocket, waitForEvent } from '../../support/socket.js';
 import { createApplicant, getAdvisor, getInstructor } from '../../support/users.js';
 
 const server = await startServerForFile();
@@ -96,6 +97,16 @@ test('editing a draft is a move', async () => {
   await runTasksAt('2027-01-20T15:00:00Z');
   await applicant.api.patch('/application', { gradYear: 2014 });
   assert.equal((await getOverview()).idle.count, 0);
+});
+
+test("an idle applicant's edit refreshes the advisors' counts", async (t) => {
+  const applicant = await createApplicant(server);
+  await runTasksAt('2027-01-20T15:00:00Z');
+  const socket = await connectSocket(server, advisor);
+  t.after(() => socket.close());
+  const invalidation = waitForEvent(socket, 'cache:invalidate');
+  await applicant.api.patch('/application', { gradYear: 2014 });
+  assert.deepEqual(await invalidation, { tags: ['Applicants'] });
 });
 
 test('orientation and the first class move a student on as they end', async () => {

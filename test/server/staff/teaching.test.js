@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { events } from '../../../server/features/calendar/tables.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { applyTestCollege } from '../../support/college.js';
+import { listNoticeMail } from '../../support/deadlines.js';
 import { startServerForFile } from '../../support/fileServer.js';
 import { createApplicant, createStudent, createUser, getInstructor } from '../../support/users.js';
 
@@ -67,6 +68,13 @@ describe('sessions', () => {
   test("an added session is on a student's calendar, with a room", async () => {
     const { kind, title, liveRoomId } = await getStudentEvent(await addSession());
     assert.deepEqual([kind, title, typeof liveRoomId], ['live', 'Office hours', 'string']);
+  });
+
+  test('a move is mailed to students, without its title', async () => {
+    await moveSession(await addSession());
+    const [{ subject, text }] = await listNoticeMail(server, student);
+    assert.equal(subject, 'Your class schedule changed');
+    assert.doesNotMatch(text, /Office hours/);
   });
 
   test('students get one notice per change, however often the request is repeated', async () => {

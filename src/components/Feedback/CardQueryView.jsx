@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
-import { InlineError } from '../Feedback/InlineError.jsx';
-import { Spinner } from '../Feedback/Spinner.jsx';
+import { InlineError } from './InlineError.jsx';
+import { Spinner } from './Spinner.jsx';
 
 /** The loading and failed states of a query that fills one card of a screen. */
 export function CardQueryView({ query: { data, error, isFetching, refetch }, children }) {

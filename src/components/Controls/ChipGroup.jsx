@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { ChoiceChip } from '../Controls/ChoiceChip.jsx';
+import { ChoiceChip } from './ChoiceChip.jsx';
 import { Text } from '../Theme/Text.jsx';
 
 /** A compact single choice. `options` is a list of `{ value, label }`. */
