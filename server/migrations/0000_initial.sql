@@ -474,6 +474,7 @@ CREATE TABLE "device_tokens" (
 CREATE TABLE "notices" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"subject_id" uuid,
 	"kind" text NOT NULL,
 	"link" text NOT NULL,
 	"params" jsonb DEFAULT '{}'::jsonb NOT NULL,
@@ -559,6 +560,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_decided_by_users_id_fk" FOREIGN KE
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
@@ -615,5 +617,6 @@ CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id"
 CREATE INDEX "reports_decided_by_index" ON "reports" USING btree ("decided_by");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_id_index" ON "notices" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notices_subject_index" ON "notices" USING btree ("subject_id") WHERE "notices"."subject_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_key_index" ON "notices" USING btree ("user_id","key") WHERE "notices"."key" is not null;--> statement-breakpoint
 CREATE INDEX "notices_mail_index" ON "notices" USING btree ("mail_at") WHERE "notices"."mail_at" is not null;
