@@ -19,8 +19,8 @@ export function AdvisorHomeScreen({ navigation }) {
           {overview.nextSession && getJoinState(overview.nextSession, now) !== 'ended' && (
             <NextSessionCard event={overview.nextSession} now={now} />
           )}
-          <FunnelCard overview={overview} onOpenApplicants={openApplicants} />
           <StuckApplicantsCard overview={overview} onOpenApplicants={openApplicants} />
+          <FunnelCard overview={overview} onOpenApplicants={openApplicants} />
         </>
       )}
     </HomeLayout>
