@@ -7,7 +7,7 @@ import { idSchema } from './validation.js';
 export const MIN_BREAKOUT_ROOMS = 2;
 export const MAX_BREAKOUT_ROOMS = 20;
 export const BREAKOUT_MODES = ['auto', 'manual'];
-export const HOST_ABSENCE_TIMEOUT_MS = 5 * MINUTE_MS;
+const HOST_ABSENCE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Returns a `{ userId, roomNumber }` for each of `userIds`. Room sizes differ by at most one. */
 export const assignAutomatically = (userIds, roomCount) =>

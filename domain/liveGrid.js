@@ -1,28 +1,33 @@
-const TILES_PER_PAGE = 6;
+const CELLS_PER_PAGE = 6;
 
-const splitIntoPages = (items, pageSize) =>
-  Array.from({ length: Math.ceil(items.length / pageSize) }, (_, pageIndex) =>
-    items.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize)
+const splitIntoPages = (items) =>
+  Array.from({ length: Math.ceil(items.length / CELLS_PER_PAGE) }, (_, pageIndex) =>
+    items.slice(pageIndex * CELLS_PER_PAGE, (pageIndex + 1) * CELLS_PER_PAGE)
   );
 
-const listUserIds = (participants) => participants.map(({ userId }) => userId);
+/** Orders `participants`: the host, the latest speakers, people with a camera on, then the rest. */
+export function rankParticipants(participants, { hostId, recentSpeakerIds }) {
+  const hostAndSpeakers = [hostId, ...recentSpeakerIds].flatMap((id) =>
+    participants.filter(({ userId }) => userId === id)
+  );
+  const onCamera = participants.filter(({ isCameraOn }) => isCameraOn);
+  return [...new Set([...hostAndSpeakers, ...onCamera, ...participants])];
+}
 
 /**
- * Splits `participants` into pages of tiles. The first page holds `pinnedIds`, the latest of
- * `recentSpeakerIds` and then people with a camera on. Unpinned tiles keep the order of
- * `participants` within a page, so they do not move each time the speaker changes.
+ * Splits `participants` into pages of tiles. The first page has the host, whose tile takes two cells,
+ * the highest-ranked others and the viewer. The others keep the order of `participants`, so their
+ * tiles do not move each time the speaker changes.
  */
-export function paginateTiles(
-  participants,
-  { pinnedIds, recentSpeakerIds, pageSize = TILES_PER_PAGE }
-) {
-  const allIds = listUserIds(participants);
-  const cameraIds = listUserIds(participants.filter(({ isCameraOn }) => isCameraOn));
-  const mergeIds = (...idLists) => [...new Set(idLists.flat())].filter((id) => allIds.includes(id));
+export function paginateTiles(participants, { viewerId, hostId, recentSpeakerIds }) {
+  const viewerTiles = participants.filter(({ userId }) => userId === viewerId);
+  const hostTiles = participants.filter(({ userId }) => userId === hostId && userId !== viewerId);
+  const others = participants.filter(({ userId }) => userId !== hostId && userId !== viewerId);
 
-  const rankedIds = mergeIds(pinnedIds, recentSpeakerIds, cameraIds, allIds);
-  const firstPageIds = allIds.filter((id) => rankedIds.indexOf(id) < pageSize);
-  const displayedIds = mergeIds(pinnedIds, firstPageIds, allIds);
-  const tiles = displayedIds.map((id) => participants[allIds.indexOf(id)]);
-  return splitIntoPages(tiles, pageSize);
+  const freeCellCount = CELLS_PER_PAGE - 2 * hostTiles.length - viewerTiles.length;
+  const topRanked = rankParticipants(others, { hostId, recentSpeakerIds }).slice(0, freeCellCount);
+  return [
+    [...hostTiles, ...others.filter((other) => topRanked.includes(other)), ...viewerTiles],
+    ...splitIntoPages(others.filter((other) => !topRanked.includes(other))),
+  ];
 }

@@ -4,10 +4,10 @@ import { createRequiredTextSchema, idSchema } from './validation.js';
 
 export const MIN_POLL_OPTIONS = 2;
 export const MAX_POLL_OPTIONS = 6;
-export const MAX_POLL_QUESTION_LENGTH = 200;
-export const MAX_POLL_OPTION_LENGTH = 80;
 export const MAX_POLLS_PER_ROOM = 30;
 export const POLL_STATUSES = ['open', 'closed'];
+const MAX_POLL_QUESTION_LENGTH = 200;
+const MAX_POLL_OPTION_LENGTH = 80;
 
 export const countVotes = (poll) => poll.totals.reduce((sum, total) => sum + total, 0);
 

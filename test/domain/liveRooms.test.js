@@ -11,12 +11,12 @@ const PROPERTY_OPTIONS = { seed: 7, numRuns: 100 };
 const userIdsArbitrary = fc.uniqueArray(fc.nat(120), { maxLength: 100, size: 'max' });
 
 /** Each letter of `userIds` is a participant. Returns each page as a string of letters. */
-function getPages(userIds, { cameraIds = '', recentSpeakerIds = '' }) {
+function getPages(userIds, { viewerId = 'U', cameraIds = '', recentSpeakerIds = '' }) {
   const participants = [...userIds].map((id) => ({
     userId: id,
     isCameraOn: cameraIds.includes(id),
   }));
-  const options = { pinnedIds: ['H', 'U'], recentSpeakerIds: [...recentSpeakerIds] };
+  const options = { viewerId, hostId: 'H', recentSpeakerIds: [...recentSpeakerIds] };
   return paginateTiles(participants, options).map((page) => page.map((one) => one.userId).join(''));
 }
 
@@ -38,7 +38,7 @@ test('automatic rooms hold everyone once and differ in size by at most one', () 
 test('everyone has exactly one tile, on a page of at most six', () => {
   const property = fc.property(userIdsArbitrary, userIdsArbitrary, (userIds, recentSpeakerIds) => {
     const participants = userIds.map((userId) => ({ userId }));
-    const pages = paginateTiles(participants, { pinnedIds: [0, 1], recentSpeakerIds });
+    const pages = paginateTiles(participants, { viewerId: 0, hostId: 1, recentSpeakerIds });
     const tileIds = pages.flat().map(({ userId }) => userId);
     assert.deepEqual(tileIds.sort(), [...userIds].sort());
     assert.ok(pages.every((page) => page.length <= 6));
@@ -46,13 +46,17 @@ test('everyone has exactly one tile, on a page of at most six', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('the first page holds the host, the viewer, recent speakers and then cameras', () => {
+test('the first page holds the host, recent speakers, then cameras, and the viewer', () => {
   const pages = getPages('abcdefgUH', { recentSpeakerIds: 'gf', cameraIds: 'cde' });
-  assert.deepEqual(pages, ['HUcdfg', 'abe']);
+  assert.deepEqual(pages, ['HcfgU', 'abde']);
+});
+
+test("the host's own tile takes one cell, after the others", () => {
+  assert.deepEqual(getPages('Habcdef', { viewerId: 'H' }), ['abcdeH', 'f']);
 });
 
 test('tiles do not move when someone on the first page speaks', () => {
-  assert.deepEqual(getPages('abcdeUH', { recentSpeakerIds: 'db' }), getPages('abcdeUH', {}));
+  assert.deepEqual(getPages('abcdeUH', { recentSpeakerIds: 'cb' }), getPages('abcdeUH', {}));
 });
 
 test('there are 2 to 20 breakout rooms', () => {

@@ -3,7 +3,7 @@ import { findParticipant } from '@larkway/domain/liveRooms';
 import { eq } from 'drizzle-orm';
 import { ApiError, requireFound } from '../../platform/errors.js';
 import { changeParticipants, publishRoom, updateParticipants, updateRoom } from './roomChanges.js';
-import { listAttendees } from './roomQueries.js';
+import { listAttendees, requireParticipant } from './roomQueries.js';
 import { breakoutRooms } from './tables.js';
 
 function listAssignments(room, { mode, roomCount, assignments }) {
@@ -40,7 +40,7 @@ export async function closeBreakouts(transaction, room) {
 /** Moves `userId` to `breakoutRoomId`, or to the main room if it is null. */
 export async function moveParticipant(transaction, room, { userId, breakoutRoomId }) {
   if (breakoutRoomId) requireFound(room.breakoutRooms.find(({ id }) => id === breakoutRoomId));
-  const participant = requireFound(findParticipant(room, userId));
+  const participant = requireParticipant(room, userId);
   await changeParticipants(transaction, room, [participant], { breakoutRoomId });
 }
 

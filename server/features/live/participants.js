@@ -1,9 +1,7 @@
-import { findParticipant } from '@larkway/domain/liveRooms';
-import { createValidationError, requireFound } from '../../platform/errors.js';
+import { createValidationError } from '../../platform/errors.js';
 import { emitRoomClosed } from './lifecycle.js';
 import { assertHost, changeParticipants, emitToParticipants } from './roomChanges.js';
-
-const requireParticipant = (room, userId) => requireFound(findParticipant(room, userId));
+import { requireParticipant } from './roomQueries.js';
 
 export async function updateDevices(transaction, room, input, actor) {
   const { isMicOn = actor.isMicOn, isCameraOn = actor.isCameraOn } = input;

@@ -2,7 +2,7 @@ import { findParticipant, isConnected } from '@larkway/domain/liveRooms';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { ApiError } from '../../platform/errors.js';
-import { emitToRooms } from '../../platform/realtime/emit.js';
+import { emitToSockets } from '../liveMedia/emitToSockets.js';
 import { refreshRoomMedia } from '../liveMedia/index.js';
 import { listAttendees, loadRoom } from './roomQueries.js';
 import { serializeRoomState } from './roomRecords.js';
@@ -34,12 +34,7 @@ export function updateParticipants({ db }, room, participants, changes) {
 /** Addresses sockets by the ids stored in the database, so no Socket.IO room can hold a stale member. */
 export function emitToParticipants(transaction, participants, eventName, payload) {
   const socketIds = participants.filter(isConnected).map(({ socketId }) => socketId);
-  const { io } = transaction;
-  const localIds = socketIds.filter((socketId) => io.sockets.sockets.has(socketId));
-  const remoteIds = socketIds.filter((socketId) => !localIds.includes(socketId));
-  emitToRooms(transaction, remoteIds, eventName, payload);
-  // Sockets on this server need not wait for the adapter's round trip through PostgreSQL.
-  emitToRooms({ ...transaction, io: io.local }, localIds, eventName, payload);
+  emitToSockets(transaction, socketIds, eventName, payload);
 }
 
 /** Sends the room's new state to its participants and its media server. Returns the reloaded room. */

@@ -1,4 +1,4 @@
-import { isConnected } from '@larkway/domain/liveRooms';
+import { findParticipant, isConnected } from '@larkway/domain/liveRooms';
 import { getDisplayName } from '@larkway/domain/names';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import {
@@ -6,6 +6,7 @@ import {
   selectJsonList,
   selectJsonRecord,
 } from '../../platform/database/facts.js';
+import { requireFound } from '../../platform/errors.js';
 import { users } from '../accounts/tables.js';
 import { events } from '../calendar/tables.js';
 import { breakoutRooms, liveParticipants, liveRooms } from './tables.js';
@@ -44,20 +45,24 @@ const selectRoomFacts = defineFactsQuery('live_room', {
 
 /**
  * Reads one consistent snapshot: the room's row with its `event`, its `breakoutRooms` and all
- * `participants` who ever joined, in order of arrival.
+ * `participants` who ever joined: the host, then the others in order of arrival.
  */
 export async function loadRoom(context, liveRoomId) {
   const facts = await selectRoomFacts(context, { liveRoomId });
+  const getSortKey = ({ userId, joinSequence }) =>
+    userId === facts.event.hostId ? 0 : joinSequence;
   return {
     id: liveRoomId,
     ...facts.row,
     event: facts.event,
     participants: facts.participants
-      .sort((a, b) => a.joinSequence - b.joinSequence)
+      .sort((a, b) => getSortKey(a) - getSortKey(b))
       .map((participant) => ({ ...participant, name: getDisplayName(participant) })),
     breakoutRooms: facts.breakoutRooms.sort((a, b) => a.number - b.number),
   };
 }
+
+export const requireParticipant = (room, userId) => requireFound(findParticipant(room, userId));
 
 export const listConnected = (room) => room.participants.filter(isConnected);
 

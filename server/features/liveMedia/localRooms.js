@@ -1,18 +1,10 @@
 import { createUnavailableError } from '../../media/pendingRequests.js';
 import { createSupervisor } from '../../media/supervisor.js';
-import { emitToRooms } from '../../platform/realtime/emit.js';
 import { coalesceRuns } from './coalesceRuns.js';
+import { emitToSockets } from './emitToSockets.js';
 import { acquireLease, releaseLeases, renewLeases } from './leases.js';
 
 const RENEWAL_INTERVAL_MS = 2000;
-
-/** Emits directly to this server's sockets, so that speaker changes cost no database round trip. */
-function emitToSockets(context, { socketIds, eventName, payload }) {
-  const localSockets = context.io.of('/').sockets;
-  for (const socketId of socketIds) localSockets.get(socketId)?.emit(eventName, payload);
-  const remoteSocketIds = socketIds.filter((socketId) => !localSockets.has(socketId));
-  emitToRooms(context, remoteSocketIds, eventName, payload);
-}
 
 /** The rooms whose lease this server holds, and the process that forwards their media. */
 export function startLocalRooms(context, { serverId, listMembers }) {
@@ -26,11 +18,9 @@ export function startLocalRooms(context, { serverId, listMembers }) {
     onExit: closeConnections,
   });
 
-  function handleEvent(event) {
-    if (event.eventName === 'media:closed') {
-      socketIdsByConnectionId.delete(event.payload.connectionId);
-    }
-    emitToSockets(context, event);
+  function handleEvent({ socketIds, eventName, payload }) {
+    if (eventName === 'media:closed') socketIdsByConnectionId.delete(payload.connectionId);
+    emitToSockets(context, socketIds, eventName, payload);
   }
 
   function closeConnections() {

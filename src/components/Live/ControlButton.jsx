@@ -34,11 +34,11 @@ export function ControlButton({
     >
       <View style={[styles.circle, { backgroundColor: background }]}>
         <Icon name={icon} color={foreground} />
-        <CountBadge count={badgeCount} style={styles.badge} />
       </View>
       <Text variant="label" align="center" style={isOverVideo ? styles.scrimLabel : styles.label}>
         {label}
       </Text>
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Pressable>
   );
 }
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     height: MIN_TARGET_SIZE,
     borderRadius: RADIUS.round,
   },
-  badge: { position: 'absolute', top: -SPACING.xs, right: -SPACING.xs },
+  badge: { position: 'absolute', top: -SPACING.xs, left: '50%', marginLeft: 6 },
   // A long label borrows the free space beside its neighbours' short ones.
   label: { alignSelf: 'stretch', marginHorizontal: -SPACING.sm },
   scrimLabel: {

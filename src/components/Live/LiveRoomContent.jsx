@@ -1,12 +1,16 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { selectIsForeground } from '../../store/connection.js';
+import { setScreenFocused } from '../../store/live/controlsSlice.js';
 import { useGetLiveRoomQuery } from '../../store/live/index.js';
-import { selectCloseReason, selectIsInRoom } from '../../store/live/selectors.js';
+import {
+  selectCloseReason,
+  selectIsInRoom,
+  selectIsScreenVisible,
+} from '../../store/live/selectors.js';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { QueryView } from '../Feedback/QueryView.jsx';
 import { ClosedRoomState } from './ClosedRoomState.jsx';
@@ -25,19 +29,24 @@ function getLobbyCloseReason({ event, status, isRemoved }) {
 /** Shows the lobby, the room, or why the room is closed. Captures only during the first two. */
 export function LiveRoomContent({ liveRoomId }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { media, leave } = useRoomSession();
   const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
+  const isScreenVisible = useSelector(selectIsScreenVisible);
   const isInRoom = useSelector(selectIsInRoom);
   const sessionCloseReason = useSelector(selectCloseReason);
   const [exitAction, setExitAction] = useState(null);
-  const isWatchingLobby = isFocused && isForeground && !isInRoom && !sessionCloseReason;
+  const isWatchingLobby = isScreenVisible && !isInRoom && !sessionCloseReason;
   const query = useGetLiveRoomQuery(liveRoomId, {
     pollingInterval: isWatchingLobby ? LOBBY_POLLING_INTERVAL_MS : 0,
   });
   const closeReason = sessionCloseReason ?? (query.data && getLobbyCloseReason(query.data));
   const needsCapture = isInRoom || (isFocused && Boolean(query.data) && !closeReason);
+
+  useEffect(() => {
+    dispatch(setScreenFocused(isFocused));
+  }, [dispatch, isFocused]);
 
   useEffect(() => {
     if (!needsCapture) return undefined;

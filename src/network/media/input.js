@@ -1,11 +1,12 @@
 const PERMISSION_ERROR_NAMES = ['NotAllowedError', 'SecurityError'];
 
 /**
- * Owns the 'camera' or the 'microphone', which is open only while it is on.
- * `onChange` is called before a stream is released, so that its users can detach from it.
+ * Owns the 'camera' or the 'microphone', which is open only while it is on. Its `error` is 'denied',
+ * 'unavailable' or null. `onChange` is called before a stream is released, so that its users can
+ * detach from it.
  */
-export function createInput({ device, kind, isInitiallyOn, onChange }) {
-  let state = { status: 'pending', stream: null, deviceId: null, isRequested: isInitiallyOn };
+export function createInput({ device, kind, onChange }) {
+  let state = { error: null, stream: null, deviceId: null, isRequested: false };
   let isStarted = false;
   let isPermitted = false;
   let lastOperation = Promise.resolve();
@@ -21,9 +22,9 @@ export function createInput({ device, kind, isInitiallyOn, onChange }) {
     if (stream) device.media.releaseStream(stream);
   }
 
-  function handleFailure(error) {
-    const status = PERMISSION_ERROR_NAMES.includes(error?.name) ? 'denied' : 'unavailable';
-    releaseStream({ status, deviceId: null });
+  function handleFailure(cause) {
+    const error = PERMISSION_ERROR_NAMES.includes(cause?.name) ? 'denied' : 'unavailable';
+    releaseStream({ error, deviceId: null });
   }
 
   // Serialized, because a camera cannot be opened twice and the system shows one prompt at a time.
@@ -37,7 +38,7 @@ export function createInput({ device, kind, isInitiallyOn, onChange }) {
   function adoptStream(stream) {
     if (!shouldCapture()) {
       device.media.releaseStream(stream);
-      updateState({ stream: null, status: 'ready' });
+      updateState({ stream: null, error: null });
       return;
     }
     const [track] = stream.getTracks();
@@ -45,7 +46,7 @@ export function createInput({ device, kind, isInitiallyOn, onChange }) {
     track.addEventListener('ended', () => {
       if (state.stream === stream) handleFailure();
     });
-    updateState({ stream, status: 'ready' });
+    updateState({ stream, error: null });
   }
 
   async function syncStream() {
@@ -53,28 +54,25 @@ export function createInput({ device, kind, isInitiallyOn, onChange }) {
     else if (!state.stream) adoptStream(await device.media.openStream(kind, state.deviceId));
   }
 
-  async function updatePermission(shouldPrompt) {
+  async function updatePermission({ shouldPrompt }) {
     const { check, request } = device.permissions;
     isPermitted = await (shouldPrompt && isStarted ? request(kind) : check(kind));
     if (!isPermitted) {
-      releaseStream({ status: 'denied' });
+      releaseStream({ error: 'denied' });
     } else if (shouldCapture()) {
       await syncStream();
     } else {
       const devices = await device.media.listInputs(kind);
-      releaseStream({ status: devices.length > 0 ? 'ready' : 'unavailable' });
+      releaseStream({ error: devices.length > 0 ? null : 'unavailable' });
     }
   }
 
   return {
-    getState: () => ({
-      ...state,
-      isOn: state.isRequested && ['pending', 'ready'].includes(state.status),
-    }),
+    getState: () => ({ ...state, isOn: state.isRequested && !state.error }),
 
-    start(shouldPrompt) {
+    start({ shouldPrompt }) {
       isStarted = true;
-      return enqueueOperation(() => updatePermission(shouldPrompt));
+      return enqueueOperation(() => updatePermission({ shouldPrompt }));
     },
 
     setOn(isRequested) {

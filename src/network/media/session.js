@@ -1,6 +1,8 @@
 import { createConnection } from './connection.js';
 import { createInput } from './input.js';
 
+const INPUT_KINDS = ['camera', 'microphone'];
+
 const getActiveTrack = ({ isOn, stream }) => (isOn && stream ? stream.getTracks()[0] : null);
 
 const findDevice = (devices, deviceId) => devices.find(({ id }) => id === deviceId) ?? devices[0];
@@ -9,17 +11,16 @@ const findDevice = (devices, deviceId) => devices.find(({ id }) => id === device
  * Owns the camera, microphone, audio routing and media connection for one visit to a live room.
  * `subscribe` and `getState` fit `useSyncExternalStore`. docs/media.md describes the state.
  */
-export function createMediaSession({ device, socket, isMicOn = false, isCameraOn = false }) {
+export function createMediaSession({ device, socket }) {
   const listeners = new Set();
-  const createDeviceInput = (kind, isInitiallyOn) =>
-    createInput({ device, kind, isInitiallyOn, onChange: handleInputChange });
   const inputs = {
-    microphone: createDeviceInput('microphone', isMicOn),
-    camera: createDeviceInput('camera', isCameraOn),
+    microphone: createInput({ device, kind: 'microphone', onChange: handleInputChange }),
+    camera: createInput({ device, kind: 'camera', onChange: handleInputChange }),
   };
   const connection = createConnection({ device, socket, onChange: publishState });
   let devices = { camera: [], microphone: [], speaker: [] };
   let speakerId = null;
+  // Set from startCapture until close.
   let audioRouting = null;
   let state = buildState();
 
@@ -29,8 +30,8 @@ export function createMediaSession({ device, socket, isMicOn = false, isCameraOn
     const cameraDevice = findDevice(devices.camera, camera.deviceId);
     return {
       ...connection.getState(),
-      microphoneStatus: microphone.status,
-      cameraStatus: camera.status,
+      microphoneError: microphone.error,
+      cameraError: camera.error,
       isMicOn: microphone.isOn,
       isCameraOn: camera.isOn,
       localStream: camera.isOn ? camera.stream : null,
@@ -63,10 +64,6 @@ export function createMediaSession({ device, socket, isMicOn = false, isCameraOn
     publishState();
   }
 
-  function startAudioRouting() {
-    audioRouting ??= device.media.startAudioRouting(handleOutputsChange);
-  }
-
   async function updateInputList(kind) {
     const inputList = await device.media.listInputs(kind).catch(() => []);
     devices = { ...devices, [kind]: inputList };
@@ -79,27 +76,34 @@ export function createMediaSession({ device, socket, isMicOn = false, isCameraOn
     if (isOn) await updateInputList(kind);
   }
 
+  /** Does nothing in a closed session, and never rejects: a failure becomes the input's error. */
+  async function startInput(kind, { shouldPrompt }) {
+    if (!audioRouting) return;
+    await inputs[kind].start({ shouldPrompt });
+    await updateInputList(kind);
+  }
+
   return {
     getState: () => state,
-    setMicOn: (isOn) => setInputOn('microphone', isOn),
-    setCameraOn: (isOn) => setInputOn('camera', isOn),
+    setInputOn,
+    retryInput: (kind) => startInput(kind, { shouldPrompt: true }),
+    connect: connection.connect,
     setVisibleUserIds: connection.setVisibleUserIds,
-    disconnect: connection.disconnect,
 
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
 
-    /** Never rejects: a failure becomes the input's status. */
-    async startCapture({ shouldPrompt = true } = {}) {
-      startAudioRouting();
-      for (const kind of ['camera', 'microphone']) {
-        // The session can be closed while a permission prompt is open.
-        if (!audioRouting) return;
-        await inputs[kind].start(shouldPrompt);
-        await updateInputList(kind);
-      }
+    async startCapture() {
+      audioRouting ??= device.media.startAudioRouting(handleOutputsChange);
+      for (const kind of INPUT_KINDS) await startInput(kind, { shouldPrompt: true });
+    },
+
+    /** Finds an input that has since been allowed in Settings or freed by another app. */
+    async recheckInputs() {
+      const blockedKinds = INPUT_KINDS.filter((kind) => inputs[kind].getState().error);
+      for (const kind of blockedKinds) await startInput(kind, { shouldPrompt: false });
     },
 
     async flipCamera() {
@@ -111,11 +115,6 @@ export function createMediaSession({ device, socket, isMicOn = false, isCameraOn
 
     selectDevice: (kind, id) =>
       kind === 'speaker' ? audioRouting?.selectOutput(id) : inputs[kind].selectDevice(id),
-
-    connect(liveRoomId) {
-      startAudioRouting();
-      connection.connect(liveRoomId);
-    },
 
     async close() {
       connection.disconnect();

@@ -2,8 +2,9 @@ import { createSlice } from '@reduxjs/toolkit';
 import { resetRoom } from './roomSlice.js';
 
 const initialState = {
-  isMicRequested: false,
-  isCameraRequested: true,
+  requestedInputs: { microphone: false, camera: true },
+  // False while another screen covers this one.
+  isScreenFocused: true,
   isSoundOnly: false,
   recentSpeakerIds: [],
   // `{ kind: 'muted' | 'moved' | 'announcement' | 'error' }`, with the values that its text needs.
@@ -17,16 +18,20 @@ export const liveControlsSlice = createSlice({
   name: 'liveControls',
   initialState,
   reducers: {
-    setMicRequested(state, { payload }) {
-      state.isMicRequested = payload;
-      if (payload && state.notice?.kind === 'muted') state.notice = null;
+    setInputRequested(state, { payload: { kind, isOn } }) {
+      state.requestedInputs[kind] = isOn;
+      if (state.requestedInputs.microphone && state.notice?.kind === 'muted') state.notice = null;
     },
-    setCameraRequested(state, { payload }) {
-      state.isCameraRequested = payload;
+    receiveMute(state) {
+      state.requestedInputs.microphone = false;
+      state.notice = { kind: 'muted' };
+    },
+    setScreenFocused(state, { payload }) {
+      state.isScreenFocused = payload;
     },
     setSoundOnly(state, { payload }) {
       state.isSoundOnly = payload;
-      if (payload) state.isCameraRequested = false;
+      if (payload) state.requestedInputs.camera = false;
     },
     recordSpeakers(state, { payload: speakerIds }) {
       state.recentSpeakerIds = [...new Set([...speakerIds, ...state.recentSpeakerIds])];
@@ -40,8 +45,8 @@ export const liveControlsSlice = createSlice({
   },
   extraReducers: (builder) => builder.addCase(resetRoom, () => initialState),
   selectors: {
-    selectIsMicRequested: (state) => state.isMicRequested,
-    selectIsCameraRequested: (state) => state.isCameraRequested,
+    selectIsInputRequested: (state, kind) => state.requestedInputs[kind],
+    selectIsScreenFocused: (state) => state.isScreenFocused,
     selectIsSoundOnly: (state) => state.isSoundOnly,
     selectRecentSpeakerIds: (state) => state.recentSpeakerIds,
     selectNotice: (state) => state.notice,
@@ -50,8 +55,9 @@ export const liveControlsSlice = createSlice({
 });
 
 export const {
-  setMicRequested,
-  setCameraRequested,
+  setInputRequested,
+  receiveMute,
+  setScreenFocused,
   setSoundOnly,
   recordSpeakers,
   setNotice,
@@ -59,8 +65,8 @@ export const {
 } = liveControlsSlice.actions;
 
 export const {
-  selectIsMicRequested,
-  selectIsCameraRequested,
+  selectIsInputRequested,
+  selectIsScreenFocused,
   selectIsSoundOnly,
   selectRecentSpeakerIds,
   selectNotice,

@@ -1,30 +1,39 @@
 import { combineCleanups } from '../../utils/cleanup.js';
-import { selectIsForeground } from '../connection.js';
 import { watchState } from '../watchState.js';
-import { recordSpeakers, selectIsCameraRequested, selectIsMicRequested } from './controlsSlice.js';
+import { recordSpeakers, selectIsInputRequested, setInputRequested } from './controlsSlice.js';
+import { selectIsInRoom, selectIsScreenVisible } from './selectors.js';
 
-// Phones stop capturing in the background, so both devices are off, and shown as off, until return.
-const selectShouldUseMic = (state) => selectIsMicRequested(state) && selectIsForeground(state);
-const selectShouldUseCamera = (state) =>
-  selectIsCameraRequested(state) && selectIsForeground(state);
+function syncInput(store, media, kind) {
+  // Nothing is captured while the controls that show it are out of sight.
+  const selectShouldCapture = (state) =>
+    selectIsInputRequested(state, kind) && selectIsScreenVisible(state);
+  const selectIsBlocked = (mediaState) => mediaState[`${kind}Error`] !== null;
+  const applyRequest = () => media.setInputOn(kind, selectShouldCapture(store.getState()));
 
-/** Applies the user's choices to `media` and records who speaks. Returns the stop function. */
-export function syncDevices(store, media) {
-  function recheckPermissions(isForeground) {
-    const { microphoneStatus, cameraStatus } = media.getState();
-    if (isForeground && [microphoneStatus, cameraStatus].includes('denied')) {
-      media.startCapture({ shouldPrompt: false });
+  // The user sees a blocked input as off, so it must not go live by itself when it recovers.
+  function cancelBlockedRequest() {
+    if (selectIsInRoom(store.getState()) && selectIsBlocked(media.getState())) {
+      store.dispatch(setInputRequested({ kind, isOn: false }));
     }
   }
 
+  applyRequest();
   return combineCleanups([
-    watchState(store, selectShouldUseMic, (isOn) => media.setMicOn(isOn)),
-    watchState(store, selectShouldUseCamera, (isOn) => media.setCameraOn(isOn)),
-    watchState(store, selectIsForeground, recheckPermissions),
+    watchState(store, selectShouldCapture, applyRequest),
+    watchState(store, selectIsInRoom, cancelBlockedRequest),
+    watchState(media, selectIsBlocked, cancelBlockedRequest),
+  ]);
+}
+
+/** Applies the user's choices to `media` and records who speaks. Returns the stop function. */
+export const syncDevices = (store, media) =>
+  combineCleanups([
+    syncInput(store, media, 'microphone'),
+    syncInput(store, media, 'camera'),
+    watchState(store, selectIsScreenVisible, (isVisible) => isVisible && media.recheckInputs()),
     watchState(
       media,
       ({ speakerIds }) => speakerIds,
       (speakerIds) => speakerIds.length > 0 && store.dispatch(recordSpeakers(speakerIds))
     ),
   ]);
-}

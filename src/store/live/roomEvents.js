@@ -1,5 +1,5 @@
 import { combineCleanups } from '../../utils/cleanup.js';
-import { setMicRequested, setNotice } from './controlsSlice.js';
+import { receiveMute, setNotice } from './controlsSlice.js';
 import {
   markDisconnected,
   receiveClosure,
@@ -22,9 +22,7 @@ export function subscribeToRoomEvents({ dispatch }, { socket, userId }, liveRoom
   }
 
   function handleMuted(payload) {
-    if (payload.liveRoomId !== liveRoomId) return;
-    dispatch(setMicRequested(false));
-    dispatch(setNotice({ kind: 'muted' }));
+    if (payload.liveRoomId === liveRoomId) dispatch(receiveMute());
   }
 
   return combineCleanups([

@@ -3,7 +3,7 @@ import { isTransientError } from '../../network/errors.js';
 import { createMediaSession } from '../../network/media/session.js';
 import { combineCleanups } from '../../utils/cleanup.js';
 import { watchState } from '../watchState.js';
-import { setMicRequested, setNotice } from './controlsSlice.js';
+import { setInputRequested, setNotice } from './controlsSlice.js';
 import { syncDevices } from './deviceSync.js';
 import { subscribeToRoomEvents } from './roomEvents.js';
 import {
@@ -33,7 +33,7 @@ const CLOSE_REASON_BY_ERROR_CODE = {
 export function createRoomSession(store, services, liveRoomId) {
   const { dispatch, getState } = store;
   const { device, socket, userId } = services;
-  const media = createMediaSession({ device, socket, isMicOn: false, isCameraOn: true });
+  const media = createMediaSession({ device, socket });
   const getStatus = () => selectMembershipStatus(getState());
   let reportedDevices = {};
   let rejoinTimer = null;
@@ -47,7 +47,9 @@ export function createRoomSession(store, services, liveRoomId) {
     const snapshot = await request('room:join', { isMicOn, isCameraOn, resumeVersion });
     if (hasLeft) return;
     reportedDevices = { isMicOn: findParticipant(snapshot.room, userId).isMicOn, isCameraOn };
-    if (isMicOn && !reportedDevices.isMicOn) dispatch(setMicRequested(false));
+    if (isMicOn && !reportedDevices.isMicOn) {
+      dispatch(setInputRequested({ kind: 'microphone', isOn: false }));
+    }
     dispatch(receiveSnapshot(snapshot));
     if (getStatus() !== 'joined') return;
     reportDevices();

@@ -62,6 +62,9 @@ export const liveRoomSlice = createSlice({
       if (liveRoomId !== state.liveRoomId || version < state.statusVersion) return;
       Object.assign(state, { status: 'closed', closeReason: reason, statusVersion: version });
     },
+    returnToLobby(state) {
+      Object.assign(state, { status: 'lobby', closeReason: null });
+    },
     markDisconnected(state) {
       if (state.status === 'joined') state.status = 'reconnecting';
     },
@@ -78,6 +81,7 @@ export const {
   receiveMessages,
   receiveSnapshot,
   receiveClosure,
+  returnToLobby,
   markDisconnected,
   markMessagesRead,
 } = liveRoomSlice.actions;

@@ -1,8 +1,9 @@
 import { listOccupants } from '@larkway/domain/breakouts';
-import { paginateTiles } from '@larkway/domain/liveGrid';
+import { paginateTiles, rankParticipants } from '@larkway/domain/liveGrid';
 import { findParticipant } from '@larkway/domain/liveRooms';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectRecentSpeakerIds } from './controlsSlice.js';
+import { selectIsForeground } from '../connection.js';
+import { selectIsScreenFocused, selectRecentSpeakerIds } from './controlsSlice.js';
 
 export const selectLiveRoomId = (state) => state.liveRoom.liveRoomId;
 export const selectMembershipStatus = (state) => state.liveRoom.status;
@@ -13,6 +14,9 @@ const selectUserId = (state) => state.liveRoom.userId;
 
 export const selectIsInRoom = (state) =>
   ['joined', 'reconnecting'].includes(selectMembershipStatus(state));
+
+export const selectIsScreenVisible = (state) =>
+  selectIsForeground(state) && selectIsScreenFocused(state);
 
 export const selectIsHost = (state) => selectRoom(state)?.hostId === selectUserId(state);
 
@@ -39,15 +43,15 @@ const selectOccupants = createSelector(
 
 export const selectTilePages = createSelector(
   [selectOccupants, selectRoom, selectUserId, selectRecentSpeakerIds],
-  (occupants, room, userId, recentSpeakerIds) =>
-    paginateTiles(occupants, { pinnedIds: [room?.hostId, userId], recentSpeakerIds })
+  (occupants, room, viewerId, recentSpeakerIds) =>
+    paginateTiles(occupants, { viewerId, hostId: room?.hostId, recentSpeakerIds })
 );
 
 /** Selects the host and the latest speaker, or whoever ranks next in their absence. */
 export const selectFeaturedOccupants = createSelector(
   [selectOccupants, selectRoom, selectRecentSpeakerIds],
   (occupants, room, recentSpeakerIds) =>
-    paginateTiles(occupants, { pinnedIds: [room?.hostId], recentSpeakerIds, pageSize: 2 })[0] ?? []
+    rankParticipants(occupants, { hostId: room?.hostId, recentSpeakerIds }).slice(0, 2)
 );
 
 export const selectPolls = createSelector([(state) => state.liveRoom.pollsById], (pollsById) =>
@@ -55,6 +59,9 @@ export const selectPolls = createSelector([(state) => state.liveRoom.pollsById],
 );
 
 export const selectOpenPoll = (state) => selectPolls(state).find(({ status }) => status === 'open');
+
+export const selectHasPollToAnswer = (state) =>
+  selectOpenPoll(state)?.ownVote === null && !selectIsHost(state);
 
 export const selectRoomMessages = createSelector(
   [(state) => state.liveRoom.messages, selectOwnBreakoutRoomId],

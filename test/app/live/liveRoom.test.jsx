@@ -28,6 +28,14 @@ const setAppState = (appState) =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState))
   );
 
+async function reconnect(device) {
+  await runAndSettle(() => device.connectivity.emit(false));
+  await runAndSettle(() => device.connectivity.emit(true));
+}
+
+const closeRoom = (socket, reason) =>
+  runAndSettle(() => socket.receiveEvent('room:closed', { liveRoomId, reason }));
+
 async function openLobby({ user = STUDENT, lobby = createLobby(), device } = {}) {
   AppState.addEventListener.mockClear();
   const handlers = {
@@ -108,6 +116,48 @@ test('leaving tells the server and releases the camera and microphone', async ()
   expect(device.media.listLiveTracks()).toEqual([]);
 });
 
+test('a camera that was denied on joining stays off once it is allowed', async () => {
+  const device = createTestDevice();
+  device.permissions.request.mockResolvedValue(false);
+  await enterRoom({ device });
+  await setAppState('background');
+  await setAppState('active');
+  expect(device.media.openStream).not.toHaveBeenCalled();
+});
+
+test('a camera that another app took during class stays off once it is free', async () => {
+  const { device } = await enterRoom();
+  await runAndSettle(() => device.media.listLiveTracks()[0].emitEvent('ended'));
+  await setAppState('background');
+  await setAppState('active');
+  expect(device.media.listLiveTracks()).toEqual([]);
+});
+
+test('returning to the app after the class has ended opens no camera', async () => {
+  const device = createTestDevice();
+  device.permissions.request.mockImplementation(async (name) => name === 'camera');
+  const { socket } = await enterRoom({ device });
+  await closeRoom(socket, 'ended');
+  await setAppState('background');
+  await setAppState('active');
+  expect(device.media.listLiveTracks()).toEqual([]);
+});
+
+test('nothing is captured while another screen covers the room', async () => {
+  const { device, handlers } = await enterRoom();
+  await pressText('Unmute');
+  await runAndSettle(() => device.links.emit('larkway://settings'));
+  expect(device.media.listLiveTracks()).toEqual([]);
+  expect(handlers['room:leave']).not.toHaveBeenCalled();
+});
+
+test('a phone that another device replaced leads back to the lobby', async () => {
+  const { socket } = await enterRoom();
+  await closeRoom(socket, 'replaced');
+  await pressText('Join again');
+  expect(screen.getByTestId('live-preview')).toBeOnTheScreen();
+});
+
 test('a link to a tab asks before it leaves the room', async () => {
   const { device, handlers } = await enterRoom();
   await runAndSettle(() => device.links.emit('larkway://calendar'));
@@ -131,21 +181,21 @@ test('the microphone is reported as off while the app is in the background', asy
 });
 
 test('a mute that was missed while disconnected turns the microphone off', async () => {
-  const { socket, handlers } = await enterRoom();
+  const { device, handlers } = await enterRoom();
   await pressText('Unmute');
   handlers['room:join'].mockReturnValue({
     room: createRoomState({ version: 12, isMicOn: false }),
     polls: [],
     messages: [],
   });
-  await runAndSettle(() => socket.disconnect());
+  await reconnect(device);
   expect(screen.getByText('Unmute')).toBeOnTheScreen();
 });
 
 test('a class that ended while the user was disconnected says so', async () => {
-  const { socket, device, handlers } = await enterRoom();
+  const { device, handlers } = await enterRoom();
   handlers['room:join'].mockReturnValue({ error: { code: 'room_ended' } });
-  await runAndSettle(() => socket.disconnect());
+  await reconnect(device);
   expect(screen.getByText(/has ended/)).toBeOnTheScreen();
   expect(device.media.listLiveTracks()).toEqual([]);
 });
@@ -196,7 +246,7 @@ test('the host assigns breakout rooms by hand', async () => {
   await pressLabel('More rooms');
   await pressText('Assign manually');
   await pressText('Room 3');
-  await pressText('Theo Brandt');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Theo Brandt' }));
   await pressText('Create breakout rooms');
   expect(handlers['breakout:create']).toHaveBeenCalledWith({
     liveRoomId,

@@ -14,7 +14,9 @@ function createSession() {
   const server = createFakeSocket({ ...MEDIA_SOCKET_HANDLERS, 'media:subscribe': jest.fn() });
   const socket = createSocketClient({ createSocket: () => server, onStatusChange: () => {} });
   socket.start();
-  const session = createMediaSession({ device, socket, isMicOn: true, isCameraOn: true });
+  const session = createMediaSession({ device, socket });
+  session.setInputOn('camera', true);
+  session.setInputOn('microphone', true);
   const getPeerConnection = () => device.media.peerConnections.at(-1);
   return {
     device,
@@ -47,9 +49,9 @@ describe('capture', () => {
     device.permissions.request.mockImplementation(async (name) => name !== 'camera');
     await session.startCapture();
     expect(session.getState()).toMatchObject({
-      cameraStatus: 'denied',
+      cameraError: 'denied',
       isCameraOn: false,
-      microphoneStatus: 'ready',
+      microphoneError: null,
       isMicOn: true,
     });
   });
@@ -58,7 +60,7 @@ describe('capture', () => {
     const { device, session } = createSession();
     device.permissions.request.mockResolvedValue(false);
     await session.startCapture();
-    await session.startCapture({ shouldPrompt: false });
+    await session.recheckInputs();
     expect(session.getState().localStream).not.toBeNull();
   });
 
@@ -66,24 +68,24 @@ describe('capture', () => {
     const { device, session } = createSession();
     device.media.openStream.mockRejectedValueOnce({ name: 'NotReadableError' });
     await session.startCapture();
-    expect(session.getState().cameraStatus).toBe('unavailable');
+    expect(session.getState().cameraError).toBe('unavailable');
   });
 
   test('a camera that another app takes becomes unavailable', async () => {
     const { session } = await connectSession();
     session.getState().localStream.getTracks()[0].emitEvent('ended');
-    expect(session.getState()).toMatchObject({ cameraStatus: 'unavailable', localStream: null });
+    expect(session.getState()).toMatchObject({ cameraError: 'unavailable', localStream: null });
   });
 
   test('turning the camera off releases it', async () => {
     const { session, listCapturedKinds } = await connectSession();
-    await session.setCameraOn(false);
+    await session.setInputOn('camera', false);
     expect(listCapturedKinds()).toEqual(['audio']);
   });
 
   test('muting stops sending before the microphone has closed', async () => {
     const { session, listSentKinds } = await connectSession();
-    session.setMicOn(false);
+    session.setInputOn('microphone', false);
     expect(listSentKinds()).toEqual(['video']);
   });
 
@@ -131,7 +133,7 @@ describe('connection', () => {
 
   test('a replacement connection is still muted', async () => {
     const { session, sendEvent, listSentKinds } = await connectSession();
-    await session.setMicOn(false);
+    await session.setInputOn('microphone', false);
     sendEvent('media:closed');
     await advanceTime(500);
     expect(listSentKinds()).toEqual(['video']);

@@ -69,7 +69,7 @@ test('video is received only for the page in view, and not in sound-only mode', 
   await Promise.all(Array.from({ length: 5 }, addClassmate));
 
   await pressButton(page, 'Next page');
-  await expect(getTiles(page)).toHaveCount(1);
+  await expect(getTiles(page)).toHaveCount(2);
   await expectMedia(page, { videoFrom: [], soundFrom: [host] });
 
   await pressButton(page, 'Previous page');

@@ -18,8 +18,14 @@ function installObserver() {
   const { mediaDevices } = navigator;
   if (!mediaDevices) return;
   const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
-  mediaDevices.getUserMedia = async (constraints) => {
-    const stream = await getUserMedia(constraints);
+  // The smallest fake camera, and no audio processing, let several pages share two cores.
+  const videoFormat = { width: 96, height: 96, frameRate: 5 };
+  const audioFormat = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
+  mediaDevices.getUserMedia = async ({ video, audio }) => {
+    const stream = await getUserMedia({
+      video: video && { ...video, ...videoFormat },
+      audio: audio && { ...audio, ...audioFormat },
+    });
     observed.tracks.push(...stream.getTracks());
     return stream;
   };

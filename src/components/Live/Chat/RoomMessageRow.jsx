@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Autolink from 'react-native-autolink';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { useDevice } from '../../../store/services.js';
+import { MessageText } from '../../Messages/MessageText.jsx';
 import { Text } from '../../Theme/Text.jsx';
 import { useRoomLabels } from '../useRoomLabels.js';
 
@@ -13,7 +12,6 @@ export function RoomMessageRow({ message }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const { links } = useDevice();
   const { getPersonLabel } = useRoomLabels();
   const details = [formatTime(createdAt), isAnnouncement && t('screens.liveRoom.chat.toAllRooms')];
 
@@ -27,14 +25,7 @@ export function RoomMessageRow({ message }) {
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Autolink
-        component={Text}
-        text={body}
-        email={false}
-        stripPrefix={false}
-        linkStyle={[styles.link, { color: colors.primary }]}
-        onPress={(url) => links.openUrl(url)}
-      />
+      <MessageText text={body} />
     </View>
   );
 }
@@ -42,5 +33,4 @@ export function RoomMessageRow({ message }) {
 const styles = StyleSheet.create({
   row: { gap: 2, marginHorizontal: SPACING.sm, padding: SPACING.sm, borderRadius: RADIUS.field },
   byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  link: { textDecorationLine: 'underline' },
 });

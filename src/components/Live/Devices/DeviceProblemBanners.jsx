@@ -8,24 +8,26 @@ export function DeviceProblemBanners() {
   const { t } = useTranslation();
   const { permissions } = useDevice();
   const { media } = useRoomSession();
-  const statuses = {
-    camera: useMediaState('cameraStatus'),
-    microphone: useMediaState('microphoneStatus'),
+  const errors = {
+    camera: useMediaState('cameraError'),
+    microphone: useMediaState('microphoneError'),
   };
+  const listKinds = (error) => Object.keys(errors).filter((kind) => errors[kind] === error);
+  const retryInputs = () => listKinds('unavailable').forEach(media.retryInput);
   const remedies = {
     denied: { actionLabel: t('actions.openSettings'), onAction: permissions.openSettings },
-    unavailable: { actionLabel: t('actions.retry'), onAction: media.startCapture },
+    unavailable: { actionLabel: t('actions.retry'), onAction: retryInputs },
   };
 
-  return Object.entries(remedies).map(([status, remedy]) => {
-    const kinds = Object.keys(statuses).filter((kind) => statuses[kind] === status);
+  return Object.entries(remedies).map(([error, remedy]) => {
+    const kinds = listKinds(error);
     if (kinds.length === 0) return null;
     const subject = kinds.length > 1 ? 'both' : kinds[0];
     return (
       <Banner
-        key={status}
+        key={error}
         icon={subject === 'microphone' ? 'microphone-off' : 'video-off-outline'}
-        message={t(`screens.lobby.${status}.${subject}`)}
+        message={t(`screens.lobby.${error}.${subject}`)}
         {...remedy}
       />
     );

@@ -1,25 +1,24 @@
 import { useDispatch } from 'react-redux';
-import { setCameraRequested, setMicRequested } from '../../../store/live/controlsSlice.js';
+import { setInputRequested } from '../../../store/live/controlsSlice.js';
 import { useMediaState, useRoomSession } from '../RoomSessionContext.js';
 
-const DEVICES = {
-  microphone: { stateField: 'isMicOn', setRequested: setMicRequested, icon: 'microphone' },
-  camera: { stateField: 'isCameraOn', setRequested: setCameraRequested, icon: 'video' },
+const INPUTS = {
+  microphone: { stateField: 'isMicOn', icon: 'microphone' },
+  camera: { stateField: 'isCameraOn', icon: 'video' },
 };
 
 /** `kind` is 'microphone' or 'camera'. Toggling a denied or unavailable device asks for it again. */
 export function useDeviceToggle(kind) {
-  const { stateField, setRequested, icon } = DEVICES[kind];
+  const { stateField, icon } = INPUTS[kind];
   const dispatch = useDispatch();
   const { media } = useRoomSession();
   const isOn = useMediaState(stateField);
-  const status = useMediaState(`${kind}Status`);
-  const isBlocked = status === 'denied' || status === 'unavailable';
+  const isBlocked = useMediaState(`${kind}Error`) !== null;
 
   function toggle() {
-    dispatch(setRequested(!isOn));
-    if (isBlocked) media.startCapture();
+    dispatch(setInputRequested({ kind, isOn: !isOn }));
+    if (isBlocked) media.retryInput(kind);
   }
 
-  return { isOn, isBlocked, status, toggle, icon: isOn ? icon : `${icon}-off` };
+  return { isOn, isBlocked, toggle, icon: isOn ? icon : `${icon}-off` };
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { IconButton } from '../../Controls/IconButton.jsx';
 import { Text } from '../../Theme/Text.jsx';
@@ -27,5 +28,10 @@ export function GridPager({ pageIndex, pageCount, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: -SPACING.sm,
+  },
 });

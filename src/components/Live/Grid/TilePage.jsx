@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/theme.js';
-import { selectIsForeground } from '../../../store/connection.js';
 import { selectIsSoundOnly } from '../../../store/live/controlsSlice.js';
+import { selectIsScreenVisible } from '../../../store/live/selectors.js';
 import { useServices } from '../../../store/services.js';
 import { useRoomSession } from '../RoomSessionContext.js';
 import { layOutTiles } from './tileLayout.js';
@@ -14,10 +13,9 @@ import { VideoTile } from './VideoTile.jsx';
 function useVideoSubscription(participants) {
   const { media } = useRoomSession();
   const ownUserId = useServices().userId;
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
+  const isScreenVisible = useSelector(selectIsScreenVisible);
   const isSoundOnly = useSelector(selectIsSoundOnly);
-  const showsVideo = isFocused && isForeground && !isSoundOnly;
+  const showsVideo = isScreenVisible && !isSoundOnly;
 
   useEffect(() => {
     const userIds = participants.map(({ userId }) => userId).filter((id) => id !== ownUserId);

@@ -14,7 +14,7 @@ const SWIPE_ACTIVATION_OFFSETS = [-SPACING.xl, SPACING.xl];
 export function VideoGrid() {
   const pages = useSelector(selectTilePages);
   const [requestedIndex, setRequestedIndex] = useState(0);
-  const pageIndex = Math.max(0, Math.min(requestedIndex, pages.length - 1));
+  const pageIndex = Math.min(requestedIndex, pages.length - 1);
   const swipe = usePanGesture({
     runOnJS: true,
     activeOffsetX: SWIPE_ACTIVATION_OFFSETS,
@@ -28,7 +28,7 @@ export function VideoGrid() {
     <>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={styles.grid}>
-          <TilePage participants={pages[pageIndex] ?? []} style={contentStyles.fill} />
+          <TilePage participants={pages[pageIndex]} style={contentStyles.fill} />
         </View>
       </GestureDetector>
       {pages.length > 1 && (

@@ -5,7 +5,17 @@ import { TilePage } from './TilePage.jsx';
 
 /** Keeps the host and the latest speaker in view above an open panel. */
 export function VideoStrip() {
-  return <TilePage participants={useSelector(selectFeaturedOccupants)} style={styles.strip} />;
+  const participants = useSelector(selectFeaturedOccupants);
+  return (
+    <TilePage
+      participants={participants}
+      style={[styles.strip, participants.length === 1 && styles.singleTile]}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ strip: { height: 136 } });
+const styles = StyleSheet.create({
+  strip: { height: 136 },
+  // At full width the tile would crop a face to a band.
+  singleTile: { alignSelf: 'center', width: '56%' },
+});

@@ -6,7 +6,7 @@ import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Text } from '../../Theme/Text.jsx';
 import { PresenceRow } from './PresenceRow.jsx';
 
-export function LobbyHeading({ liveRoom: { event, people, hostId } }) {
+export function LobbyHeading({ liveRoom: { event, people } }) {
   const { t } = useTranslation();
   const { formatRelativeDayTime } = useFormatter();
   const now = useNow();
@@ -28,7 +28,7 @@ export function LobbyHeading({ liveRoom: { event, people, hostId } }) {
       <Text variant="caption" color="muted" align="center">
         {[describeStart(), t('screens.lobby.peopleHere', { count: people.length })].join(' · ')}
       </Text>
-      <PresenceRow people={people} hostId={hostId} />
+      <PresenceRow people={people} />
     </View>
   );
 }

@@ -6,12 +6,11 @@ import { Text } from '../../Theme/Text.jsx';
 
 const MAX_NAME_COUNT = 3;
 
-/** Names the first of the `people` who are already in the room, starting with the host. */
-export function PresenceRow({ people, hostId }) {
+/** Names the first of the `people` who are already in the room. */
+export function PresenceRow({ people }) {
   const { t } = useTranslation();
   if (people.length === 0) return null;
-  const names = [...people]
-    .sort((a, b) => Number(b.userId === hostId) - Number(a.userId === hostId))
+  const names = people
     .slice(0, MAX_NAME_COUNT)
     .map(({ name }) => name)
     .join(', ');

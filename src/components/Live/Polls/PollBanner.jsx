@@ -1,26 +1,46 @@
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { selectIsHost, selectOpenPoll } from '../../../store/live/selectors.js';
+import { selectHasPollToAnswer, selectOpenPoll } from '../../../store/live/selectors.js';
 import { Button } from '../../Controls/Button.jsx';
-import { Card } from '../../Layout/Card.jsx';
+import { contentStyles } from '../../Layout/contentStyles.js';
+import { Icon } from '../../Theme/Icon.jsx';
+import { Text } from '../../Theme/Text.jsx';
 import { useTurnoutText } from './useTurnoutText.js';
 
+/** A long question is cut short here, to leave room for the video. The Polls panel shows it whole. */
 export function PollBanner({ onOpenPolls }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const poll = useSelector(selectOpenPoll);
-  const isHost = useSelector(selectIsHost);
+  const actionKey = useSelector(selectHasPollToAnswer) ? 'vote' : 'results';
   const turnoutText = useTurnoutText(poll);
   if (!poll) return null;
-  const actionKey = !isHost && poll.ownVote === null ? 'vote' : 'results';
   return (
-    <Card
-      icon="poll"
-      title={t('screens.liveRoom.polls.banner', { question: poll.question })}
-      subtitle={turnoutText}
-      action={<Button label={t(`screens.liveRoom.polls.${actionKey}`)} onPress={onOpenPolls} />}
-      style={{ backgroundColor: colors.primaryTint }}
-    />
+    <View style={[styles.banner, { backgroundColor: colors.primaryTint }]}>
+      <Icon name="poll" size={28} color="primary" />
+      <View style={contentStyles.fill}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {t('screens.liveRoom.polls.banner', { question: poll.question })}
+        </Text>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+          {turnoutText}
+        </Text>
+      </View>
+      <Button label={t(`screens.liveRoom.polls.${actionKey}`)} onPress={onOpenPolls} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+});

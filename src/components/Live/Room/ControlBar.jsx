@@ -4,8 +4,8 @@ import { SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import {
   selectHandPosition,
+  selectHasPollToAnswer,
   selectIsHost,
-  selectOpenPoll,
   selectUnreadMessageCount,
 } from '../../../store/live/selectors.js';
 import { useServices } from '../../../store/services.js';
@@ -27,7 +27,8 @@ export function ControlBar({ panelName, onTogglePanel, onLeave }) {
   const isHost = useSelector(selectIsHost);
   const isHandRaised = useSelector(selectHandPosition) > 0;
   const unreadCount = useSelector(selectUnreadMessageCount);
-  const hasPollToAnswer = useSelector(selectOpenPoll)?.ownVote === null && !isHost;
+  const hasPollToAnswer = useSelector(selectHasPollToAnswer);
+  const isPollHidden = panelName !== null && panelName !== 'polls';
   const style = width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.wideControl : styles.control;
 
   const getDeviceProps = ({ icon, isOn, isBlocked, toggle }) => ({
@@ -81,7 +82,7 @@ export function ControlBar({ panelName, onTogglePanel, onLeave }) {
       <ControlButton icon="message-text" {...getPanelProps('chat', unreadCount)} />
       <ControlButton
         icon="poll"
-        {...getPanelProps('polls', panelName && hasPollToAnswer ? 1 : 0)}
+        {...getPanelProps('polls', hasPollToAnswer && isPollHidden ? 1 : 0)}
       />
       <ControlButton
         icon="phone-hangup"
