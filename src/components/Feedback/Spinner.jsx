@@ -10,7 +10,7 @@ export function Spinner() {
   const { t } = useTranslation();
   const isVisible = useIsSlow(true);
   return (
-    <View style={styles.container}>
+    <View aria-busy style={styles.container}>
       {isVisible && (
         <ActivityIndicator size="large" color={colors.primary} aria-label={t('states.loading')} />
       )}
