@@ -5,6 +5,7 @@ import { createHttpClient } from '../../src/network/http.js';
 import { createSession } from '../../src/network/session.js';
 import { createSocketClient } from '../../src/network/socket.js';
 import { chatsSlice, openChat, restoreChats } from '../../src/store/messaging/chats.js';
+import { draftsSlice } from '../../src/store/messaging/drafts.js';
 import { fetchChanges } from '../../src/store/messaging/fetching.js';
 import {
   enqueueMessage,
@@ -39,7 +40,7 @@ export async function startChatClient(server, user) {
   });
   const services = { http, socket, userId, flushStorage: async () => {} };
   const store = configureStore({
-    reducer: combineSlices(chatsSlice, outboxSlice),
+    reducer: combineSlices(chatsSlice, draftsSlice, outboxSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

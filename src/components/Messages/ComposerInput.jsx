@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FONT_FAMILIES, MIN_TARGET_SIZE, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -12,10 +11,6 @@ const MAX_HEIGHT = 5 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
 export function ComposerInput({ value, onChangeText }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const [contentHeight, setContentHeight] = useState(0);
-  const minHeight = LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING;
-  const height = value ? contentHeight : minHeight;
 
   return (
     <TextInput
@@ -25,11 +20,7 @@ export function ComposerInput({ value, onChangeText }) {
       placeholderTextColor={colors.muted}
       value={value}
       onChangeText={onChangeText}
-      onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-      style={[
-        styles.input,
-        { height, minHeight, color: colors.text, backgroundColor: colors.background },
-      ]}
+      style={[styles.input, { color: colors.text, backgroundColor: colors.background }]}
     />
   );
 }

@@ -7,6 +7,7 @@ import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { useIsBlocked } from '../../store/messaging/endpoints.js';
 import { useServices } from '../../store/services.js';
 import { capitalizeText } from '../../utils/format.js';
 import { CountBadge } from '../Feedback/CountBadge.jsx';
@@ -24,28 +25,30 @@ function getPreviewPrefix(t, conversation, message, userId) {
   return getPersonName(t, findMember(conversation, message.senderId));
 }
 
-function getPreview(t, { conversation, lastMessage, draft, unreadCount }, userId) {
+function getPreview(t, { conversation, lastMessage, draft, unreadCount }, userId, isSenderBlocked) {
   if (draft && unreadCount === 0) return `${t('screens.messages.draft')}: ${draft}`;
   if (!lastMessage) return t('screens.messages.newGroup');
+  if (isSenderBlocked && conversation.type === 'group') return t('screens.chat.blockedMessage');
   const prefix = getPreviewPrefix(t, conversation, lastMessage, userId);
   return [prefix, describeMessage(t, lastMessage)].filter(Boolean).join(': ');
 }
 
 /** Takes a row of `selectListRows`, and `now`. */
 export const ConversationRow = memo(function ConversationRow({ now, ...row }) {
-  const { conversation, lastMessage, unreadCount } = row;
+  const { conversation, lastMessage, instant, unreadCount } = row;
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { formatTime, formatRelativeDay, timeZone } = useFormatter();
   const { userId } = useServices();
   const openLink = useOpenLink();
+  const isSenderBlocked = useIsBlocked(lastMessage?.senderId);
 
-  const instant = lastMessage?.createdAt ?? conversation.lastMessageAt;
   const isToday = getDayKey(instant, timeZone) === getDayKey(now, timeZone);
   const time = isToday ? formatTime(instant) : capitalizeText(formatRelativeDay(instant, now));
   const title = getConversationTitle(t, conversation, userId);
-  const preview = getPreview(t, row, userId).replace(/\s+/g, ' ');
+  const preview = getPreview(t, row, userId, isSenderBlocked).replace(/\s+/g, ' ');
   const isUnread = unreadCount > 0;
+  const readColor = lastMessage?.error ? 'danger' : 'muted';
 
   return (
     <TouchableRipple
@@ -71,7 +74,7 @@ export const ConversationRow = memo(function ConversationRow({ now, ...row }) {
           <View style={styles.previewLine}>
             <Text
               variant={isUnread ? 'bodyStrong' : 'body'}
-              color={isUnread ? 'text' : 'muted'}
+              color={isUnread ? 'text' : readColor}
               numberOfLines={1}
               style={contentStyles.fill}
             >

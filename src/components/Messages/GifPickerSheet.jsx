@@ -1,6 +1,6 @@
 import { searchGifs } from '@larkway/domain/gifs';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
@@ -15,6 +15,9 @@ import { Spinner } from '../Feedback/Spinner.jsx';
 import { BUNDLED_GIFS } from './bundledGifs.js';
 import { GifImage } from './GifImage.jsx';
 
+// The sheet fits its content, so without this the search field would move with every result count.
+const RESULTS_HEIGHT_FRACTION = 0.74;
+
 /** The bundled GIFs stand in while the server's results are loading or unavailable. */
 function useGifSearch(searchText) {
   const { language } = useTranslation();
@@ -26,6 +29,7 @@ function useGifSearch(searchText) {
 
 export function GifPickerSheet({ onSelect, onClose }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const { gifs, isFetching, isUnavailable } = useGifSearch(
     useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS)
@@ -41,7 +45,7 @@ export function GifPickerSheet({ onSelect, onClose }) {
       {isUnavailable && (
         <Banner tone="info" icon="cloud-off-outline" message={t('screens.gifs.bundledOnly')} />
       )}
-      <View style={styles.results}>
+      <View style={{ minHeight: height * RESULTS_HEIGHT_FRACTION }}>
         <View style={styles.grid}>
           {gifs.map(({ id, title }) => (
             <Pressable
@@ -69,7 +73,6 @@ export function GifPickerSheet({ onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  results: { minHeight: 300 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
   pressed: { opacity: 0.7 },

@@ -1,13 +1,14 @@
 import { findMember } from '@larkway/domain/conversations';
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { countsAsUnread, getReadSequence, getUnreadCount } from '../../store/messaging/chat.js';
 import { useGetBlockedPeopleQuery } from '../../store/messaging/endpoints.js';
 import { fetchOlderMessages } from '../../store/messaging/fetching.js';
-import { getUnreadCount } from '../../store/messaging/selectors.js';
 import { useServices } from '../../store/services.js';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
@@ -15,7 +16,9 @@ import { getPersonName } from './labels.js';
 import { MessageRow } from './MessageRow.jsx';
 import { PagingStatus } from './PagingStatus.jsx';
 import { ReceiptLabel } from './ReceiptLabel.jsx';
-import { useNewestMessage } from './useNewestMessage.js';
+import { UnreadSeparator } from './UnreadSeparator.jsx';
+import { useChatScroll } from './useChatScroll.js';
+import { useSeenMessages } from './useSeenMessages.js';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 const PREFETCH_SCREEN_COUNT = 1;
@@ -33,7 +36,17 @@ export function MessageList({ chat, messages, onMessagePress }) {
   const { userId } = useServices();
   const { data: blockedPeople = [] } = useGetBlockedPeopleQuery();
   const paging = useAsyncAction(() => dispatch(fetchOlderMessages(conversation.id)));
-  const { isAtNewest, scrollToNewest, listProps } = useNewestMessage(chat, messages.at(-1));
+  const unreadCount = getUnreadCount(chat, userId);
+  // Fixed on opening, so that the separator stays where it is while the messages become read.
+  const [readSequence] = useState(unreadCount > 0 ? getReadSequence(chat, userId) : Infinity);
+  const firstUnreadIndex = messages.findIndex(
+    (message) => message.sequence > readSequence && countsAsUnread(message, userId)
+  );
+  const { isAtNewest, canJump, scrollToNewest, scrollProps } = useChatScroll(
+    firstUnreadIndex,
+    messages.at(-1)
+  );
+  const viewabilityProps = useSeenMessages(chat, isAtNewest);
 
   const isGroup = conversation.type === 'group';
   const lastOwnMessage = messages.findLast(
@@ -45,6 +58,7 @@ export function MessageList({ chat, messages, onMessagePress }) {
     const isOwn = senderId === userId;
     return (
       <>
+        {index === firstUnreadIndex && <UnreadSeparator />}
         <MessageRow
           message={message}
           previousMessage={messages[index - 1]}
@@ -66,7 +80,8 @@ export function MessageList({ chat, messages, onMessagePress }) {
   return (
     <View style={[contentStyles.fill, contentStyles.column]}>
       <FlashList
-        {...listProps}
+        {...scrollProps}
+        {...viewabilityProps}
         testID="message-list"
         data={messages}
         keyExtractor={getMessageKey}
@@ -76,16 +91,17 @@ export function MessageList({ chat, messages, onMessagePress }) {
         ListHeaderComponent={hasOlderMessages ? <PagingStatus paging={paging} /> : null}
         onStartReached={hasOlderMessages ? paging.run : undefined}
         onStartReachedThreshold={PREFETCH_SCREEN_COUNT}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       />
-      {!isAtNewest && (
+      {canJump && (
         <IconButton
           icon="chevron-double-down"
           label={t('screens.chat.jumpToNewest')}
           color="primary"
           background="surface"
-          badgeCount={getUnreadCount(chat)}
+          badgeCount={unreadCount}
           onPress={scrollToNewest}
           style={styles.jumpButton}
         />
@@ -95,6 +111,7 @@ export function MessageList({ chat, messages, onMessagePress }) {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xs },
   jumpButton: {
     position: 'absolute',
     right: SPACING.md,

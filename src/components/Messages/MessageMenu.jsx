@@ -7,6 +7,10 @@ import { useServices } from '../../store/services.js';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 
+const MenuRow = ({ color, ...rowProps }) => (
+  <ListRow hasChevron={false} iconColor={color} titleColor={color} {...rowProps} />
+);
+
 export function MessageMenu({ message, onStepChange, onDone }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -34,35 +38,35 @@ export function MessageMenu({ message, onStepChange, onDone }) {
   return (
     <View style={styles.menu}>
       {error && (
-        <ListRow icon="refresh" title={t('screens.chat.sendAgain')} onPress={retrySending} />
+        <MenuRow icon="refresh" title={t('screens.chat.sendAgain')} onPress={retrySending} />
       )}
       {message.kind === 'text' && (
-        <ListRow icon="content-copy" title={t('screens.chat.copy')} onPress={copyText} />
+        <MenuRow icon="content-copy" title={t('screens.chat.copy')} onPress={copyText} />
       )}
       {error && (
-        <ListRow
+        <MenuRow
           icon="delete-outline"
-          iconColor="danger"
+          color="danger"
           title={t('screens.chat.discard')}
-          titleColor="danger"
           onPress={discardMessage}
         />
       )}
+      {!id && !error && (
+        <MenuRow icon="clock-outline" color="muted" title={t('screens.chat.queued')} />
+      )}
       {id && isOwn && (
-        <ListRow
+        <MenuRow
           icon="delete-outline"
-          iconColor="danger"
+          color="danger"
           title={t('actions.delete')}
-          titleColor="danger"
           onPress={() => onStepChange('delete')}
         />
       )}
       {id && !isOwn && (
-        <ListRow
+        <MenuRow
           icon="flag-outline"
-          iconColor="danger"
+          color="danger"
           title={t('screens.chat.report')}
-          titleColor="danger"
           onPress={() => onStepChange('report')}
         />
       )}

@@ -9,9 +9,15 @@ import { Text } from '../Theme/Text.jsx';
 import { MessageBubble } from './MessageBubble.jsx';
 import { TimeSeparator } from './TimeSeparator.jsx';
 
+function describeRefusal({ t, translateError, translateFieldError }, error) {
+  const bodyError = error.fields?.body;
+  const reason = bodyError ? translateFieldError(bodyError) : translateError(error);
+  return `${t('screens.chat.notSent')}. ${reason}`;
+}
+
 export const MessageRow = memo(function MessageRow({ previousMessage, isGroup, ...bubbleProps }) {
   const { message, senderName, isOwn } = bubbleProps;
-  const { t, translateError } = useTranslation();
+  const translator = useTranslation();
   const { timeZone } = useFormatter();
 
   const previousInstant = previousMessage?.createdAt ?? 0;
@@ -31,7 +37,7 @@ export const MessageRow = memo(function MessageRow({ previousMessage, isGroup, .
       <MessageBubble {...bubbleProps} />
       {message.error && (
         <View style={styles.error}>
-          <InlineError message={`${t('screens.chat.notSent')}. ${translateError(message.error)}`} />
+          <InlineError message={describeRefusal(translator, message.error)} />
         </View>
       )}
     </View>

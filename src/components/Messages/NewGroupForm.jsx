@@ -1,7 +1,8 @@
 import { MAX_GROUP_TITLE_LENGTH, newConversationSchema } from '@larkway/domain/conversations';
 import { validateInput } from '@larkway/domain/validation';
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
@@ -9,12 +10,16 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { createGroup } from '../../store/messaging/actions.js';
 import { Button } from '../Controls/Button.jsx';
+import { UnsavedChangesGuard } from '../Dialogs/UnsavedChangesGuard.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { TextField } from '../Forms/TextField.jsx';
 
-export function NewGroupForm({ members, onCreated }) {
+/** Creates a group of `members`, and replaces the screen with its chat. */
+export function NewGroupForm({ members }) {
   const { t, translateFieldError } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [conversationId, setConversationId] = useState(null);
   const [title, setTitle] = useState('');
   const [titleError, setTitleError] = useState(null);
   // Retrying the same group reuses its key, so a lost response does not create a second one.
@@ -26,8 +31,13 @@ export function NewGroupForm({ members, onCreated }) {
   const { run, isPending, error } = useAsyncAction(async () => {
     const { data, fields } = validateInput(newConversationSchema, group);
     if (fields) setTitleError(fields.title);
-    else onCreated(await dispatch(createGroup(data, idempotencyKey)));
+    else setConversationId((await dispatch(createGroup(data, idempotencyKey))).id);
   });
+
+  // An effect runs after the guard has been released.
+  useEffect(() => {
+    if (conversationId) navigation.replace('chat', { conversationId });
+  }, [navigation, conversationId]);
 
   function updateTitle(text) {
     setTitle(text);
@@ -55,6 +65,7 @@ export function NewGroupForm({ members, onCreated }) {
         />
       </View>
       <InlineError error={error} />
+      <UnsavedChangesGuard isDirty={!conversationId && (members.length > 0 || title !== '')} />
     </>
   );
 }

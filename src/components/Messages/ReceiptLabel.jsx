@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
 });

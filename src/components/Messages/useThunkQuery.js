@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectIsOnline } from '../../store/connection.js';
+import { selectSocketStatus } from '../../store/connection.js';
 
 /**
- * Dispatches `createThunk(argument)` on mount and when connectivity changes.
+ * Dispatches `createThunk(argument)` on mount and whenever the connection's status changes.
  * Returns its state in the shape that QueryView takes.
  */
 export function useThunkQuery(createThunk, argument) {
   const dispatch = useDispatch();
-  const isOnline = useSelector(selectIsOnline);
+  const socketStatus = useSelector(selectSocketStatus);
   const [result, setResult] = useState({ isFetching: true });
   const [retryCount, setRetryCount] = useState(0);
 
@@ -22,7 +22,7 @@ export function useThunkQuery(createThunk, argument) {
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, createThunk, argument, isOnline, retryCount]);
+  }, [dispatch, createThunk, argument, socketStatus, retryCount]);
 
   return { ...result, refetch: () => setRetryCount((count) => count + 1) };
 }

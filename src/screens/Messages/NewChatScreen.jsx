@@ -12,8 +12,16 @@ import { PeopleResults } from '../../components/Messages/PeopleResults.jsx';
 import { SelectedPeople } from '../../components/Messages/SelectedPeople.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useIsSlow } from '../../hooks/useIsSlow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { SEARCH_DEBOUNCE_MS, useSearchPeopleQuery } from '../../store/messaging/endpoints.js';
+
+/** The previous search's results stay only while the next ones are about to arrive. */
+function usePeopleSearch(searchText) {
+  const query = useSearchPeopleQuery(useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS));
+  const isSlow = useIsSlow(query.isFetching);
+  return isSlow || query.isError ? { ...query, data: query.currentData } : query;
+}
 
 export function NewChatScreen({ navigation }) {
   const { t, translateFieldError } = useTranslation();
@@ -21,8 +29,7 @@ export function NewChatScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   // The people picked for a group, or null while picking one person.
   const [members, setMembers] = useState(null);
-  const debouncedText = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  const query = useSearchPeopleQuery(debouncedText);
+  const query = usePeopleSearch(searchText);
 
   function selectPerson(person) {
     if (!members) {
@@ -37,8 +44,6 @@ export function NewChatScreen({ navigation }) {
     }
   }
 
-  const openChat = ({ id }) => navigation.replace('chat', { conversationId: id });
-
   return (
     <Screen
       titleContent={
@@ -51,10 +56,10 @@ export function NewChatScreen({ navigation }) {
         />
       }
       subheader={members && <SelectedPeople people={members} onRemove={selectPerson} />}
-      footer={members && <NewGroupForm members={members} onCreated={openChat} />}
+      footer={members && <NewGroupForm members={members} />}
     >
       <QueryView query={query}>
-        {(people) => (
+        {(results) => (
           <ScrollContent>
             {!members && (
               <Card
@@ -63,12 +68,7 @@ export function NewChatScreen({ navigation }) {
                 onPress={() => setMembers([])}
               />
             )}
-            <PeopleResults
-              people={people}
-              isSuggested={debouncedText === ''}
-              selectedPeople={members}
-              onSelect={selectPerson}
-            />
+            <PeopleResults {...results} selectedPeople={members} onSelect={selectPerson} />
           </ScrollContent>
         )}
       </QueryView>

@@ -25,6 +25,27 @@ export const hasUndeliveredMessages = ({ conversation }, userId) =>
   conversation?.unreadCount > 0 &&
   conversation.lastMessage.sequence > findMember(conversation, userId).deliveredSequence;
 
+export const countsAsUnread = (message, userId) =>
+  message.senderId !== userId && !message.deletedAt;
+
+/** Counts the received messages after `sequence`, or returns null if the phone lacks some of them. */
+function countMessagesAfter({ conversation, messages }, sequence, userId) {
+  const loadedMessages = messages ?? [conversation.lastMessage].filter(Boolean);
+  const endIndex = loadedMessages.findIndex((message) => message.sequence <= sequence);
+  if (endIndex === -1) return null;
+  return loadedMessages.slice(0, endIndex).filter((item) => countsAsUnread(item, userId)).length;
+}
+
+/** Messages that have been on screen count as read at once, before the server has the receipt. */
+export function getUnreadCount(chat, userId) {
+  const { unreadCount } = chat.conversation;
+  if (unreadCount === 0) return 0;
+  return Math.min(unreadCount, countMessagesAfter(chat, chat.seenSequence, userId) ?? unreadCount);
+}
+
+export const getReadSequence = ({ conversation, seenSequence }, userId) =>
+  Math.max(seenSequence, findMember(conversation, userId).readSequence);
+
 /** Returns the fields that reduce `chat` to its newest page of messages. */
 export const getNewestPage = ({ messages, hasOlderMessages }) => ({
   messages: messages?.slice(0, MESSAGE_PAGE_SIZE) ?? null,
@@ -34,6 +55,7 @@ export const getNewestPage = ({ messages, hasOlderMessages }) => ({
 function applyNewMessage({ conversation, messages }, { message }, userId) {
   conversation.lastMessage = message;
   conversation.lastMessageAt = message.createdAt;
+  // A resend can announce a message that is already deleted. Its deletion then subtracts it again.
   if (message.senderId !== userId) conversation.unreadCount += 1;
   messages?.unshift(message);
 }
@@ -48,11 +70,15 @@ function applyDeletion(chat, { message }, userId) {
   if (index >= 0) messages[index] = message;
 }
 
-function applyReceipt({ conversation }, { receipt }, userId) {
-  const member = findMember(conversation, receipt.userId);
-  if (member.id === userId && receipt.readSequence > member.readSequence) {
-    conversation.unreadCount = 0;
+const isOwnRead = ({ conversation }, receipt, userId) =>
+  receipt?.userId === userId &&
+  receipt.readSequence > findMember(conversation, userId).readSequence;
+
+function applyReceipt(chat, { receipt }, userId) {
+  if (isOwnRead(chat, receipt, userId)) {
+    chat.conversation.unreadCount = countMessagesAfter(chat, receipt.readSequence, userId);
   }
+  const member = findMember(chat.conversation, receipt.userId);
   member.deliveredSequence = receipt.deliveredSequence;
   member.readSequence = receipt.readSequence;
 }
@@ -66,18 +92,17 @@ const CHANGE_HANDLERS = {
 /** 'conversation:changed' carries no data: it leaves the chat behind, to be fetched. */
 export const CHANGE_EVENT_NAMES = [...Object.keys(CHANGE_HANDLERS), 'conversation:changed'];
 
-/** Only the server can count what remains unread after the user has read part of a conversation. */
-const isOwnPartialRead = (conversation, { receipt }, userId) =>
-  receipt?.userId === userId &&
-  receipt.readSequence > findMember(conversation, userId).readSequence &&
-  receipt.readSequence < conversation.lastMessage?.sequence;
+/** Only the server can count what remains unread if the phone lacks some of those messages. */
+const needsServerCount = (chat, { receipt }, userId) =>
+  isOwnRead(chat, receipt, userId) &&
+  countMessagesAfter(chat, receipt.readSequence, userId) === null;
 
-function findApplicableChange({ conversation, pendingChanges }, userId) {
-  return pendingChanges.find(
+function findApplicableChange(chat, userId) {
+  return chat.pendingChanges.find(
     (change) =>
-      change.sequence === conversation.sequence + 1 &&
+      change.sequence === chat.conversation.sequence + 1 &&
       change.eventName in CHANGE_HANDLERS &&
-      !isOwnPartialRead(conversation, change, userId)
+      !needsServerCount(chat, change, userId)
   );
 }
 

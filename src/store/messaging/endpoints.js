@@ -9,7 +9,7 @@ const messagingApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchPeople: build.query({
       query: (q) => ({ url: '/people', params: { q } }),
-      transformResponse: getItems,
+      transformResponse: ({ items }, _meta, q) => ({ people: items, isSuggested: q === '' }),
       providesTags: ['Conversations', 'Enrollment', 'Courses'],
     }),
     searchGifs: build.query({

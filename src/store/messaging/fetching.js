@@ -6,6 +6,7 @@ import {
   resetChat,
   setListError,
 } from './chats.js';
+import { selectDrafts } from './drafts.js';
 import { selectOutbox } from './outbox.js';
 import { selectChat, selectChatsById, selectListCursor, selectOpenChatIds } from './selectors.js';
 
@@ -63,6 +64,7 @@ async function requestCurrentList(http) {
 
 const isChatInUse = (state, conversationId) =>
   selectOpenChatIds(state).includes(conversationId) ||
+  conversationId in selectDrafts(state) ||
   selectOutbox(state).some((entry) => entry.conversationId === conversationId);
 
 /** Reloads the list. A stored chat that it omits may hold deleted text, so it is fetched or removed. */

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getUnreadCount } from './chat.js';
 
+export const selectChatUserId = (state) => state.chats.userId;
 export const selectChatsById = (state) => state.chats.byId;
 export const selectChat = (state, conversationId) => state.chats.byId[conversationId];
 export const selectConversation = (state, conversationId) =>
@@ -10,11 +12,6 @@ export const selectListCursor = (state) => state.chats.listCursor;
 export const selectOpenChatIds = (state) => state.chats.openIds;
 export const selectFocusedChatId = (state) => state.chats.focusedId;
 
-/** Messages that have been on screen count as read at once, before the server has the receipt. */
-export function getUnreadCount({ conversation, seenSequence }) {
-  return seenSequence >= conversation.lastMessage?.sequence ? 0 : conversation.unreadCount;
-}
-
 const getSortKey = ({ conversation }) => conversation.lastMessageAt + conversation.id;
 
 /** The chats whose conversation is loaded, the most recently active first. */
@@ -24,6 +21,7 @@ export const selectSortedChats = createSelector([selectChatsById], (chatsById) =
     .sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1))
 );
 
-export const selectUnreadCount = createSelector([selectSortedChats], (chats) =>
-  chats.reduce((total, chat) => total + getUnreadCount(chat), 0)
+export const selectUnreadCount = createSelector(
+  [selectSortedChats, selectChatUserId],
+  (chats, userId) => chats.reduce((total, chat) => total + getUnreadCount(chat, userId), 0)
 );

@@ -1,10 +1,14 @@
-import { findMember } from '@larkway/domain/conversations';
 import { isTransientError } from '../../network/errors.js';
-import { hasUndeliveredMessages, isChatBehind } from './chat.js';
+import { getUnreadCount, hasUndeliveredMessages, isChatBehind } from './chat.js';
 import { receiveChange } from './chats.js';
 import { fetchChanges } from './fetching.js';
 import { dequeueMessage, selectOutbox, setMessageError } from './outbox.js';
-import { selectChatsById, selectConversation, selectOpenChatIds } from './selectors.js';
+import {
+  selectChatsById,
+  selectChatUserId,
+  selectConversation,
+  selectOpenChatIds,
+} from './selectors.js';
 
 // Each step is a thunk that does one unit of work and resolves with whether it found any.
 
@@ -20,7 +24,7 @@ const applyOwnChange = (change) => async (dispatch, getState) => {
 export function selectStaleChatId(state) {
   const chats = selectChatsById(state);
   const needsDelivery = (chat) =>
-    !chat.messages && hasUndeliveredMessages(chat, state.chats.userId);
+    !chat.messages && hasUndeliveredMessages(chat, selectChatUserId(state));
   const openIds = selectOpenChatIds(state).filter((id) => id in chats);
   return (
     openIds.find((id) => isChatBehind(chats[id]) || !chats[id].messages) ??
@@ -54,7 +58,7 @@ export const sendNextMessage =
       dispatch(dequeueMessage(clientId));
     } catch (error) {
       if (isTransientError(error)) throw error;
-      dispatch(setMessageError({ clientId, error: { code: error.code } }));
+      dispatch(setMessageError({ clientId, error }));
     }
     return true;
   };
@@ -63,7 +67,7 @@ function getDueReceipt(chat, userId) {
   const { conversation, messages, seenSequence } = chat;
   if (!messages || conversation.unreadCount === 0) return null;
   const conversationId = conversation.id;
-  if (seenSequence > findMember(conversation, userId).readSequence) {
+  if (getUnreadCount(chat, userId) < conversation.unreadCount) {
     return { eventName: 'receipt:read', conversationId, sequence: seenSequence };
   }
   if (hasUndeliveredMessages(chat, userId)) {

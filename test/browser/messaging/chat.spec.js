@@ -1,3 +1,4 @@
+import { markRead } from '../../../server/features/messaging/receipts.js';
 import { sendMessage } from '../../../server/features/messaging/send.js';
 import {
   buildMessage,
@@ -19,8 +20,11 @@ import {
 import { expect, test } from '../support/fixtures.js';
 import { getChatText, sendChatMessage, setForeground } from '../support/messaging.js';
 
+const listNumberedBodies = (count) =>
+  Array.from({ length: count }, (_, index) => `Message ${index + 1}`);
+
 /** Opens an applicant's phone on their chat with the advisor, who has sent `bodies`. */
-async function openAdvisorChat({ server, openPhone }, bodies) {
+async function openAdvisorChat({ server, openPhone }, bodies, readCount = bodies.length) {
   const user = await createUser(server);
   const advisor = await getAdvisor(server);
   const chat = await startChat(advisor, [user]);
@@ -28,14 +32,14 @@ async function openAdvisorChat({ server, openPhone }, bodies) {
   for (const body of bodies) {
     messages.push(await sendMessage(server.context, advisor.id, buildMessage(chat, body)));
   }
+  await markRead(server.context, user.id, { conversationId: chat.id, sequence: readCount });
   const page = await openPhone({ user, link: 'messages/advisor' });
-  await expect(getChatText(page, bodies.at(-1))).toBeInViewport();
+  await expect(page.getByTestId('message-list')).toBeVisible();
 
   async function getReceipt() {
     const { conversation } = await advisor.api.get(`/conversations/${chat.id}/changes`);
     return conversation.members.find(({ id }) => id === user.id);
   }
-  await expect.poll(getReceipt).toMatchObject({ readSequence: messages.at(-1).sequence });
   return { page, user, advisor, chat, messages, getReceipt };
 }
 
@@ -117,7 +121,7 @@ test('history loads on scrolling up, where a new message stays unread until the 
   server,
   openPhone,
 }) => {
-  const bodies = Array.from({ length: 100 }, (_, index) => `Message ${index + 1}`);
+  const bodies = listNumberedBodies(100);
   const { page, advisor, chat, getReceipt } = await openAdvisorChat({ server, openPhone }, bodies);
   await getChatText(page, 'Message 100').hover();
   await expect(async () => {
@@ -131,6 +135,25 @@ test('history loads on scrolling up, where a new message stays unread until the 
   await pressButton(page, 'Jump to the newest message');
   await expect(getChatText(page, 'Newest')).toBeInViewport();
   await expect.poll(getReceipt).toMatchObject({ readSequence: sequence });
+});
+
+test('a chat opens at its first unread message, and only those on screen become Read', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, getReceipt } = await openAdvisorChat(
+    { server, openPhone },
+    listNumberedBodies(60),
+    30
+  );
+
+  await expect.poll(async () => (await getReceipt()).readSequence).toBeGreaterThan(30);
+
+  const { readSequence } = await getReceipt();
+  await expect(getChatText(page, 'New messages')).toBeInViewport();
+  await expect(getChatText(page, 'Message 31')).toBeInViewport();
+  await expect(getChatText(page, `Message ${readSequence}`)).toBeInViewport();
+  expect(readSequence).toBeLessThan(60);
 });
 
 test('an open chat shows Deleted user when its partner deletes their account', async ({

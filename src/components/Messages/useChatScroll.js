@@ -1,27 +1,31 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectIsForeground } from '../../store/connection.js';
-import { markSeen } from '../../store/messaging/chats.js';
 
 const END_TOLERANCE = 40;
 
 /**
- * Keeps a message list at its newest message until the user scrolls up, and marks that message as
- * seen while it is on screen with the app in front. `listProps` go to the list.
+ * Opens a message list at `firstUnreadIndex`, or at its end if that is -1. At its end, the list
+ * follows new messages until the user scrolls up. `scrollProps` go to the list.
  */
-export function useNewestMessage({ conversation, messages }, lastMessage) {
-  const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
+export function useChatScroll(firstUnreadIndex, lastMessage) {
   const listRef = useRef(null);
   const offsetRef = useRef(0);
-  const [isAtNewest, setIsAtNewest] = useState(true);
+  const hasUnread = firstUnreadIndex !== -1;
+  const [isAtNewest, setIsAtNewest] = useState(!hasUnread);
 
   const scrollToNewest = useCallback(() => {
     setIsAtNewest(true);
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, []);
+
+  const [isLoaded, setIsLoaded] = useState(false);
+  function handleLoad() {
+    setIsLoaded(true);
+    if (!hasUnread) return;
+    const list = listRef.current;
+    const unreadHeight =
+      list.getChildContainerDimensions().height - list.getLayout(firstUnreadIndex).y;
+    if (unreadHeight <= list.getWindowSize().height) scrollToNewest();
+  }
 
   // A new message or the keyboard also moves the end away, so only scrolling up counts as leaving it.
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -40,17 +44,14 @@ export function useNewestMessage({ conversation, messages }, lastMessage) {
     if (unsentClientId) scrollToNewest();
   }, [unsentClientId, scrollToNewest]);
 
-  const sequence = messages?.[0]?.sequence;
-  const isSeen = isAtNewest && isFocused && isForeground;
-  useEffect(() => {
-    if (isSeen && sequence) dispatch(markSeen({ conversationId: conversation.id, sequence }));
-  }, [dispatch, isSeen, conversation.id, sequence]);
-
   return {
     isAtNewest,
+    canJump: isLoaded && !isAtNewest,
     scrollToNewest,
-    listProps: {
+    scrollProps: {
       ref: listRef,
+      initialScrollIndex: hasUnread ? firstUnreadIndex : undefined,
+      onLoad: handleLoad,
       onScroll: handleScroll,
       onContentSizeChange: handleResize,
       onLayout: handleResize,
