@@ -14,6 +14,14 @@ const eventLimit = defineRateLimit({
   storage: 'memory',
 });
 
+// Without it, opening more sockets would multiply the limit above.
+const handshakeLimit = defineRateLimit({
+  name: 'socket_handshake',
+  maxCount: 120,
+  windowSeconds: 60,
+  storage: 'memory',
+});
+
 export function createSocketServer({ pool, logger }) {
   const io = new Server({
     transports: ['websocket'],
@@ -52,6 +60,7 @@ export function registerSocketHandlers(context, authenticateToken) {
   context.io.use(async (socket, next) => {
     try {
       const { user, sessionId } = await authenticateToken(socket.handshake.auth.token);
+      await handshakeLimit.consume(context, user.id);
       socket.data = { userId: user.id, role: user.role, sessionId };
       next();
     } catch (error) {
