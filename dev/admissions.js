@@ -1,7 +1,16 @@
 const STAGES = ['registered', 'draft', 'submitted', 'under_review', 'offered', 'confirmed'];
 
-/** Takes a registered `applicant` through the API as far as `stage`. */
-export async function advanceApplicant({ applicant, advisor, stage, programIndex = 0 }) {
+/**
+ * Takes a registered `applicant` through the API as far as `stage`. Before an offer it awaits
+ * `provideDocuments()`, and marks the required documents that are still missing as received.
+ */
+export async function advanceApplicant({
+  applicant,
+  advisor,
+  stage,
+  programIndex = 0,
+  provideDocuments,
+}) {
   const steps = {
     async draft() {
       const { items: programs } = await applicant.api.get('/programs');
@@ -15,7 +24,8 @@ export async function advanceApplicant({ applicant, advisor, stage, programIndex
     submitted: () => applicant.api.post('/application/submit'),
     under_review: () => advisor.api.post(`/applicants/${applicant.id}/review`),
     async offered() {
-      await acceptRequiredDocuments(applicant, advisor);
+      await provideDocuments?.();
+      await markBlockingDocumentsReceived(applicant, advisor);
       await advisor.api.post(`/applicants/${applicant.id}/decision`, { status: 'offered' });
     },
     confirmed: () => applicant.api.post('/enrollment/confirm'),
@@ -23,7 +33,7 @@ export async function advanceApplicant({ applicant, advisor, stage, programIndex
   for (const name of STAGES.slice(1, STAGES.indexOf(stage) + 1)) await steps[name]();
 }
 
-async function acceptRequiredDocuments(applicant, advisor) {
+async function markBlockingDocumentsReceived(applicant, advisor) {
   const { blockingDocuments } = await applicant.api.get('/enrollment');
   for (const { requirement } of blockingDocuments) {
     await advisor.api.post(`/applicants/${applicant.id}/requirements/${requirement.id}/received`);

@@ -2,27 +2,37 @@ import { MAX_DOCUMENT_BYTES, MAX_PHOTO_COUNT, PDF_TYPE, sumSizeBytes } from './d
 import { listRetakePageNumbers } from './documents.js';
 
 // A page of an unsent document is `{ id, sizeBytes, rotation }`, with `mimeType` and `name` if it is
-// a file on the phone, or `carriedPage` and `needsRetake` if it comes from an earlier version.
+// a file on the phone, or `carryFromId`, `carriedPage` and `needsRetake` if it is in an earlier version.
 
 export const isPdfPage = (page) => page.mimeType === PDF_TYPE;
 
 export const getNextRotation = (rotation) => (rotation + 90) % 360;
 
-/** Returns the pages that a correction of `document` starts with. Empty means start afresh. */
-export function listCarriedPages(document) {
-  const retakeNumbers = listRetakePageNumbers(document);
-  const isPartlyUsable = retakeNumbers.length > 0 || document?.rejectCode === 'pages_missing';
-  if (!isPartlyUsable || !document.photos || retakeNumbers.length === document.photos.length) {
-    return [];
-  }
-  return document.photos.map(({ sizeBytes }, index) => ({
+export const canAddPhotos = ({ photos }) => Boolean(photos) && photos.length < MAX_PHOTO_COUNT;
+
+/** Returns every photo of `document` as a page of its next version. */
+export const listCarriedPages = (document, retakeNumbers = []) =>
+  document.photos.map(({ sizeBytes }, index) => ({
     id: `carried-${index + 1}`,
+    carryFromId: document.id,
     carriedPage: index + 1,
     needsRetake: retakeNumbers.includes(index + 1),
     sizeBytes,
     rotation: 0,
   }));
+
+/** Returns the pages that a correction of `document` starts with. Empty means start afresh. */
+export function listCorrectionPages(document) {
+  const retakeNumbers = listRetakePageNumbers(document);
+  const isPartlyUsable =
+    retakeNumbers.length > 0
+      ? retakeNumbers.length < document.photos.length
+      : document?.rejectCode === 'pages_missing' && canAddPhotos(document);
+  return isPartlyUsable ? listCarriedPages(document, retakeNumbers) : [];
 }
+
+/** Returns the pages whose bytes are on the phone, and so have to be transferred. */
+export const listLocalPages = (pages) => pages.filter((page) => !page.carriedPage);
 
 const isReplaced = (page, replacedPageId) =>
   replacedPageId ? page.id === replacedPageId : page.needsRetake;

@@ -1,79 +1,116 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, rgb } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 
-const LINE_WIDTHS = [860, 790, 900, 640, 880, 830, 560];
+// A letter page in points, measured from its top left corner.
+const PAGE = { width: 612, height: 792, margin: 60, bandHeight: 110, valueX: 370, rowHeight: 46 };
+const PHOTO_PIXELS_PER_POINT = 2;
+const BAND_COLOR = [38, 62, 99];
+const INK_COLOR = [16, 40, 45];
+const PAPER_COLOR = [251, 250, 245];
+const RULE_COLOR = [150, 160, 163];
 
-const drawText = (x, y, size, text) =>
-  `<text x="${x}" y="${y}" font-family="sans-serif" font-size="${size}" fill="#10282d">${text}</text>`;
+const CARD = { width: 1400, height: 940 };
+const BARCODE_WIDTHS = [6, 14, 4, 9, 4, 16, 7, 11];
 
-const drawLines = (x, y, count, scale = 1) =>
-  Array.from({ length: count }, (_item, index) => {
-    const width = LINE_WIDTHS[index % LINE_WIDTHS.length] * scale;
-    return `<path d="M${x} ${y + index * 56}h${width}" stroke="#52666a" stroke-width="12" stroke-dasharray="70 14 38 14 96 14"/>`;
-  }).join('');
-
-const renderSvg = (width, height, content) =>
-  sharp(
-    Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content}</svg>`
-    )
-  );
-
-/** Returns a JPEG of a printed page, 1200 by 1600 pixels. */
-export const createPageJpeg = (title = 'Transcript', subtitle = '') =>
-  renderSvg(
-    1200,
-    1600,
-    `<rect width="1200" height="1600" fill="#fbfaf5"/>
-    ${drawText(130, 190, 60, title)}${drawText(130, 270, 40, subtitle)}${drawLines(130, 390, 19)}`
-  )
-    .jpeg()
-    .toBuffer();
-
-/** Returns JPEGs of the front and back of an identity card. */
-export function createIdCardJpegs({ legalName, dob }) {
-  const card = `<rect width="1400" height="940" fill="#3b3835"/>
-    <rect x="60" y="60" width="1280" height="820" rx="48" fill="#eef1e6"/>`;
-  const front = `${drawText(120, 170, 54, 'SAMPLE IDENTIFICATION CARD')}
-    <rect x="120" y="230" width="380" height="500" rx="20" fill="#b7c5ce"/>
-    <circle cx="310" cy="420" r="100" fill="#6d8391"/>
-    <path d="M150 730a160 180 0 0 1 320 0z" fill="#6d8391"/>
-    ${drawText(560, 310, 64, legalName)}${drawText(560, 400, 48, `Born ${dob}`)}
-    ${drawLines(560, 490, 5, 0.75)}`;
-  const back = `<rect x="60" y="150" width="1280" height="130" fill="#10282d"/>${drawLines(130, 380, 8)}`;
-  return Promise.all(
-    [front, back].map((side) =>
-      renderSvg(1400, 940, card + side)
-        .jpeg()
-        .toBuffer()
-    )
-  );
+/** Returns the `boxes` and `texts` of a page of documentPages.js, for either renderer. */
+function layOutPage({ issuer, title, rows }) {
+  const { width, margin, bandHeight, valueX, rowHeight } = PAGE;
+  const getBaseline = (index) => bandHeight + (index + 2.5) * rowHeight;
+  return {
+    boxes: [
+      { x: 0, y: 0, width, height: bandHeight, color: BAND_COLOR },
+      ...rows.map((_row, index) => ({
+        x: margin,
+        y: getBaseline(index) + 16,
+        width: width - 2 * margin,
+        height: 1,
+        color: RULE_COLOR,
+      })),
+    ],
+    texts: [
+      { text: issuer, x: margin, y: 68, size: 28, color: PAPER_COLOR },
+      { text: title, x: margin, y: bandHeight + 58, size: 22 },
+      ...rows.flatMap(([label, value], index) => [
+        { text: label, x: margin, y: getBaseline(index), size: 15 },
+        { text: value, x: valueX, y: getBaseline(index), size: 15 },
+      ]),
+    ],
+  };
 }
 
-export async function createPdf({ title = 'Transcript', lines = [], pageCount = 1 } = {}) {
+const drawText = ({ text, x, y, size, color = INK_COLOR }) =>
+  `<text x="${x}" y="${y}" font-family="sans-serif" font-size="${size}" fill="rgb(${color})">${text}</text>`;
+
+const drawBox = ({ x, y, width, height, color }) =>
+  `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="rgb(${color})"/>`;
+
+function renderJpeg({ width, height }, scale, elements) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width * scale}" height="${height * scale}"
+    viewBox="0 0 ${width} ${height}">${elements.join('')}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
+
+export function renderPageJpeg(page) {
+  const { boxes, texts } = layOutPage(page);
+  return renderJpeg(PAGE, PHOTO_PIXELS_PER_POINT, [
+    drawBox({ ...PAGE, x: 0, y: 0, color: PAPER_COLOR }),
+    ...boxes.map(drawBox),
+    ...texts.map(drawText),
+  ]);
+}
+
+export async function renderPdf(pages) {
   const document = await PDFDocument.create();
-  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
-    const page = document.addPage([612, 792]);
-    page.drawText(title, { x: 64, y: 700, size: 26 });
-    page.drawText(lines.join('\n'), { x: 64, y: 650, size: 15, lineHeight: 30 });
-    page.drawText(`Page ${pageNumber} of ${pageCount}`, { x: 64, y: 56, size: 11 });
+  const convertColor = (color = INK_COLOR) => rgb(...color.map((channel) => channel / 255));
+  for (const { boxes, texts } of pages.map(layOutPage)) {
+    const page = document.addPage([PAGE.width, PAGE.height]);
+    for (const { y, color, ...box } of boxes) {
+      page.drawRectangle({ ...box, y: PAGE.height - y - box.height, color: convertColor(color) });
+    }
+    for (const { text, y, color, ...options } of texts) {
+      page.drawText(text, { ...options, y: PAGE.height - y, color: convertColor(color) });
+    }
   }
   return Buffer.from(await document.save());
 }
 
-/** Returns the body of POST /documents. A file is a Buffer, or a File for a chosen name and type. */
-export function buildUploadForm(files, fields) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    form.set(name, typeof value === 'string' ? value : JSON.stringify(value));
-  }
-  for (const file of files) {
-    form.append('file', file instanceof File ? file : new File([file], 'scan'));
-  }
-  return form;
+const drawCardField = (x, y, label, value) =>
+  drawText({ text: label, x, y, size: 30, color: BAND_COLOR }) +
+  drawText({ text: value, x, y: y + 66, size: 58 });
+
+const drawCardFront = ({ legalName, dob }) => `
+  <path d="M60 220V108a48 48 0 0 1 48-48h1184a48 48 0 0 1 48 48v112z" fill="rgb(${BAND_COLOR})"/>
+  ${drawText({ text: 'SAMPLE IDENTIFICATION CARD', x: 120, y: 162, size: 56, color: PAPER_COLOR })}
+  <rect x="120" y="290" width="380" height="500" rx="20" fill="#b7c5ce"/>
+  <circle cx="310" cy="480" r="100" fill="#6d8391"/>
+  <path d="M150 790a160 180 0 0 1 320 0z" fill="#6d8391"/>
+  ${drawCardField(560, 330, 'NAME', legalName)}
+  ${drawCardField(560, 510, 'DATE OF BIRTH', dob)}
+  ${drawCardField(560, 690, 'NUMBER', `R ${dob.replaceAll('-', '')} 07`)}`;
+
+function drawCardBack() {
+  const bars = Array.from({ length: 58 }, (_item, index) =>
+    drawBox({
+      x: 120 + index * 20,
+      y: 600,
+      width: BARCODE_WIDTHS[(index * index + (index % 3)) % BARCODE_WIDTHS.length],
+      height: 200,
+      color: INK_COLOR,
+    })
+  );
+  return `${drawBox({ x: 60, y: 150, width: 1280, height: 150, color: INK_COLOR })}
+    ${drawCardField(120, 410, 'ADDRESS', '418 Alder Street, Apt 2, Riverbend')}${bars.join('')}`;
 }
 
-export async function getChecklistItem(applicant, type) {
-  const { items } = await applicant.api.get('/documents');
-  return items.find((item) => item.requirement.type === type);
+/** Returns JPEGs of both sides of an identity card. With `isBackCutOff`, the back leaves the frame. */
+export function renderIdCardJpegs(user, { isBackCutOff = false } = {}) {
+  const renderSide = (content, transform = '') =>
+    renderJpeg(CARD, 1, [
+      `<rect width="${CARD.width}" height="${CARD.height}" fill="#3b3835"/><g transform="${transform}">`,
+      `<rect x="60" y="60" width="1280" height="820" rx="48" fill="#eef1e6"/>${content}</g>`,
+    ]);
+  return Promise.all([
+    renderSide(drawCardFront(user)),
+    renderSide(drawCardBack(), isBackCutOff ? 'translate(330 130) rotate(5)' : undefined),
+  ]);
 }

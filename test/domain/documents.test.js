@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildFileName, checkFile, MAX_DOCUMENT_BYTES } from '@larkway/domain/documentFiles';
-import { countFreeSlots, listCarriedPages, mergePages } from '@larkway/domain/documentPages';
+import { countFreeSlots, listCorrectionPages, mergePages } from '@larkway/domain/documentPages';
 import { listHistoryEntries } from '@larkway/domain/documents';
 
 const PDF_PAGE = { id: 'pdf', mimeType: 'application/pdf' };
@@ -38,24 +38,36 @@ for (const [name, mimeType, expected] of [
 }
 
 test('a new photo takes the place of the rejected page', () => {
-  const merged = mergePages(listCarriedPages(createRejection()), [createPhoto('new')]);
+  const merged = mergePages(listCorrectionPages(createRejection()), [createPhoto('new')]);
   assert.deepEqual(listIds(merged), ['carried-1', 'new', 'carried-3']);
 });
 
 test('nothing carries over when no page, or every page, was marked', () => {
-  assert.deepEqual(listCarriedPages(createRejection({ rejectedPages: [] })), []);
-  assert.deepEqual(listCarriedPages(createRejection({ rejectedPages: [1, 2, 3] })), []);
+  assert.deepEqual(listCorrectionPages(createRejection({ rejectedPages: [] })), []);
+  assert.deepEqual(listCorrectionPages(createRejection({ rejectedPages: [1, 2, 3] })), []);
 });
 
 test('every page carries over when pages were missing', () => {
-  const pages = listCarriedPages(
+  const pages = listCorrectionPages(
     createRejection({ rejectedPages: [], rejectCode: 'pages_missing' })
   );
   assert.equal(countFreeSlots(pages), 7);
 });
 
+test('nothing carries over when pages were missing and there is no room for more', () => {
+  const photos = Array(10).fill({ sizeBytes: 1 });
+  const rejection = createRejection({ photos, rejectedPages: [], rejectCode: 'pages_missing' });
+  assert.deepEqual(listCorrectionPages(rejection), []);
+});
+
+test('nothing carries over from an uploaded PDF', () => {
+  assert.deepEqual(listCorrectionPages(createRejection({ photos: null })), []);
+});
+
 test('a PDF replaces carried pages', () => {
-  assert.deepEqual(listIds(mergePages(listCarriedPages(createRejection()), [PDF_PAGE])), ['pdf']);
+  assert.deepEqual(listIds(mergePages(listCorrectionPages(createRejection()), [PDF_PAGE])), [
+    'pdf',
+  ]);
 });
 
 test('a PDF never replaces unsent photos', () => {

@@ -1,11 +1,15 @@
-import { buildUploadForm, createPdf, getChecklistItem } from '../../dev/sample/documentFiles.js';
+import { renderPageJpeg, renderPdf } from '../../dev/sample/documentFiles.js';
+import { listTranscriptPages } from '../../dev/sample/documentPages.js';
+import { buildUploadForm, getChecklistItem } from '../../dev/sample/documentUploads.js';
 
-export {
-  createIdCardJpegs,
-  createPageJpeg,
-  createPdf,
-  getChecklistItem,
-} from '../../dev/sample/documentFiles.js';
+export { buildUploadForm, getChecklistItem };
+
+const [TRANSCRIPT_PAGE] = listTranscriptPages({ legalName: 'Marisol Vega', dob: '1992-03-04' });
+
+export const createPageJpeg = () => renderPageJpeg(TRANSCRIPT_PAGE);
+
+export const createPdf = ({ pageCount = 1 } = {}) =>
+  renderPdf(Array(pageCount).fill({ ...TRANSCRIPT_PAGE, rows: [] }));
 
 export const createHeicHeader = () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
 

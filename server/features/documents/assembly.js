@@ -8,15 +8,10 @@ import {
 } from '@larkway/domain/documentFiles';
 import { enqueueDecode } from './decoding/decodeQueue.js';
 import { bindPhotos, inspectPdf, renderPdfPage } from './decoding/pdfs.js';
-import {
-  assessPhoto,
-  convertPhoto,
-  createThumbnail,
-  encodePage,
-  THUMBNAIL_EDGE_PIXELS,
-} from './decoding/photos.js';
+import { assessPhoto, convertPhoto, encodePage, scalePhoto } from './decoding/photos.js';
 import { DOCUMENT_FILE_NAME, getPageFileName, THUMBNAIL_FILE_NAME } from './storedFiles.js';
 
+const THUMBNAIL_EDGE_PIXELS = 240;
 // Leaves room for the PDF structure around the photos.
 const MAX_PHOTO_BYTES = MAX_DOCUMENT_BYTES - 32 * 1024;
 
@@ -61,7 +56,7 @@ async function assemblePhotos(files, fileKey, sources) {
     mimeType: await combinePhotos(files, fileKey, sources, pagePaths),
     pageCount: photos.length,
     photos,
-    thumbnail: await createThumbnail(pagePaths[0]),
+    thumbnail: await scalePhoto(pagePaths[0], THUMBNAIL_EDGE_PIXELS),
   };
 }
 

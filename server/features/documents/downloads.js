@@ -1,17 +1,24 @@
 import { JPEG_TYPE } from '@larkway/domain/documentFiles';
 import { MINUTE_MS } from '@larkway/domain/time';
 import { and, eq, gt } from 'drizzle-orm';
+import { z } from 'zod';
 import { createNotFoundError, requireFound } from '../../platform/errors.js';
 import { recordActivity } from '../activity/service.js';
 import { activity } from '../activity/tables.js';
 import { enqueueDecode } from './decoding/decodeQueue.js';
 import { renderPdfPage } from './decoding/pdfs.js';
+import { scalePhoto } from './decoding/photos.js';
 import { downloadLimit } from './limits.js';
 import { getVisibleDocument } from './records.js';
 import { DOCUMENT_FILE_NAME, getPageFileName, THUMBNAIL_FILE_NAME } from './storedFiles.js';
 
 // FILES_DIR may lie below a dot directory.
 const SEND_OPTIONS = { cacheControl: false, dotfiles: 'allow' };
+const PAGE_EDGE_PIXELS = { small: 480, full: 1800 };
+
+export const pageQuerySchema = z.strictObject({
+  size: z.enum(Object.keys(PAGE_EDGE_PIXELS)).default('full'),
+});
 
 /** Records that staff looked at a document. Its pages and refetches within a minute are one view. */
 export async function recordStaffView(context, viewer, { id, userId, requirementId }) {
@@ -47,7 +54,7 @@ export async function sendThumbnail(context, req, res) {
   res.sendFile(context.files.getPath(fileKey, THUMBNAIL_FILE_NAME), SEND_OPTIONS);
 }
 
-/** Sends one page as a JPEG: the stored photo, or a rendering of the PDF's page. */
+/** Sends one page as a JPEG. A full-size photo is sent as stored; the rest is rendered on demand. */
 export async function sendPage(context, req, res) {
   const document = await getStoredDocument(context, req);
   const pageNumber = Number(req.params.pageNumber);
@@ -55,14 +62,17 @@ export async function sendPage(context, req, res) {
     throw createNotFoundError();
   }
   await recordStaffView(context, req.user, document);
-  if (document.photos) {
-    res.sendFile(
-      context.files.getPath(document.fileKey, getPageFileName(pageNumber)),
-      SEND_OPTIONS
-    );
+
+  const { fileKey, photos } = document;
+  const name = photos ? getPageFileName(pageNumber) : DOCUMENT_FILE_NAME;
+  const path = context.files.getPath(fileKey, name);
+  if (photos && req.query.size === 'full') {
+    res.sendFile(path, SEND_OPTIONS);
     return;
   }
-  const path = context.files.getPath(document.fileKey, DOCUMENT_FILE_NAME);
-  const jpeg = await enqueueDecode(() => renderPdfPage(path, pageNumber));
+  const edgePixels = PAGE_EDGE_PIXELS[req.query.size];
+  const jpeg = await enqueueDecode(() =>
+    photos ? scalePhoto(path, edgePixels) : renderPdfPage(path, pageNumber, edgePixels)
+  );
   res.type(JPEG_TYPE).send(jpeg);
 }

@@ -1,6 +1,6 @@
 import { MAX_DOCUMENT_BYTES, MAX_PDF_PAGES, MAX_PHOTO_COUNT } from '@larkway/domain/documentFiles';
 import { ApiError } from '../../platform/errors.js';
-import { DECODE_TIMEOUT_SECONDS, MAX_IMAGE_PIXELS } from './limits.js';
+import { DECODE_TIMEOUT_SECONDS, MAX_IMAGE_PIXELS, MAX_PROGRESSIVE_PIXELS } from './limits.js';
 
 const RETRY_AFTER_SECONDS = 60;
 
@@ -11,7 +11,10 @@ const REFUSALS = {
   file_type_unsupported: [415, 'The file is not a PDF, JPG or PNG.'],
   file_damaged: [422, 'The file is damaged or incomplete and cannot be decoded.'],
   file_too_complex: [422, `Decoding the file exceeded ${DECODE_TIMEOUT_SECONDS} s.`],
-  image_too_large: [422, `The image exceeds ${MAX_IMAGE_PIXELS} pixels.`],
+  image_too_large: [
+    422,
+    `The image exceeds ${MAX_IMAGE_PIXELS} pixels, or ${MAX_PROGRESSIVE_PIXELS} if progressive.`,
+  ],
   pdf_needs_password: [422, 'The PDF needs a password to open.'],
   pdf_too_many_pages: [422, `The PDF exceeds ${MAX_PDF_PAGES} pages.`],
   pdf_not_alone: [422, 'A PDF cannot be combined with other files.'],

@@ -1,5 +1,5 @@
 import { getAdmissionOutcome } from '@larkway/domain/enrollment';
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { emitInvalidation, getRoleRoom } from '../../platform/realtime/emit.js';
 import { getAdmissionStatuses, loadAdmission } from '../admissions/admission.js';
 import { documentRequirements } from '../college/tables.js';
@@ -17,16 +17,33 @@ const ADMISSION_ACTIONS = [
 ];
 
 /**
+ * Returns the id of the requirement in `items` that `row` belongs under, if any. When a type has
+ * versions under several programs, the chosen program's own count, or else the latest of `rows`.
+ */
+function findTargetRequirementId(row, rows, items) {
+  const targetId = items.find((item) => item.requirement.type === row.type)?.requirement.id;
+  const sourceRow =
+    rows.find(({ requirementId }) => requirementId === targetId) ??
+    rows.find(({ type }) => type === row.type);
+  return row.requirementId === sourceRow.requirementId ? targetId : undefined;
+}
+
+/**
  * Moves the user's documents to the chosen program's requirements of the same type, and keeps
  * those that nobody needs at present out of the review queue.
  */
 export async function syncDocumentsWithAdmission(transaction, { userId, action }) {
   if (!ADMISSION_ACTIONS.includes(action)) return;
   const rows = await transaction.db
-    .select({ id: documents.id, type: documentRequirements.type })
+    .select({
+      id: documents.id,
+      requirementId: documents.requirementId,
+      type: documentRequirements.type,
+    })
     .from(documents)
     .innerJoin(documentRequirements, eq(documentRequirements.id, documents.requirementId))
-    .where(eq(documents.userId, userId));
+    .where(eq(documents.userId, userId))
+    .orderBy(desc(documents.uploadedAt));
   if (rows.length === 0) return;
 
   const items = await listChecklistItems(transaction, userId);
@@ -34,10 +51,10 @@ export async function syncDocumentsWithAdmission(transaction, { userId, action }
     getAdmissionStatuses(await loadAdmission(transaction, userId))
   );
   await modifyUserDocuments(transaction, userId, async () => {
-    for (const { id, type } of rows) {
-      const requirementId = items.find((item) => item.requirement.type === type)?.requirement.id;
+    for (const row of rows) {
+      const requirementId = findTargetRequirementId(row, rows, items);
       const isRequested = Boolean(requirementId) && !outcome;
-      await updateDocument(transaction, id, { requirementId, isRequested });
+      await updateDocument(transaction, row.id, { requirementId, isRequested });
     }
   });
 }

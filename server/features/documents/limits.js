@@ -2,6 +2,8 @@ import { defineRateLimit } from '../../platform/rateLimits/limits.js';
 
 /** Above a 200-megapixel camera and a letter page scanned at 1,200 dpi. */
 export const MAX_IMAGE_PIXELS = 210_000_000;
+/** A progressive JPEG or interlaced PNG is decoded whole in memory. Above a 600 dpi legal page. */
+export const MAX_PROGRESSIVE_PIXELS = 52_000_000;
 export const DECODE_TIMEOUT_SECONDS = 30;
 export const DECODE_CONCURRENCY = 2;
 export const MAX_DECODE_QUEUE_LENGTH = 100;

@@ -10,7 +10,6 @@ import { createDocumentError } from './errors.js';
 
 const MAX_BODY_BYTES = MAX_DOCUMENT_BYTES + 64 * 1024;
 const LIMITS = { files: MAX_PHOTO_COUNT, fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
-const IDLE_TIMEOUT_MS = 60_000;
 const DRAIN_TIMEOUT_MS = 5000;
 
 function convertParserError(error) {
@@ -70,7 +69,6 @@ function drainRequest(req) {
 export async function receiveMultipart({ files }, req, fileKey) {
   // multer would wait forever for the events of a request that is already closed.
   if (req.destroyed) throw createDocumentError('upload_malformed');
-  req.setTimeout(IDLE_TIMEOUT_MS);
   try {
     if (Number(req.get('content-length')) > MAX_BODY_BYTES) {
       throw createDocumentError('file_too_large');
@@ -84,6 +82,7 @@ export async function receiveMultipart({ files }, req, fileKey) {
     drainRequest(req);
     throw convertParserError(error);
   }
+  // The wait for a decode slot must not count as an inactive connection.
   req.setTimeout(0);
   return { fields: { ...req.body }, parts: req.files ?? [] };
 }

@@ -8,10 +8,11 @@ import {
 import { LEARNER_ROLES } from '@larkway/domain/roles';
 import { z } from 'zod';
 import { allowRoles, allowSignedIn } from '../../platform/http/access.js';
+import { acceptQuery } from '../../platform/http/input.js';
 import { declareResponseType } from '../../platform/http/routeTable.js';
 import { acceptIdempotencyKey } from '../idempotency/service.js';
 import { listChecklistItems } from './checklist.js';
-import { sendDocumentFile, sendPage, sendThumbnail } from './downloads.js';
+import { pageQuerySchema, sendDocumentFile, sendPage, sendThumbnail } from './downloads.js';
 import { listVersions, serializeDocument } from './records.js';
 import { uploadDocument } from './uploads.js';
 import { deleteDocument } from './versions.js';
@@ -55,6 +56,7 @@ export function registerRoutes(router, context) {
   router.get(
     '/documents/:id/pages/:pageNumber',
     allowSignedIn(),
+    acceptQuery(pageQuerySchema),
     declareResponseType(JPEG_TYPE),
     (req, res) => sendPage(context, req, res)
   );

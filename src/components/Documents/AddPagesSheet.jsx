@@ -1,4 +1,3 @@
-import { listCarriedPages } from '@larkway/domain/documentPages';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
@@ -24,7 +23,8 @@ const PERMISSION_ERROR_CODES = ['camera_denied', 'photos_denied'];
 export function AddPagesSheet({
   requirement,
   title = requirement.label,
-  correctedDocument,
+  instruction,
+  carriedPages = [],
   replacedPageId,
   onAdded,
   onClose,
@@ -35,25 +35,17 @@ export function AddPagesSheet({
   // The sheet stays open under the picker: iOS cannot present one while a modal is closing.
   const { run, error, isPending } = useAsyncAction(async (pickerName) => {
     const pageId = await dispatch(
-      pickPages({ type: requirement.type, pickerName, replacedPageId, correctedDocument })
+      pickPages({ type: requirement.type, pickerName, replacedPageId, carriedPages })
     );
     if (!pageId) return;
     onClose();
     onAdded(pageId);
   });
   const isSlow = useIsSlow(isPending);
-  const carriedPages = listCarriedPages(correctedDocument);
-  const retakePage = carriedPages.find((page) => page.needsRetake);
 
   return (
     <BottomSheet title={title} onClose={onClose}>
-      {carriedPages.length > 0 && (
-        <Text variant="bodyStrong">
-          {retakePage
-            ? t('screens.addPages.retakeOnly', { pageNumber: retakePage.carriedPage })
-            : t('screens.addPages.addMissing')}
-        </Text>
-      )}
+      {instruction && <Text variant="bodyStrong">{instruction}</Text>}
       <Banner tone="primary" icon="lightbulb-on-outline" message={requirement.guidance} />
       {PERMISSION_ERROR_CODES.includes(error?.code) ? (
         <Banner

@@ -1,4 +1,3 @@
-import { listPhotoAdvice } from '@larkway/domain/documents';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -16,14 +15,13 @@ export function DocumentPrompt({ item: { requirement, status, document, upload }
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
-  const { describeRejection } = useDocumentTexts();
+  const { describeAdvice, describeRejection } = useDocumentTexts();
 
-  const renderPrompt = (messages, buttonProps) => (
+  const renderPrompt = ({ headline, message }, buttonProps) => (
     <View aria-live="polite" style={styles.prompt}>
       <View>
-        {messages.map((message) => (
-          <Text key={message}>{message}</Text>
-        ))}
+        {headline && <Text variant="bodyStrong">{headline}</Text>}
+        <Text>{message}</Text>
       </View>
       <Button {...buttonProps} />
     </View>
@@ -34,8 +32,8 @@ export function DocumentPrompt({ item: { requirement, status, document, upload }
   if (upload?.status === 'failed') {
     return renderPrompt(
       isOnline
-        ? [errorMessage, t('screens.documents.kept')]
-        : [t('states.youAreOffline'), t('screens.documents.sendsWhenOnline')],
+        ? { headline: errorMessage, message: t('screens.documents.kept') }
+        : { headline: t('states.youAreOffline'), message: t('screens.documents.sendsWhenOnline') },
       {
         icon: 'refresh',
         label: t('actions.retry'),
@@ -44,30 +42,37 @@ export function DocumentPrompt({ item: { requirement, status, document, upload }
     );
   }
   if (upload) {
-    return renderPrompt([errorMessage || t('screens.documents.kept')], {
-      icon: 'send',
-      label: t('screens.documents.finish'),
-      onPress: () => navigation.navigate('document-pages', { requirement }),
-    });
+    return renderPrompt(
+      { message: errorMessage || t('screens.documents.kept') },
+      {
+        icon: 'send',
+        label: t('screens.documents.finish'),
+        onPress: () => navigation.navigate('document-pages', { requirement }),
+      }
+    );
   }
   if (status === 'rejected') {
-    return renderPrompt([describeRejection(document)], {
-      icon: 'camera-retake',
-      label: t('screens.documents.uploadAgain'),
-      onPress: onCorrect,
-    });
+    return renderPrompt(
+      { message: describeRejection(document) },
+      {
+        icon: 'camera-retake',
+        label: t('screens.documents.uploadAgain'),
+        onPress: onCorrect,
+      }
+    );
   }
 
-  const adviceMessages = listPhotoAdvice(document).map(({ pageNumber, advice }) =>
-    t(`photoAdvice.${advice}`, { pageNumber })
+  const advice = describeAdvice(document);
+  if (!advice) return null;
+  return renderPrompt(
+    { headline: advice, message: t('photoAdvice.hint') },
+    {
+      variant: 'outlined',
+      icon: 'camera-retake-outline',
+      label: t('screens.documentPages.retake'),
+      onPress: onCorrect,
+    }
   );
-  if (adviceMessages.length === 0) return null;
-  return renderPrompt([...adviceMessages, t('photoAdvice.hint')], {
-    variant: 'outlined',
-    icon: 'camera-retake-outline',
-    label: t('screens.documentPages.retake'),
-    onPress: onCorrect,
-  });
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,10 @@
+import { isOverdue } from '@larkway/domain/deadlines';
+import { needsUpload } from '@larkway/domain/documents';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetDeadlinesQuery } from '../../store/deadlines.js';
 import { cancelUpload } from '../../store/documents/uploadActions.js';
@@ -19,10 +22,11 @@ export function DocumentRow({ item, onPress, children }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { describeItem, describeUpload } = useDocumentTexts();
+  const now = useNow();
+  const { describeItem } = useDocumentTexts();
   const sentFraction = useSelector((state) => selectUploadFraction(state, requirement.type));
   const deadline = useGetDeadlinesQuery().data?.items.find(
-    ({ link }) => link === `documents/${requirement.id}`
+    ({ link }) => needsUpload(item) && link === `documents/${requirement.id}`
   );
 
   const { tone, icon } = STATUS_APPEARANCES[displayStatus];
@@ -30,10 +34,8 @@ export function DocumentRow({ item, onPress, children }) {
   const isSending = displayStatus === 'sending';
   const isMissing = displayStatus === 'missing';
   const percent = Math.round(sentFraction * 100);
-  const details = [
-    !requirement.required && t('screens.documents.optional'),
-    upload ? describeUpload(upload, sentFraction) : describeItem(item, deadline),
-  ];
+  const details = describeItem(item, { deadline, sentFraction });
+  const isLate = Boolean(deadline) && !upload && isOverdue(deadline, now);
 
   return (
     <View
@@ -61,7 +63,15 @@ export function DocumentRow({ item, onPress, children }) {
         iconSize={30}
         title={requirement.label}
         titleVariant="subheading"
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={
+          isLate ? (
+            <Text variant="captionStrong" color="danger">
+              {details}
+            </Text>
+          ) : (
+            details
+          )
+        }
         trailing={
           <View style={styles.status}>
             <Text variant="captionStrong" color={tone} style={styles.statusLabel}>

@@ -1,3 +1,4 @@
+import { listRetakePageNumbers } from '@larkway/domain/documents';
 import { FlatList, Image, Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
@@ -9,13 +10,15 @@ import { Text } from '../Theme/Text.jsx';
 import { FileView } from './FileView.jsx';
 
 /** A row of a document's pages. Only those near the screen are downloaded. */
-export function PageCarousel({ document: { id, pageCount }, onOpenPage }) {
+export function PageCarousel({ document, onOpenPage }) {
+  const { id, pageCount } = document;
+  const retakeNumbers = listRetakePageNumbers(document);
   const { colors } = useTheme();
   const { t } = useTranslation();
 
   const renderPage = ({ item: pageNumber }) => (
     <View style={styles.page}>
-      <FileView source={getPageSource(id, pageNumber)}>
+      <FileView source={getPageSource(id, pageNumber, 'small')}>
         {(uri) => (
           <Pressable
             role="button"
@@ -24,8 +27,12 @@ export function PageCarousel({ document: { id, pageCount }, onOpenPage }) {
           >
             <Image source={{ uri }} resizeMode="contain" style={contentStyles.fill} />
             <View style={[styles.caption, { backgroundColor: colors.scrim }]}>
-              <Icon name="magnify-plus-outline" size={16} color="onGradient" />
-              <Text variant="label" color="onGradient">
+              {retakeNumbers.includes(pageNumber) ? (
+                <Icon name="alert-circle" size={16} color="gold" />
+              ) : (
+                <Icon name="magnify-plus-outline" size={16} color="onGradient" />
+              )}
+              <Text variant="label" color="onGradient" maxFontSizeMultiplier={1.3}>
                 {t('screens.documentViewer.page', { pageNumber, pageCount })}
               </Text>
             </View>

@@ -14,7 +14,7 @@ const THUMBNAIL_SIZE = { width: 60, height: 78 };
 const SELECTION_WIDTH = 3;
 const TILE_STEP = THUMBNAIL_SIZE.width + 2 * SELECTION_WIDTH + SPACING.xs;
 
-export function PageStrip({ upload, selectedIndex, onSelect, onAdd }) {
+export function PageStrip({ pages, selectedIndex, onSelect, onAdd }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const scrollRef = useRef(null);
@@ -30,7 +30,7 @@ export function PageStrip({ upload, selectedIndex, onSelect, onAdd }) {
         style={styles.list}
         contentContainerStyle={styles.tiles}
       >
-        {upload.pages.map((page, index) => (
+        {pages.map((page, index) => (
           <TouchableRipple
             key={page.id}
             borderless
@@ -47,7 +47,7 @@ export function PageStrip({ upload, selectedIndex, onSelect, onAdd }) {
           >
             <View>
               <Thumbnail
-                source={getUnsentPageSource(upload, page)}
+                source={getUnsentPageSource(page, 'small')}
                 size={THUMBNAIL_SIZE}
                 rotation={page.rotation}
               />
@@ -61,7 +61,7 @@ export function PageStrip({ upload, selectedIndex, onSelect, onAdd }) {
           </TouchableRipple>
         ))}
       </ScrollView>
-      {upload.pages.length < MAX_PHOTO_COUNT && (
+      {pages.length < MAX_PHOTO_COUNT && (
         <TouchableRipple
           borderless
           role="button"

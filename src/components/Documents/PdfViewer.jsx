@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { MIN_VIEWER_HEIGHT } from '../../constants/documents.js';
 import { useDevice } from '../../store/services.js';
-import { contentStyles } from '../Layout/contentStyles.js';
 import { FileView } from './FileView.jsx';
 
 /** Shows a PDF in the phone's own viewer, or `fallback` if that cannot open it. */
@@ -12,7 +12,7 @@ export function PdfViewer({ source, label, pageNumber = 1, fallback }) {
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return fallback;
 
-  const style = [contentStyles.fill, { backgroundColor: colors.viewer }];
+  const style = [styles.viewer, { backgroundColor: colors.viewer }];
   return (
     <View style={style}>
       <FileView source={source}>
@@ -29,3 +29,5 @@ export function PdfViewer({ source, label, pageNumber = 1, fallback }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ viewer: { flex: 1, minHeight: MIN_VIEWER_HEIGHT } });

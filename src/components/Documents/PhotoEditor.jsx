@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { getUnsentPageSource } from '../../store/documents/localFiles.js';
@@ -24,22 +23,20 @@ export function PhotoEditor({ upload, selectedPageId, onSelect, onAdd, onRetake 
 
   return (
     <>
-      <View style={styles.preview}>
-        <ZoomablePage
-          key={page.id}
-          source={getUnsentPageSource(upload, page)}
-          label={t('screens.documentViewer.page', { pageNumber, pageCount: pages.length })}
-          rotation={page.rotation}
-          onSwipe={(step) => onSelect((pages[pageIndex + step] ?? page).id)}
-        />
-      </View>
+      <ZoomablePage
+        source={getUnsentPageSource(page)}
+        pageNumber={pageNumber}
+        pageCount={pages.length}
+        rotation={page.rotation}
+        onPageChange={(selectedNumber) => onSelect(pages[selectedNumber - 1].id)}
+      />
       <PageToolbar
         onRotate={() => dispatch(rotatePage(target))}
         onRetake={() => onRetake(page)}
         onMove={pages.length > 1 && (() => setOpenDialog('move'))}
         onRemove={() => setOpenDialog('remove')}
       />
-      <PageStrip upload={upload} selectedIndex={pageIndex} onSelect={onSelect} onAdd={onAdd} />
+      <PageStrip pages={pages} selectedIndex={pageIndex} onSelect={onSelect} onAdd={onAdd} />
       {openDialog === 'move' && (
         <MovePageSheet
           pageIndex={pageIndex}
@@ -63,5 +60,3 @@ export function PhotoEditor({ upload, selectedPageId, onSelect, onAdd, onRetake 
     </>
   );
 }
-
-const styles = StyleSheet.create({ preview: { flex: 1, minHeight: 180 } });

@@ -13,7 +13,7 @@ export function RejectionCard({ document }) {
   const { t } = useTranslation();
   const { describeRejection } = useDocumentTexts();
   const openLink = useOpenLink();
-  const { rejectCode, rejectedPages } = document;
+  const { rejectCode, rejectedPages, photos } = document;
 
   return (
     <View style={[styles.card, { backgroundColor: colors.dangerTint }]}>
@@ -25,7 +25,7 @@ export function RejectionCard({ document }) {
         <Text>{describeRejection(document)}</Text>
         {rejectedPages.length > 0 && (
           <Text variant="captionStrong">
-            {t('screens.document.pagesToRetake', {
+            {t(photos ? 'screens.document.pagesToRetake' : 'screens.document.pagesAtFault', {
               count: rejectedPages.length,
               pageNumbers: rejectedPages.join(', '),
             })}

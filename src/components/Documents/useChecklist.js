@@ -20,7 +20,8 @@ export function useChecklist() {
   const query = useGetDocumentsQuery();
   const uploads = useSelector(selectUploads);
   const items = (query.data?.items ?? []).map((item) => {
-    const upload = uploads[item.requirement.type];
+    // Pages that were unsent at an acceptance show again only if it is taken back.
+    const upload = item.status === 'accepted' ? undefined : uploads[item.requirement.type];
     return {
       ...item,
       upload,

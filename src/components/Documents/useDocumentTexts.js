@@ -1,10 +1,12 @@
 import { sumSizeBytes } from '@larkway/domain/documentFiles';
-import { isPdfPage } from '@larkway/domain/documentPages';
+import { isPdfPage, listLocalPages } from '@larkway/domain/documentPages';
 import { isOverdue } from '@larkway/domain/deadlines';
-import { needsUpload } from '@larkway/domain/documents';
+import { listPhotoAdvice } from '@larkway/domain/documents';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');
 
 /** Returns functions that describe checklist items, unsent documents and rejections in words. */
 export function useDocumentTexts() {
@@ -17,10 +19,7 @@ export function useDocumentTexts() {
     return t(key, { time: formatRelativeDayTime(deadline.dueAt, now) });
   }
 
-  function describeItem(item, deadline) {
-    const { document } = item;
-    if (deadline && needsUpload(item)) return describeDeadline(deadline);
-    if (!document) return null;
+  function describeDocument(document) {
     if (document.isReceived) return t('documentStatuses.received');
     if (document.decidedAt) {
       return t('screens.documents.checked', { day: formatRelativeDay(document.decidedAt, now) });
@@ -32,8 +31,9 @@ export function useDocumentTexts() {
   }
 
   function describeUpload({ pages, status }, sentFraction) {
-    const totalBytes = sumSizeBytes(pages);
+    const totalBytes = sumSizeBytes(listLocalPages(pages));
     const total = formatBytes(totalBytes);
+    if (sentFraction === 1) return t('screens.documents.finishing');
     if (status === 'queued') {
       return t('screens.documents.progress', {
         sent: formatBytes(totalBytes * sentFraction),
@@ -43,10 +43,27 @@ export function useDocumentTexts() {
     return `${isPdfPage(pages[0]) ? 'PDF' : t('pageCount', { count: pages.length })} · ${total}`;
   }
 
+  function describeProgress({ document, upload }, { deadline, sentFraction }) {
+    if (upload) return describeUpload(upload, sentFraction);
+    if (deadline) return describeDeadline(deadline);
+    return document && describeDocument(document);
+  }
+
+  const describeItem = (item, progress = {}) =>
+    joinDetails([
+      !item.requirement.required && t('screens.documents.optional'),
+      describeProgress(item, progress),
+    ]);
+
   const describeRejection = ({ rejectReason, rejectCode }) =>
     [rejectCode !== 'other' && t(`rejectMessages.${rejectCode}`), rejectReason]
       .filter(Boolean)
       .join(' ');
 
-  return { describeItem, describeUpload, describeRejection };
+  const describeAdvice = (document) =>
+    listPhotoAdvice(document)
+      .map(({ pageNumber, advice }) => t(`photoAdvice.${advice}`, { pageNumber }))
+      .join(' ');
+
+  return { describeItem, describeAdvice, describeRejection };
 }

@@ -1,13 +1,17 @@
+import { useEffect } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
+  useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 5;
 const ZOOM_STEPS = [2, 4];
+const DOUBLE_TAP_SCALE = 2.5;
+const MAX_TAP_DISTANCE = 24;
 const SWIPE_DISTANCE = 60;
 
 /** Keeps an `offset` from revealing anything beyond content of `length` at `scale`. */
@@ -17,12 +21,31 @@ function clampOffset(offset, length, scale) {
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-/** Pinch and pan for content of `width` by `height`. Unzoomed, a swipe calls `onSwipe(1 or -1)`. */
-export function useZoom({ width, height }, onSwipe) {
+/**
+ * Pinch, double tap and pan for content of `width` by `height`. A new `contentKey` resets the zoom.
+ * Unzoomed, a swipe calls `onSwipe(1 or -1)`.
+ */
+export function useZoom({ width, height, contentKey, onSwipe }) {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  useEffect(() => scale.set(1), [scale, contentKey]);
 
+  const doubleTapGesture = useTapGesture({
+    numberOfTaps: 2,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: ({ x, y }) => {
+      'worklet';
+      if (scale.get() > 1) {
+        scale.set(withTiming(1));
+        return;
+      }
+      // The tapped point stays under the finger.
+      offsetX.set((width / 2 - x) * (DOUBLE_TAP_SCALE - 1));
+      offsetY.set((height / 2 - y) * (DOUBLE_TAP_SCALE - 1));
+      scale.set(withTiming(DOUBLE_TAP_SCALE));
+    },
+  });
   const pinchGesture = usePinchGesture({
     onUpdate: ({ scaleChange }) => {
       'worklet';
@@ -54,5 +77,6 @@ export function useZoom({ width, height }, onSwipe) {
   /** Zooms to the next step, and after the last one back out. */
   const stepZoom = () => scale.set(withTiming(ZOOM_STEPS.find((step) => step > scale.get()) ?? 1));
 
-  return { gesture: useSimultaneousGestures(pinchGesture, panGesture), zoomStyle, stepZoom };
+  const gesture = useSimultaneousGestures(doubleTapGesture, pinchGesture, panGesture);
+  return { gesture, zoomStyle, stepZoom };
 }

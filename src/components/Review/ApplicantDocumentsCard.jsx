@@ -6,12 +6,11 @@ import {
   useGetApplicantDocumentsQuery,
   useMarkReceivedMutation,
 } from '../../store/documents/reviews.js';
-import { IconButton } from '../Controls/IconButton.jsx';
+import { Button } from '../Controls/Button.jsx';
 import { ConfirmDialog } from '../Dialogs/ConfirmDialog.jsx';
 import { STATUS_APPEARANCES } from '../Documents/appearance.js';
-import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
+import { joinDetails, useDocumentTexts } from '../Documents/useDocumentTexts.js';
 import { QueryView } from '../Feedback/QueryView.jsx';
-import { StatusChip } from '../Feedback/StatusChip.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 
@@ -28,25 +27,21 @@ export function ApplicantDocumentsCard({ userId }) {
 
   function renderItem(item) {
     const { requirement, status, document } = item;
-    const details = [!requirement.required && t('screens.documents.optional'), describeItem(item)];
+    const { tone, icon } = document ? STATUS_APPEARANCES[status] : MISSING_APPEARANCE;
     return (
       <ListRow
         key={requirement.id}
         hasDivider
+        icon={icon}
+        iconColor={tone}
         title={requirement.label}
-        subtitle={details.filter(Boolean).join(' · ')}
-        trailing={
-          <StatusChip
-            {...(document ? STATUS_APPEARANCES[status] : MISSING_APPEARANCE)}
-            label={t(`documentStatuses.${status}`)}
-          />
-        }
+        subtitle={joinDetails([t(`documentStatuses.${status}`), describeItem(item)])}
         action={
           needsUpload(item) && (
-            <IconButton
-              icon="email-check-outline"
-              color="primary"
-              label={t('screens.review.markReceived', { label: requirement.label })}
+            <Button
+              variant="text"
+              label={t('screens.review.markReceivedConfirm')}
+              aria-label={t('screens.review.markReceived', { label: requirement.label })}
               onPress={() => setReceivedRequirement(requirement)}
             />
           )

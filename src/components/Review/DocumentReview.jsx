@@ -29,14 +29,14 @@ const EMPTY_REJECTION = {
 const canDecide = ({ document, holder }, advisorId) =>
   document.isCurrent && !isDecided(document) && (!holder || holder.id === advisorId);
 
-export function DocumentReview({ documentId, isSingle, onFinished }) {
+export function DocumentReview({ documentId, isSingle, onFinished, onUndone }) {
   const { t } = useTranslation();
   const { userId } = useServices();
   const query = useGetReviewQuery(documentId);
   const review = query.data;
   const isOpen = Boolean(review) && canDecide(review, userId);
   const renewLease = useLease(documentId, isOpen);
-  const decision = useDecision(review, onFinished);
+  const decision = useDecision(review, { onDecided: onFinished, onUndone });
   const firstPage = useGetFileUriQuery(getPageSource(documentId, 1), { skip: !isOpen });
   const [rejection, setRejection] = useState(null);
   const [isReasonMissing, setIsReasonMissing] = useState(false);

@@ -1,5 +1,5 @@
 import { MAX_REJECT_REASON_LENGTH, REJECT_CODES } from '@larkway/domain/documents';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -8,12 +8,12 @@ import { TextField } from '../Forms/TextField.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
 import { Text } from '../Theme/Text.jsx';
 
-/** Pages can be marked only in a document made from photos, where the others can carry over. */
+/** In a document made from photos, the pages that are not marked carry over to the next version. */
 export function RejectionForm({ document, rejection, onChange }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { rejectCode, rejectReason, rejectedPages } = rejection;
-  const pageNumbers = (document.photos ?? []).map((_photo, index) => index + 1);
+  const pageNumbers = Array.from({ length: document.pageCount }, (_item, index) => index + 1);
   const hasPreset = Boolean(rejectCode) && rejectCode !== 'other';
 
   const togglePage = (pageNumber) =>
@@ -42,8 +42,14 @@ export function RejectionForm({ document, rejection, onChange }) {
           ))}
         </View>
         {pageNumbers.length > 1 && (
-          <View style={styles.chips}>
-            <Text variant="bodyStrong">{t('screens.review.pagesAtFault')}</Text>
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.pages}
+          >
+            <Text variant="bodyStrong">
+              {t(document.photos ? 'screens.review.retakeOnly' : 'screens.review.pagesAtFault')}
+            </Text>
             {pageNumbers.map((pageNumber) => (
               <ChoiceChip
                 key={pageNumber}
@@ -52,7 +58,7 @@ export function RejectionForm({ document, rejection, onChange }) {
                 onPress={() => togglePage(pageNumber)}
               />
             ))}
-          </View>
+          </ScrollView>
         )}
         <TextField
           multiline
@@ -72,5 +78,6 @@ export function RejectionForm({ document, rejection, onChange }) {
 
 const styles = StyleSheet.create({
   form: { padding: SPACING.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  pages: { alignItems: 'center', gap: SPACING.sm },
 });

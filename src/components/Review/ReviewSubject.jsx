@@ -4,11 +4,10 @@ import { useTheme } from 'react-native-paper';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { joinDetails } from '../Documents/useDocumentTexts.js';
 import { Avatar } from '../Feedback/Avatar.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 import { useWaitText } from './useWaitText.js';
-
-const joinDetails = (details) => details.filter(Boolean).join(' · ');
 
 /** The requirement, and the legal name and birth date to check the document against. */
 export function ReviewSubject({ review: { document, requirement, applicant } }) {

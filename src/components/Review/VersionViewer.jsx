@@ -26,7 +26,6 @@ export function VersionViewer({ review: { document, earlierDocument } }) {
     <IconButton
       icon="file-pdf-box"
       color="onGradient"
-      background="scrim"
       label={t('screens.review.openPdf')}
       onPress={() => navigation.navigate('document-viewer', { document: shownDocument })}
     />
@@ -34,19 +33,6 @@ export function VersionViewer({ review: { document, earlierDocument } }) {
 
   return (
     <View style={[styles.viewer, { backgroundColor: colors.viewer }]}>
-      {earlierDocument && (
-        <View style={styles.versions}>
-          <SegmentedControl
-            label={t('screens.review.versions')}
-            options={[document, earlierDocument].map(({ id, version }) => ({
-              value: id,
-              label: t('screens.review.version', { version }),
-            }))}
-            value={selectedId}
-            onChange={setSelectedId}
-          />
-        </View>
-      )}
       {shownDocument.fileKey ? (
         <PageViewer key={shownDocument.id} document={shownDocument} tools={openPdfButton} />
       ) : (
@@ -61,13 +47,26 @@ export function VersionViewer({ review: { document, earlierDocument } }) {
           style={styles.reason}
         />
       )}
+      {earlierDocument && (
+        <View style={styles.versions}>
+          <SegmentedControl
+            label={t('screens.review.versions')}
+            options={[document, earlierDocument].map(({ id, version }) => ({
+              value: id,
+              label: t('screens.review.version', { version }),
+            }))}
+            value={selectedId}
+            onChange={setSelectedId}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewer: { flexGrow: 1 },
-  versions: { alignItems: 'flex-start', paddingTop: SPACING.xs, paddingHorizontal: SPACING.sm },
+  versions: { alignItems: 'center', paddingBottom: SPACING.xs, paddingHorizontal: SPACING.sm },
   noFile: { marginVertical: 'auto', padding: SPACING.xl },
-  reason: { borderRadius: 0 },
+  reason: { marginHorizontal: SPACING.md, marginBottom: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { sumSizeBytes } from '@larkway/domain/documentFiles';
-import { exceedsSizeLimit, isPdfPage } from '@larkway/domain/documentPages';
+import { exceedsSizeLimit, isPdfPage, listLocalPages } from '@larkway/domain/documentPages';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -62,7 +62,7 @@ export function DocumentPagesScreen({ navigation, route }) {
       icon="send"
       label={t(isPdf ? 'screens.documentPages.sendPdf' : 'screens.documentPages.send', {
         count: pages.length,
-        size: formatBytes(sumSizeBytes(pages)),
+        size: formatBytes(sumSizeBytes(listLocalPages(pages))),
       })}
       disabled={isTooLarge}
       onPress={sendPages}
@@ -100,7 +100,7 @@ export function DocumentPagesScreen({ navigation, route }) {
           <>
             <PdfViewer
               key={pages[0].id}
-              source={getUnsentPageSource(upload, pages[0])}
+              source={getUnsentPageSource(pages[0])}
               label={requirement.label}
               fallback={
                 <EmptyState

@@ -1,3 +1,4 @@
+import { listCorrectionPages } from '@larkway/domain/documentPages';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Controls/Button.jsx';
@@ -5,7 +6,8 @@ import { DeleteAction } from '../../components/Documents/DeleteAction.jsx';
 import { DocumentPrompt } from '../../components/Documents/DocumentPrompt.jsx';
 import { DocumentRow } from '../../components/Documents/DocumentRow.jsx';
 import { HistoryCard } from '../../components/Documents/HistoryCard.jsx';
-import { NewDocumentSheet } from '../../components/Documents/NewDocumentSheet.jsx';
+import { NewVersionSheet } from '../../components/Documents/NewVersionSheet.jsx';
+import { NewVersionButtons } from '../../components/Documents/NewVersionButtons.jsx';
 import { PageCarousel } from '../../components/Documents/PageCarousel.jsx';
 import { RejectionCard } from '../../components/Documents/RejectionCard.jsx';
 import { useChecklist } from '../../components/Documents/useChecklist.js';
@@ -18,22 +20,7 @@ import { Text } from '../../components/Theme/Text.jsx';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { deleteDocument, useGetDocumentVersionsQuery } from '../../store/documents/checklist.js';
-
-const REPLACE_ACTION = {
-  labelKey: 'screens.document.replace',
-  icon: 'swap-horizontal',
-  variant: 'outlined',
-};
-const MAIN_ACTIONS = {
-  missing: { labelKey: 'screens.document.add', icon: 'camera-plus' },
-  rejected: {
-    labelKey: 'screens.documents.uploadAgain',
-    icon: 'camera-retake',
-    isCorrection: true,
-  },
-  uploaded: REPLACE_ACTION,
-  under_review: REPLACE_ACTION,
-};
+import { cancelUpload } from '../../store/documents/uploadActions.js';
 
 export function DocumentScreen({ navigation, route }) {
   const { requirementId } = route.params;
@@ -47,9 +34,14 @@ export function DocumentScreen({ navigation, route }) {
   const item = items.find((candidate) => candidate.requirement.id === requirementId);
   const { requirement, document, upload } = item ?? {};
   const versions = versionsQuery.data?.items ?? (document ? [document] : []);
-  const mainAction = MAIN_ACTIONS[item?.displayStatus];
-  const openSheet = ({ isCorrection }) =>
-    setSheetProps({ requirement, correctedDocument: isCorrection ? document : null });
+  const isChangeable = Boolean(item) && !upload && item.status !== 'accepted';
+  const openSheet = (carriedPages) => setSheetProps({ item, carriedPages });
+
+  function editUnsentPages() {
+    // An automatic retry must not send the pages while they are being changed.
+    dispatch(cancelUpload(requirement.type));
+    navigation.navigate('document-pages', { requirement });
+  }
 
   const renderDetails = () => (
     <>
@@ -63,14 +55,14 @@ export function DocumentScreen({ navigation, route }) {
       )}
       {(upload || item.status !== 'rejected') && (
         <DocumentRow item={item}>
-          <DocumentPrompt item={item} onCorrect={() => openSheet({ isCorrection: true })} />
+          <DocumentPrompt item={item} onCorrect={() => openSheet(listCorrectionPages(document))} />
         </DocumentRow>
       )}
       {upload?.status === 'failed' && (
         <Button
           variant="outlined"
           label={t('screens.document.editPages')}
-          onPress={() => navigation.navigate('document-pages', { requirement })}
+          onPress={editUnsentPages}
         />
       )}
       {item.status === 'rejected' && <RejectionCard document={document} />}
@@ -86,7 +78,7 @@ export function DocumentScreen({ navigation, route }) {
       title={requirement?.label ?? t('tabs.documents')}
       actions={
         document &&
-        mainAction && (
+        isChangeable && (
           <DeleteAction
             label={t('screens.document.delete')}
             title={t('screens.document.deleteTitle')}
@@ -96,16 +88,7 @@ export function DocumentScreen({ navigation, route }) {
           />
         )
       }
-      footer={
-        mainAction && (
-          <Button
-            variant={mainAction.variant}
-            icon={mainAction.icon}
-            label={t(mainAction.labelKey)}
-            onPress={() => openSheet(mainAction)}
-          />
-        )
-      }
+      footer={isChangeable && <NewVersionButtons item={item} onStart={openSheet} />}
     >
       <QueryView query={query}>
         {() => (
@@ -124,7 +107,7 @@ export function DocumentScreen({ navigation, route }) {
           </ScrollContent>
         )}
       </QueryView>
-      {sheetProps && <NewDocumentSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+      {sheetProps && <NewVersionSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
+import { listCorrectionPages } from '@larkway/domain/documentPages';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { DocumentPrompt } from '../../components/Documents/DocumentPrompt.jsx';
 import { DocumentRow } from '../../components/Documents/DocumentRow.jsx';
-import { NewDocumentSheet } from '../../components/Documents/NewDocumentSheet.jsx';
+import { NewVersionSheet } from '../../components/Documents/NewVersionSheet.jsx';
 import { ProgressCard } from '../../components/Documents/ProgressCard.jsx';
+import { useAdviceToast } from '../../components/Documents/useAdviceToast.js';
 import { useChecklist } from '../../components/Documents/useChecklist.js';
 import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
@@ -21,10 +23,11 @@ export function DocumentsScreen({ navigation }) {
   const openLink = useOpenLink();
   const { query, items } = useChecklist();
   const [sheetProps, setSheetProps] = useState(null);
+  useAdviceToast(items);
 
   function renderItem(item) {
     const { requirement, document, displayStatus } = item;
-    const openSheet = () => setSheetProps({ requirement, correctedDocument: document });
+    const openSheet = () => setSheetProps({ item, carriedPages: listCorrectionPages(document) });
     const openDocument = () => navigation.navigate('document', { requirementId: requirement.id });
     return (
       <DocumentRow
@@ -65,7 +68,7 @@ export function DocumentsScreen({ navigation }) {
           </ScrollContent>
         )}
       </QueryView>
-      {sheetProps && <NewDocumentSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+      {sheetProps && <NewVersionSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
     </Screen>
   );
 }

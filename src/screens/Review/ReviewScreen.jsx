@@ -17,6 +17,7 @@ export function ReviewScreen({ navigation, route }) {
       documentId={documentId}
       isSingle={isSingle}
       onFinished={() => (isSingle ? navigation.goBack() : openDocument(NEXT_DOCUMENT_ID))}
+      onUndone={() => navigation.navigate(route.name, route.params)}
     />
   );
 }

@@ -6,17 +6,18 @@ import { selectUploads } from './uploads.js';
 
 // A file source is `{ pageId }` for an unsent page, or `{ documentId, resource }` for a download.
 
-export const getPageSource = (documentId, pageNumber) => ({
+/** `size` is 'full', or 'small' for a preview that costs little mobile data. */
+export const getPageSource = (documentId, pageNumber, size = 'full') => ({
   documentId,
-  resource: `pages/${pageNumber}`,
+  resource: `pages/${pageNumber}?size=${size}`,
 });
 
-export const getUnsentPageSource = (upload, page) =>
-  page.carriedPage ? getPageSource(upload.carryFromId, page.carriedPage) : { pageId: page.id };
+export const getUnsentPageSource = (page, size) =>
+  page.carriedPage ? getPageSource(page.carryFromId, page.carriedPage, size) : { pageId: page.id };
 
 async function downloadPreview({ device, http, serverUrl, userId }, { documentId, resource }) {
   const directory = device.openDirectory(userId, 'cache');
-  const name = `${documentId}-${resource.replace('/', '-')}.bin`;
+  const name = `${documentId}-${resource.replace(/\W/g, '-')}.bin`;
   // A version's bytes never change, so a stored copy is always valid.
   const storedUri = await directory.findUri(name);
   if (storedUri) return storedUri;

@@ -1,3 +1,4 @@
+import { DAY_MS, toEpochMs } from '@larkway/domain/time';
 import { isTransientError } from '../../network/errors.js';
 import { combineCleanups } from '../../utils/cleanup.js';
 import { api } from '../api.js';
@@ -5,6 +6,7 @@ import { selectIsForeground, selectIsOnline } from '../connection.js';
 import { watchState } from '../watchState.js';
 import { cacheChecklist, DOCUMENT_TAGS, selectChecklist } from './checklist.js';
 import { transferUpload } from './transfer.js';
+import { cancelUpload } from './uploadActions.js';
 import {
   removeUpload,
   requeueFailedUploads,
@@ -16,9 +18,15 @@ import {
 
 // Each attempt costs mobile data, so after these only a reconnection or the user starts another.
 const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
+// Unsent pages outlast the acceptance of another version, which an advisor may take back.
+const RETENTION_AFTER_ACCEPTANCE_MS = 7 * DAY_MS;
 
-const isObsolete = (upload, { status, document }) =>
-  status === 'accepted' || (Boolean(upload.uploadKey) && upload.uploadKey === document?.uploadKey);
+const isStored = ({ uploadKey }, { document }) =>
+  Boolean(uploadKey) && uploadKey === document?.uploadKey;
+
+const isPastRetention = ({ status, document }) =>
+  status === 'accepted' &&
+  Date.now() - toEpochMs(document.decidedAt) > RETENTION_AFTER_ACCEPTANCE_MS;
 
 async function sendUpload({ dispatch }, services, upload, controller) {
   // This small request renews an expired token and finds a lost response before any page is sent.
@@ -26,17 +34,18 @@ async function sendUpload({ dispatch }, services, upload, controller) {
   const targetItem = items.find((item) => item.requirement.type === upload.type);
   if (!targetItem) throw { code: 'not_found' };
 
-  const document = isObsolete(upload, targetItem)
-    ? targetItem.document
-    : await transferUpload(services, {
+  const needsTransfer = targetItem.status !== 'accepted' && !isStored(upload, targetItem);
+  const document = needsTransfer
+    ? await transferUpload(services, {
         upload,
         requirement: targetItem.requirement,
         controller,
         onProgress: (fraction) => dispatch(setUploadProgress({ type: upload.type, fraction })),
-      });
+      })
+    : targetItem.document;
   const sentItem = { ...targetItem, status: document.status, document };
   dispatch(cacheChecklist(items.map((item) => (item === targetItem ? sentItem : item))));
-  dispatch(removeUpload(upload.type));
+  dispatch(isStored(upload, sentItem) ? removeUpload(upload.type) : cancelUpload(upload.type));
   dispatch(api.util.invalidateTags(DOCUMENT_TAGS));
 }
 
@@ -52,7 +61,7 @@ export function startSender(store, services) {
 
   function handleFailure(type, error) {
     const status = isTransientError(error) ? 'failed' : 'editing';
-    dispatch(updateUpload({ type, status, errorCode: error.code ?? 'internal_error' }));
+    dispatch(updateUpload({ type, status, errorCode: error.code }));
     if (status === 'failed' && failureCount < RETRY_DELAYS_MS.length) {
       clearTimeout(retryTimer);
       retryTimer = setTimeout(requeueUploads, RETRY_DELAYS_MS[failureCount]);
@@ -63,6 +72,12 @@ export function startSender(store, services) {
   function handleReconnection() {
     failureCount = 0;
     requeueUploads();
+  }
+
+  // Without a network, a request in progress would hang until its stall timeout.
+  function handleConnectivity(isOnline) {
+    if (isOnline) handleReconnection();
+    else if (activeTransfer) handleFailure(activeTransfer.type, { code: 'network' });
   }
 
   async function sendNextUpload() {
@@ -77,7 +92,8 @@ export function startSender(store, services) {
       await sendUpload(store, services, upload, controller);
       failureCount = 0;
     } catch (error) {
-      if (!transfer.isCancelled) handleFailure(upload.type, error);
+      // A captive portal's page in place of the checklist throws an error without a code.
+      if (!transfer.isCancelled) handleFailure(upload.type, { code: 'unavailable', ...error });
     }
     dispatch(setUploadProgress({}));
     activeTransfer = null;
@@ -97,7 +113,9 @@ export function startSender(store, services) {
   function removeObsoleteUploads(checklist) {
     for (const item of checklist?.items ?? []) {
       const upload = selectUpload(getState(), item.requirement.type);
-      if (upload && isObsolete(upload, item)) dispatch(removeUpload(upload.type));
+      if (upload && (isStored(upload, item) || isPastRetention(item))) {
+        dispatch(removeUpload(upload.type));
+      }
     }
   }
 
@@ -106,7 +124,7 @@ export function startSender(store, services) {
   return combineCleanups([
     watchState(store, selectUploads, handleUploadsChange),
     watchState(store, selectChecklist, removeObsoleteUploads),
-    watchState(store, selectIsOnline, (isOnline) => isOnline && handleReconnection()),
+    watchState(store, selectIsOnline, handleConnectivity),
     watchState(store, selectIsForeground, (isForeground) => isForeground && handleReconnection()),
     services.socket.subscribe('connect', handleReconnection),
     () => {

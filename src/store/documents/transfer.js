@@ -1,19 +1,21 @@
 import { MAX_FILE_NAME_LENGTH } from '@larkway/domain/documentFiles';
+import { listLocalPages } from '@larkway/domain/documentPages';
 import { REQUEST_TIMEOUT_MS } from '../../network/http.js';
 
 // Progress counts bytes handed to the system, which may still have to send them; then the server decodes.
 const RESPONSE_TIMEOUT_MS = 90_000;
 
-async function buildUploadForm(directory, { pages, carryFromId }, requirement) {
+async function buildUploadForm(directory, { pages }, requirement) {
   const form = new FormData();
   const fileName = (pages.length === 1 && pages[0].name) || requirement.label;
   const layout = pages.map(({ rotation, carriedPage }) => ({ rotation, carriedPage }));
+  const carryFromId = pages.find((page) => page.carriedPage)?.carryFromId;
   form.append('requirementId', requirement.id);
   // React Native percent-encodes a part's own file name.
   form.append('fileName', fileName.slice(0, MAX_FILE_NAME_LENGTH));
   form.append('pages', JSON.stringify(layout));
   if (carryFromId) form.append('carryFromId', carryFromId);
-  for (const { id, mimeType } of pages.filter((page) => !page.carriedPage)) {
+  for (const { id, mimeType } of listLocalPages(pages)) {
     const part = await directory.findFormPart(id, mimeType);
     if (!part) throw { code: 'file_unreadable' };
     form.append('file', part);
@@ -38,7 +40,7 @@ export async function transferUpload(services, { upload, requirement, controller
 
   restartStallTimer(REQUEST_TIMEOUT_MS);
   try {
-    return await services.http.request({
+    const document = await services.http.request({
       method: 'POST',
       url: '/documents',
       data: form,
@@ -50,6 +52,9 @@ export async function transferUpload(services, { upload, requirement, controller
         onProgress(progress);
       },
     });
+    // A captive portal responds with 200 too.
+    if (document.uploadKey !== upload.uploadKey) throw { code: 'unavailable' };
+    return document;
   } catch (error) {
     throw hasStalled ? { code: 'timeout' } : error;
   } finally {

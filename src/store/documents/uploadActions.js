@@ -1,5 +1,5 @@
 import { checkFile } from '@larkway/domain/documentFiles';
-import { countFreeSlots, listCarriedPages, mergePages } from '@larkway/domain/documentPages';
+import { countFreeSlots, mergePages } from '@larkway/domain/documentPages';
 import { nanoid } from '@reduxjs/toolkit';
 import { selectUpload, setPages, updateUpload } from './uploads.js';
 
@@ -16,32 +16,25 @@ async function importPage(directory, { uri, name }) {
 
 /**
  * Opens `device.pickers[pickerName]` and merges the result into the unsent document of `type`, which
- * starts from the usable pages of `correctedDocument`. Resolves with the id of the first new page, or
- * null on cancel. Rejects with `{ code }` if a file is refused; the other files are still added.
+ * starts from `carriedPages`. Resolves with the id of the first new page, or null on cancel.
+ * Rejects with `{ code }` if a file is refused; the other files are still added.
  */
 export const pickPages =
-  ({ type, pickerName, replacedPageId, correctedDocument }) =>
+  ({ type, pickerName, replacedPageId, carriedPages }) =>
   async (dispatch, getState, { device, userId, flushStorage }) => {
-    const getUpload = () =>
-      selectUpload(getState(), type) ?? {
-        pages: listCarriedPages(correctedDocument),
-        carryFromId: correctedDocument?.id,
-      };
+    const getPages = () => selectUpload(getState(), type)?.pages ?? carriedPages;
 
     // Android may kill the app while the camera is open.
     await flushStorage().catch(() => Promise.reject({ code: 'file_unreadable' }));
-    const maxCount = countFreeSlots(getUpload().pages, replacedPageId);
+    const maxCount = countFreeSlots(getPages(), replacedPageId);
     if (maxCount === 0) throw { code: 'too_many_photos' };
     const pickedFiles = await device.pickers[pickerName](maxCount);
 
     const directory = device.openDirectory(userId, 'draft');
     const importedPages = await Promise.all(pickedFiles.map((file) => importPage(directory, file)));
     const validPages = importedPages.filter((page) => !page.errorCode);
-    const upload = getUpload();
-    const { pages, errorCode } = mergePages(upload.pages, validPages, replacedPageId);
-    if (pages && validPages.length > 0) {
-      dispatch(setPages({ type, pages, carryFromId: upload.carryFromId }));
-    }
+    const { pages, errorCode } = mergePages(getPages(), validPages, replacedPageId);
+    if (pages && validPages.length > 0) dispatch(setPages({ type, pages }));
 
     const refusedPages = importedPages.filter((page) => page.errorCode || errorCode);
     await Promise.all(refusedPages.map((page) => directory.removeFile(page.id)));

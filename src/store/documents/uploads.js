@@ -23,8 +23,8 @@ export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState: {},
   reducers: {
-    setPages(uploads, { payload: { type, pages, carryFromId } }) {
-      uploads[type] = { ...EDITING_STATE, type, pages, carryFromId };
+    setPages(uploads, { payload: { type, pages } }) {
+      uploads[type] = { ...EDITING_STATE, type, pages };
     },
     rotatePage: createPageReducer((pages, index) => {
       pages[index].rotation = getNextRotation(pages[index].rotation);

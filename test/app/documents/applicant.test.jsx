@@ -18,8 +18,8 @@ async function pressText(text) {
 
 async function openDocuments({ document, ...options } = {}) {
   let storedDocument = document;
-  function storeUpload({ headers }) {
-    storedDocument = createDocument({ uploadKey: headers['Idempotency-Key'] });
+  function storeUpload({ headers }, overrides) {
+    storedDocument = createDocument({ ...overrides, uploadKey: headers['Idempotency-Key'] });
     return storedDocument;
   }
   const routes = {
@@ -66,15 +66,28 @@ test('with the camera denied, the sheet explains it and a nameless PDF still wor
   expect(await screen.findByText(/^Send PDF/)).toBeTruthy();
 });
 
-test('a slow transfer lasts while it progresses, and a stalled one offers Retry', async () => {
+test('a transfer of three minutes completes, as long as it progresses', async () => {
+  const { handleUpload, storeUpload } = await openDocuments();
+  handleUpload.mockImplementationOnce(async (request) => {
+    for (let step = 1; step <= 13; step += 1) {
+      await new Promise((resolve) => setTimeout(resolve, 14_000));
+      request.config.onUploadProgress({ progress: step / 13 });
+    }
+    return storeUpload(request);
+  });
+  await sendPhoto();
+  await advanceTime(13 * 14_000);
+  await screen.findByText('Uploaded');
+  expect(handleUpload).toHaveBeenCalledTimes(1);
+});
+
+test('a transfer without progress for 15 s offers Retry', async () => {
   const { handleUpload } = await openDocuments();
   handleUpload.mockImplementationOnce(waitForAbort);
   await sendPhoto();
   const [{ config }] = handleUpload.mock.calls[0];
-  for (const progress of [0.2, 0.4, 0.6]) {
-    act(() => config.onUploadProgress({ progress }));
-    await advanceTime(14_000);
-  }
+  act(() => config.onUploadProgress({ progress: 0.6 }));
+  await advanceTime(14_000);
   expect(screen.getByText('60%')).toBeTruthy();
 
   await advanceTime(1000);
@@ -91,6 +104,51 @@ test('cancelling aborts the request and keeps the page', async () => {
   await screen.findByText('Not sent yet');
   expect(handleUpload.mock.calls[0][0].config.signal.aborted).toBe(true);
   expect(await listFiles(device, 'draft')).toHaveLength(1);
+});
+
+test("a captive portal's 200 does not count as sent", async () => {
+  const { handleUpload, device } = await openDocuments();
+  handleUpload.mockReturnValueOnce('<html>Accept the terms of use</html>');
+  await sendPhoto();
+  await screen.findByText('Not sent yet');
+  expect(await listFiles(device, 'draft')).toHaveLength(1);
+});
+
+test('unsent pages survive an acceptance that is undone', async () => {
+  const { handleUpload, api, device } = await openDocuments();
+  async function reconnectWith(document) {
+    api.routes['GET /documents'] = createChecklist(document);
+    act(() => device.connectivity.emit(false));
+    act(() => device.connectivity.emit(true));
+    await advanceTime(0);
+  }
+  handleUpload.mockImplementation(failNetwork);
+  await sendPhoto();
+  await reconnectWith(createDocument({ status: 'accepted', decidedAt: new Date().toISOString() }));
+  await screen.findByText('Accepted');
+
+  await reconnectWith(createDocument({ status: 'under_review' }));
+  await screen.findByText('Not sent yet');
+  expect(await listFiles(device, 'draft')).toHaveLength(1);
+});
+
+test('pages that are being changed are not sent by an automatic retry', async () => {
+  const { handleUpload } = await openDocuments();
+  handleUpload.mockImplementationOnce(failNetwork);
+  await sendPhoto();
+  await pressText('Not sent yet');
+  await pressText('Change the pages');
+  await advanceTime(10_000);
+  expect(handleUpload).toHaveBeenCalledTimes(1);
+});
+
+test('offline, the list is read from the cache', async () => {
+  const { device } = await openDocuments({ document: createDocument() });
+  await screen.findByText('Uploaded');
+  screen.unmount();
+  device.connectivity.emit(false);
+  await renderApp({ device, link: 'documents', routes: { 'GET /documents': failNetwork } });
+  expect(await screen.findByText('Uploaded')).toBeTruthy();
 });
 
 test('after a lost response, Retry does not send the pages again', async () => {
@@ -155,6 +213,23 @@ test('advice about one photo leads to retaking only that page', async () => {
   await screen.findByText('Page 2 looks too dark.');
   await pressText('Retake');
   expect(screen.getByText(/^Retake page 2/)).toBeTruthy();
+});
+
+test('advice is announced as soon as the upload completes', async () => {
+  const { handleUpload, storeUpload } = await openDocuments();
+  const photos = [{ sizeBytes: 1, advice: 'blurred' }];
+  handleUpload.mockImplementationOnce((request) => storeUpload(request, { photos }));
+  await sendPhoto();
+  expect(await screen.findByText('Photo ID: Page 1 looks blurry.')).toBeTruthy();
+});
+
+test('a page added to a sent document follows the pages that carry over', async () => {
+  const document = createDocument();
+  const { handleUpload } = await openDocuments({ document, link: `documents/${REQUIREMENT.id}` });
+  for (const text of ['Add page', 'Take a photo', /^Send 2 pages/]) await pressText(text);
+  const [{ body }] = handleUpload.mock.calls[0];
+  expect(body.get('carryFromId')).toBe(document.id);
+  expect(JSON.parse(body.get('pages'))).toEqual([{ rotation: 0, carriedPage: 1 }, { rotation: 0 }]);
 });
 
 test('pages are sent with their rotations, in the chosen order', async () => {

@@ -11,6 +11,7 @@ import { assertRefusal, waitUntil } from '../../support/assertions.js';
 import {
   acceptDocument,
   createPageJpeg,
+  getChecklistItem,
   rejectDocument,
   requestUpload,
   uploadDocument,
@@ -188,6 +189,26 @@ test('accept racing delete has one winner, and an accepted document has its file
     const file = await advisor.api.request('GET', `/documents/${id}/file`);
     assert.equal(loserStatus, 409);
     assert.equal(file.status, winnerStatus === 200 ? 200 : 404);
+  }
+});
+
+test('accept racing replace has one winner, whose file is the only one stored', async (t) => {
+  const { files } = server.context;
+  const syncStoredFiles = files.syncFiles;
+  const syncFiles = t.mock.method(files, 'syncFiles');
+  for (const type of ['photo_id', 'transcript']) {
+    initialKeys = listStoredKeys();
+    const { id } = await uploadDocument(applicant, { type });
+    // The decision starts at the upload's last step, so that the two transactions contend.
+    let decision;
+    syncFiles.mock.mockImplementationOnce((...args) => {
+      decision = advisor.api.request('POST', `/documents/${id}/decision`, { status: 'accepted' });
+      return syncStoredFiles(...args);
+    });
+    const responses = [await requestUpload(applicant, { type }), await decision];
+    const { document } = await getChecklistItem(applicant, type);
+    assert.equal(responses.filter(({ status }) => status === 409).length, 1);
+    assert.deepEqual(listNewKeys(), [document.fileKey]);
   }
 });
 

@@ -3,10 +3,10 @@ import { after, before, beforeEach, test } from 'node:test';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { MAX_DOCUMENT_BYTES, MAX_PDF_PAGES } from '@larkway/domain/documentFiles';
 import sharp from 'sharp';
+import { renderIdCardJpegs } from '../../../dev/sample/documentFiles.js';
 import { assertRefusal } from '../../support/assertions.js';
 import {
   createHeicHeader,
-  createIdCardJpegs,
   createPageJpeg,
   createPdf,
   createPdfOfSize,
@@ -43,11 +43,20 @@ async function encryptPdf(options) {
   return Buffer.from(await document.save());
 }
 
-async function listPageSizes(document) {
+/** Returns a small JPEG whose frame header claims `edgePixels` squared. */
+async function createJpegClaiming(edgePixels, { progressive }) {
+  const jpeg = await createBlankImage(8, 8).jpeg({ progressive }).toBuffer();
+  const frameIndex = jpeg.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
+  jpeg.writeUInt16BE(edgePixels, frameIndex + 5);
+  jpeg.writeUInt16BE(edgePixels, frameIndex + 7);
+  return jpeg;
+}
+
+async function listPageSizes(document, size = 'full') {
   const sizes = [];
   for (let pageNumber = 1; pageNumber <= document.pageCount; pageNumber += 1) {
     const { width, height } = await sharp(
-      await download(document, `pages/${pageNumber}`)
+      await download(document, `pages/${pageNumber}?size=${size}`)
     ).metadata();
     sizes.push(`${width}x${height}`);
   }
@@ -75,6 +84,18 @@ const REFUSALS = [
   ],
   ['one byte over 10 MB', () => [createPdfOfSize(MAX_DOCUMENT_BYTES + 1)], 413, 'file_too_large'],
   ['two photos of 6 MB', () => Array(2).fill(padFile(PAGE_JPEG, 6_000_000)), 413, 'file_too_large'],
+  [
+    'a 225-megapixel JPEG',
+    () => [createJpegClaiming(15_000, { progressive: false })],
+    422,
+    'image_too_large',
+  ],
+  [
+    'a 64-megapixel progressive JPEG',
+    () => [createJpegClaiming(8000, { progressive: true })],
+    422,
+    'image_too_large',
+  ],
   ['eleven photos', () => Array(11).fill(PAGE_JPEG), 422, 'too_many_photos'],
   ['a PDF with a photo', () => [PDF, PAGE_JPEG], 422, 'pdf_not_alone'],
 ];
@@ -118,6 +139,21 @@ test('each page of a PDF has a preview', async () => {
   assert.deepEqual(await listPageSizes(document), ['1391x1800', '1391x1800']);
 });
 
+for (const [description, files] of [
+  ['a PDF', [PDF]],
+  ['photos', [PAGE_JPEG, PAGE_JPEG]],
+]) {
+  test(`each page of ${description} has a small preview`, async () => {
+    const document = await uploadDocument(applicant, { files });
+    assert.deepEqual(await listPageSizes(document, 'small'), ['371x480', '371x480']);
+  });
+}
+
+test('a PDF whose decoding times out is refused', async (t) => {
+  t.mock.method(AbortSignal, 'timeout', () => AbortSignal.abort());
+  assertRefusal(await requestUpload(applicant), 422, 'file_too_complex');
+});
+
 test('a Korean file name with a percent sign is kept', async () => {
   const files = [new File([PDF], '성적표 100%.pdf')];
   assert.equal((await uploadDocument(applicant, { files })).fileName, '성적표 100%.pdf');
@@ -154,7 +190,7 @@ test('photos are rotated and bound in order into one PDF', async () => {
 
 test('doubtful photos are accepted with advice', async () => {
   const edit = () => sharp(PAGE_JPEG);
-  const [cardOnDarkSurface] = await createIdCardJpegs(applicant);
+  const [cardOnDarkSurface] = await renderIdCardJpegs(applicant);
   const editedPages = [edit().linear(0.2), edit().blur(6), edit().resize(300)];
   const files = await Promise.all(editedPages.map((page) => page.toBuffer()));
   const { photos } = await uploadDocument(applicant, {
@@ -216,6 +252,20 @@ test('a requirement of another program is not found', async () => {
     404,
     'not_found'
   );
+});
+
+test('a program that already has a document of the type keeps its own', async () => {
+  const { items: programs } = await applicant.api.get('/programs');
+  const firstDocument = await uploadDocument(applicant);
+  await applicant.api.patch('/application', { programId: programs[1].id });
+  // As if the second program had gained the requirement only after the change.
+  await server.context.pool.query('update documents set requirement_id = $1 where id = $2', [
+    firstDocument.requirementId,
+    firstDocument.id,
+  ]);
+  await uploadDocument(applicant);
+  await applicant.api.patch('/application', { programId: programs[0].id });
+  assert.equal((await getChecklistItem(applicant, 'photo_id')).document.id, firstDocument.id);
 });
 
 test('a document follows its owner to another program', async () => {

@@ -5,7 +5,6 @@ import sharp from 'sharp';
 import { createDocumentError } from '../errors.js';
 import { DECODE_CONCURRENCY, DECODE_TIMEOUT_SECONDS } from '../limits.js';
 
-const PREVIEW_EDGE_PIXELS = 1800;
 const RGBA_CHANNEL_COUNT = 4;
 
 let pool;
@@ -31,7 +30,7 @@ export const inspectPdf = (path) =>
   runWorkerTask('inspectPdf', { path, maxPageCount: MAX_PDF_PAGES });
 
 /** Returns one page of the PDF at `path` as a JPEG. */
-export async function renderPdfPage(path, pageNumber, edgePixels = PREVIEW_EDGE_PIXELS) {
+export async function renderPdfPage(path, pageNumber, edgePixels) {
   const { data, width, height } = await runWorkerTask('renderPage', {
     path,
     pageNumber,

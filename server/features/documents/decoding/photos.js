@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 import { createDocumentError } from '../errors.js';
-import { DECODE_TIMEOUT_SECONDS, MAX_IMAGE_PIXELS } from '../limits.js';
+import { DECODE_TIMEOUT_SECONDS, MAX_IMAGE_PIXELS, MAX_PROGRESSIVE_PIXELS } from '../limits.js';
 
-export const THUMBNAIL_EDGE_PIXELS = 240;
 const STORED_EDGE_PIXELS = 2600;
 const JPEG_QUALITIES = [85, 70, 50, 30];
 
@@ -22,13 +21,18 @@ const fitWithin = (edgePixels) => ({
   withoutEnlargement: true,
 });
 
+async function getPixelLimit(path) {
+  const { isProgressive } = await sharp(path).metadata();
+  return isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_IMAGE_PIXELS;
+}
+
 /** Returns the photo upright, turned by `rotation`, on white and without metadata, in `format`. */
 export async function convertPhoto({ path, rotation }, format, formatOptions) {
   try {
     return await sharp(path, {
       autoOrient: true,
       failOn: 'error',
-      limitInputPixels: MAX_IMAGE_PIXELS,
+      limitInputPixels: await getPixelLimit(path),
     })
       .timeout({ seconds: DECODE_TIMEOUT_SECONDS })
       .resize(fitWithin(STORED_EDGE_PIXELS))
@@ -53,8 +57,8 @@ export async function encodePage(photo, maxBytes) {
   return jpeg;
 }
 
-export const createThumbnail = (path) =>
-  sharp(path).resize(fitWithin(THUMBNAIL_EDGE_PIXELS)).jpeg().toBuffer();
+export const scalePhoto = (path, edgePixels) =>
+  sharp(path).resize(fitWithin(edgePixels)).jpeg().toBuffer();
 
 // `stats()` ignores the earlier steps of a pipeline, so the sample is rendered first.
 async function measureSample(jpeg, edgePixels) {
