@@ -12,7 +12,7 @@ const RULE_COLOR = [150, 160, 163];
 const CARD = { width: 1400, height: 940 };
 const BARCODE_WIDTHS = [6, 14, 4, 9, 4, 16, 7, 11];
 
-/** Returns the `boxes` and `texts` of a page of documentPages.js, for either renderer. */
+/** Returns the `boxes` and `texts` of a page of documentTexts.js, for either renderer. */
 function layOutPage({ issuer, title, rows }) {
   const { width, margin, bandHeight, valueX, rowHeight } = PAGE;
   const getBaseline = (index) => bandHeight + (index + 2.5) * rowHeight;

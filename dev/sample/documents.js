@@ -7,7 +7,7 @@ import {
   listAidSummaryPages,
   listTranscriptPages,
   listUtilityBillPages,
-} from './documentPages.js';
+} from './documentTexts.js';
 import { buildUploadForm, getChecklistItem } from './documentUploads.js';
 
 const PAGE_LISTERS = {

@@ -1,5 +1,5 @@
 import { renderPageJpeg, renderPdf } from '../../dev/sample/documentFiles.js';
-import { listTranscriptPages } from '../../dev/sample/documentPages.js';
+import { listTranscriptPages } from '../../dev/sample/documentTexts.js';
 import { buildUploadForm, getChecklistItem } from '../../dev/sample/documentUploads.js';
 
 export { buildUploadForm, getChecklistItem };
