@@ -1,6 +1,4 @@
-import { HOUR_MS } from '@larkway/domain/time';
-import { eq } from 'drizzle-orm';
-import { documents } from '../../server/features/documents/tables.js';
+import { runInPast } from './clock.js';
 import { renderIdCardJpegs, renderPageJpeg, renderPdf } from './documentFiles.js';
 import {
   listAgreementPages,
@@ -17,6 +15,7 @@ const PAGE_LISTERS = {
   agreement: listAgreementPages,
 };
 
+const HOURS_PER_DAY = 24;
 const REVIEW_DELAY_HOURS = 21.4;
 const DECISION_DELAY_HOURS = 21.45;
 const ACCEPTANCE = { status: 'accepted' };
@@ -39,11 +38,12 @@ const APPLICANT_UPLOADS = [
   { name: 'fatima', type: 'aid_summary', ageHours: 30, isPdf: true },
   { name: 'linh', type: 'photo_id', ageHours: 26 },
   { name: 'linh', type: 'agreement', ageHours: 6 },
+  { name: 'darnell', type: 'photo_id', ageHours: 90, decision: ACCEPTANCE },
+  { name: 'darnell', type: 'residency', ageHours: 70, isPdf: true, decision: ACCEPTANCE },
 ];
 
 // Their schools mailed the transcript, so the advisor marks it as received.
 const MAILED_TRANSCRIPT_NAMES = ['imani', 'declan'];
-const ADMITTED_AGE_DAYS = { offered: 6, confirmed: 15, studying: 75 };
 
 async function renderFiles(applicant, { type, isPdf, decision }) {
   if (type === 'photo_id') {
@@ -53,49 +53,52 @@ async function renderFiles(applicant, { type, isPdf, decision }) {
   return isPdf ? [await renderPdf(pages)] : Promise.all(pages.map(renderPageJpeg));
 }
 
-async function seedUpload({ context }, users, upload) {
-  const { name, type, ageHours, decision, isOpened } = upload;
-  const applicant = users[name];
-  const advisorApi = users.dana.api;
-  const { requirement } = await getChecklistItem(applicant, type);
+async function uploadDocument(applicant, upload) {
+  const { requirement } = await getChecklistItem(applicant, upload.type);
   const form = buildUploadForm(await renderFiles(applicant, upload), {
     requirementId: requirement.id,
     fileName: requirement.label,
   });
-  const { id } = await applicant.api.post('/documents', form);
-  if (decision) await advisorApi.post(`/documents/${id}/decision`, decision);
-  if (isOpened) {
-    await advisorApi.post(`/documents/${id}/claim`);
-    await advisorApi.delete(`/documents/${id}/claim`);
-  }
-
-  // The API has no way to backdate an upload.
-  const getInstant = (delayHours) =>
-    new Date(context.clock.now() - (ageHours - delayHours) * HOUR_MS);
-  await context.db
-    .update(documents)
-    .set({
-      uploadedAt: getInstant(0),
-      reviewStartedAt: (decision || isOpened) && getInstant(REVIEW_DELAY_HOURS),
-      decidedAt: decision && getInstant(DECISION_DELAY_HOURS),
-    })
-    .where(eq(documents.id, id));
+  return applicant.api.post('/documents', form);
 }
 
 /** Uploads and accepts the documents of the learner `name`, who is about to get an offer. */
-export async function seedAcceptedDocuments(server, users, { name, stage }) {
+export async function seedAcceptedDocuments(users, name) {
   const types = ['photo_id', ...Object.keys(PAGE_LISTERS)].filter(
     (type) => type !== 'transcript' || !MAILED_TRANSCRIPT_NAMES.includes(name)
   );
   await Promise.all(
-    types.map((type, index) => {
-      const ageHours = (ADMITTED_AGE_DAYS[stage] - index) * 24;
-      return seedUpload(server, users, { name, type, ageHours, isPdf: true, decision: ACCEPTANCE });
+    types.map(async (type) => {
+      const { id } = await uploadDocument(users[name], { type, isPdf: true });
+      await users.dana.api.post(`/documents/${id}/decision`, ACCEPTANCE);
     })
   );
 }
 
+/** Returns the `{ ageHours, run }` steps of an upload and of its review. */
+function listUploadSteps(users, upload) {
+  const { name, ageHours, decision, isOpened } = upload;
+  const { api } = users.dana;
+  let documentPath;
+  async function sendDocument() {
+    documentPath = `/documents/${(await uploadDocument(users[name], upload)).id}`;
+  }
+  async function openDocument() {
+    await api.post(`${documentPath}/claim`);
+    await api.delete(`${documentPath}/claim`);
+  }
+  const decideDocument = () => api.post(`${documentPath}/decision`, decision);
+  return [
+    { ageHours, run: sendDocument },
+    (isOpened || decision) && { ageHours: ageHours - REVIEW_DELAY_HOURS, run: openDocument },
+    decision && { ageHours: ageHours - DECISION_DELAY_HOURS, run: decideDocument },
+  ].filter(Boolean);
+}
+
 /** Gives the applicants without an offer documents in every state. */
 export async function seedDocuments(server, users) {
-  for (const upload of APPLICANT_UPLOADS) await seedUpload(server, users, upload);
+  const steps = APPLICANT_UPLOADS.flatMap((upload) => listUploadSteps(users, upload));
+  for (const { ageHours, run } of steps.sort((first, second) => second.ageHours - first.ageHours)) {
+    await runInPast(server, ageHours / HOURS_PER_DAY, run);
+  }
 }

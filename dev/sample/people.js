@@ -3,6 +3,7 @@ import { addDaysToKey } from '@larkway/domain/time';
 import { advanceApplicant } from '../admissions.js';
 import { createSignedInUser } from '../users.js';
 import { runInPast } from './clock.js';
+import { seedAcceptedDocuments } from './documents.js';
 
 const [{ password }] = JSON.parse(
   readFileSync(new URL('../accounts.json', import.meta.url), 'utf8')
@@ -80,7 +81,13 @@ export async function createSampleUsers(server) {
     const { stage, programIndex, daysAgo, aidAmount } = person;
     await runInPast(server, daysAgo, async () => {
       const applicant = await addUser(name, person);
-      await advanceApplicant({ applicant, advisor: users.dana, stage, programIndex });
+      await advanceApplicant({
+        applicant,
+        advisor: users.dana,
+        stage,
+        programIndex,
+        provideDocuments: () => seedAcceptedDocuments(users, name),
+      });
       if (aidAmount !== undefined) await decideAid(applicant, users.dana, aidAmount);
     });
   }

@@ -2,17 +2,14 @@ import { needsUpload } from '@larkway/domain/documents';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import {
-  useGetApplicantDocumentsQuery,
-  useMarkReceivedMutation,
-} from '../../store/documents/reviews.js';
-import { Button } from '../Controls/Button.jsx';
-import { ConfirmDialog } from '../Dialogs/ConfirmDialog.jsx';
+import { useGetApplicantDocumentsQuery } from '../../store/documents/reviews.js';
 import { STATUS_APPEARANCES } from '../Documents/appearance.js';
-import { joinDetails, useDocumentTexts } from '../Documents/useDocumentTexts.js';
+import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
 import { QueryView } from '../Feedback/QueryView.jsx';
+import { StatusChip } from '../Feedback/StatusChip.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
+import { MarkReceivedDialog } from './MarkReceivedDialog.jsx';
 
 const MISSING_APPEARANCE = { tone: 'muted', icon: 'minus-circle-outline' };
 
@@ -22,29 +19,22 @@ export function ApplicantDocumentsCard({ userId }) {
   const { describeItem } = useDocumentTexts();
   const navigation = useNavigation();
   const query = useGetApplicantDocumentsQuery(userId);
-  const [markReceived] = useMarkReceivedMutation();
-  const [receivedRequirement, setReceivedRequirement] = useState(null);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const neededItems = query.data?.items.filter(needsUpload) ?? [];
 
   function renderItem(item) {
     const { requirement, status, document } = item;
-    const { tone, icon } = document ? STATUS_APPEARANCES[status] : MISSING_APPEARANCE;
     return (
       <ListRow
         key={requirement.id}
         hasDivider
-        icon={icon}
-        iconColor={tone}
         title={requirement.label}
-        subtitle={joinDetails([t(`documentStatuses.${status}`), describeItem(item)])}
-        action={
-          needsUpload(item) && (
-            <Button
-              variant="text"
-              label={t('screens.review.markReceivedConfirm')}
-              aria-label={t('screens.review.markReceived', { label: requirement.label })}
-              onPress={() => setReceivedRequirement(requirement)}
-            />
-          )
+        subtitle={describeItem(item)}
+        trailing={
+          <StatusChip
+            {...(document ? STATUS_APPEARANCES[status] : MISSING_APPEARANCE)}
+            label={t(`documentStatuses.${status}`)}
+          />
         }
         onPress={
           document &&
@@ -61,13 +51,22 @@ export function ApplicantDocumentsCard({ userId }) {
       subtitle={query.data?.items.length === 0 && t('screens.review.noProgram')}
     >
       <QueryView query={query}>{({ items }) => items.map(renderItem)}</QueryView>
-      {receivedRequirement && (
-        <ConfirmDialog
-          title={t('screens.review.markReceived', { label: receivedRequirement.label })}
-          message={t('screens.review.markReceivedMessage')}
-          confirmLabel={t('screens.review.markReceivedConfirm')}
-          onConfirm={() => markReceived({ userId, requirementId: receivedRequirement.id }).unwrap()}
-          onClose={() => setReceivedRequirement(null)}
+      {neededItems.length > 0 && (
+        <ListRow
+          hasDivider
+          icon="email-check-outline"
+          title={t('screens.review.markReceived')}
+          titleVariant="bodyStrong"
+          titleColor="primary"
+          hasChevron={false}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      )}
+      {isDialogOpen && (
+        <MarkReceivedDialog
+          userId={userId}
+          items={neededItems}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </Card>

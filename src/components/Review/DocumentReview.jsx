@@ -73,7 +73,6 @@ export function DocumentReview({ documentId, isSingle, onFinished, onUndone }) {
         onPress={() => editRejection(EMPTY_REJECTION)}
       />
       <Button
-        icon="check"
         label={t(isSingle ? 'screens.review.accept' : 'screens.review.acceptAndNext')}
         // A double tap must not accept the next document unseen.
         disabled={firstPage.isLoading}

@@ -28,7 +28,7 @@ export function QueueFilters({ filters, onChange }) {
   const mapLabels = (name) => new Map(rows.map((row) => [row[name], row[LABEL_FIELDS[name]]]));
 
   const listOptions = (name) =>
-    [['', t(`screens.review.unfiltered.${name}`)], ...mapLabels(name)].map(([value, label]) => ({
+    [['', t('screens.review.filters.all')], ...mapLabels(name)].map(([value, label]) => ({
       value,
       label: `${label} · ${countMatches(rows, { ...filters, [name]: value })}`,
     }));
@@ -50,7 +50,8 @@ export function QueueFilters({ filters, onChange }) {
         {FILTER_NAMES.map((name) => (
           <ChoiceChip
             key={name}
-            label={mapLabels(name).get(filters[name]) ?? t(`screens.review.unfiltered.${name}`)}
+            label={mapLabels(name).get(filters[name]) ?? t(`screens.review.filters.${name}`)}
+            trailingIcon="menu-down"
             isSelected={Boolean(filters[name])}
             onPress={() => setOpenFilterName(name)}
           />

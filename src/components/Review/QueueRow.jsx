@@ -24,7 +24,8 @@ export function QueueRow({ item, onPress }) {
         <Thumbnail source={{ documentId: id, resource: 'thumbnail' }} size={THUMBNAIL_SIZE} />
       }
       title={legalName ?? t('roles.applicant')}
-      subtitle={`${label} · ${t('pageCount', { count: pageCount })}\n${waitText}`}
+      subtitle={`${label}\n${waitText} · ${t('pageCount', { count: pageCount })}`}
+      hasChevron={false}
       trailing={
         (isResent || holder) && (
           <View style={styles.chips}>

@@ -27,6 +27,7 @@ export function ReviewSubject({ review: { document, requirement, applicant } }) 
           applicant.dob && t('screens.review.born', { date: formatDayKey(applicant.dob) }),
           document.isCurrent && !isDecided(document) && waitText,
         ])}
+        hasChevron={false}
         onPress={() => openLink(`applicants/${applicant.id}`)}
       />
     </View>
