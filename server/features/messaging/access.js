@@ -44,10 +44,14 @@ export const selectCourseIds = (db, userId) =>
     db.select({ id: courses.id }).from(courses).where(eq(courses.instructorId, userId))
   );
 
-export const isOwnCourse = (db, courseId) => inArray(courseId, selectCourseIds(db, actingUserId));
+// Unlike IN, this makes PostgreSQL start from the subquery's few ids and look each one up.
+const isAmongIds = (column, idQuery) => sql`${column} = any(array${idQuery})`;
+
+export const isOwnCourse = (db, courseId) =>
+  isAmongIds(courseId, selectCourseIds(db, actingUserId));
 
 export const sharesCourse = (db) =>
-  inArray(
+  isAmongIds(
     users.id,
     unionAll(
       db
@@ -103,9 +107,15 @@ export const isAvailable = (db) =>
  * Search lists staff and course-mates, and advisors find everyone. The alternatives are separate
  * conditions, because a search needs a different index for each.
  */
-export const listDirectoryConditions = (db) => [isStaffUser, isActorAdvisor(db), sharesCourse(db)];
+export const listSearchConditions = (db, matchesName) => [
+  and(isStaffUser, matchesName),
+  and(isActorAdvisor(db), matchesName),
+  // IS TRUE rules out the name index, which would read the whole college's matches to filter a class.
+  and(sharesCourse(db), sql`(${matchesName}) is true`),
+];
 
-const isReachable = (db) => or(sharesProgram(db), ...listDirectoryConditions(db));
+const isReachable = (db) =>
+  or(isStaffUser, isActorAdvisor(db), sharesProgram(db), sharesCourse(db));
 
 /** A conversation can be started with staff, and with people who share a course or a program. */
 export const canAddUser = (db) => and(isAvailable(db), isReachable(db));
@@ -119,7 +129,7 @@ export function canWriteToConversation(db) {
       .where(and(eq(messages.senderId, users.id), eq(messages.conversationId, conversations.id)))
   );
   const canWriteToPartner = db
-    .select({ isAllowed: and(isAvailable(db), or(hasWritten, isReachable(db))) })
+    .select({ isAllowed: and(isAvailable(db), or(isReachable(db), hasWritten)) })
     .from(conversationMembers)
     .innerJoin(users, eq(users.id, conversationMembers.userId))
     .where(and(isConversationMembership, ne(conversationMembers.userId, actingUserId)))

@@ -12,13 +12,15 @@ import {
   isAvailable,
   isOwnCourse,
   isStaffUser,
-  listDirectoryConditions,
+  listSearchConditions,
   selectCourseIds,
   sharesCourse,
 } from './access.js';
 import { getPersonFields, serializePerson } from './records.js';
 
 const RESULT_LIMIT = sql`20`;
+// A short prefix matches thousands of people for an advisor, and sorting them all would be slow.
+const CANDIDATE_LIMIT = sql`200`;
 
 function selectPeople(db, condition, ordering = []) {
   const sharedCourseTitle = db
@@ -39,9 +41,10 @@ function selectPeople(db, condition, ordering = []) {
 }
 
 const selectMatches = definePreparedQuery('people_matches', (db) => {
-  const matchesName = matchNameQuery(sql.placeholder('nameQuery'));
-  const idQueries = listDirectoryConditions(db).map((condition) =>
-    db.select({ id: users.id }).from(users).where(and(condition, matchesName))
+  // The subquery hides the value from the planner, which would otherwise plan every call again.
+  const matchesName = matchNameQuery(sql`(select ${sql.placeholder('nameQuery')})`);
+  const idQueries = listSearchConditions(db, matchesName).map((condition) =>
+    db.select({ id: users.id }).from(users).where(condition).limit(CANDIDATE_LIMIT)
   );
   return selectPeople(db, inArray(users.id, unionAll(...idQueries)));
 });
