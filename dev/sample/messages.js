@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@larkway/domain/time';
 import { startConversation } from '../../server/features/messaging/membership.js';
 import { markRead } from '../../server/features/messaging/receipts.js';
 import { sendMessage } from '../../server/features/messaging/send.js';
+import { runInPast } from './clock.js';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;
@@ -72,31 +72,26 @@ const SAMPLE_CHATS = [
   },
 ];
 
-/** Returns a context whose clock is `minuteCount` minutes behind, to date the sample messages. */
-function rewindClock(context, minuteCount) {
-  const instant = new Date(context.clock.now().getTime() - minuteCount * MINUTE_MS);
-  return { ...context, clock: { now: () => instant } };
-}
-
-async function seedChat(context, users, { names, title, lines, reporterName }) {
+async function seedChat(server, users, { names, title, lines, reporterName }) {
+  const { context } = server;
   const [creatorId, ...memberIds] = names.map((name) => users[name].id);
   const [[firstMinuteCount]] = lines;
-  const { id: conversationId } = await startConversation(
-    rewindClock(context, firstMinuteCount),
-    creatorId,
-    { memberIds, title }
+  const { id: conversationId } = await runInPast(server, firstMinuteCount / DAY, () =>
+    startConversation(context, creatorId, { memberIds, title })
   );
 
   let message;
   for (const [minuteCount, name, body, kind = 'text'] of lines) {
     const senderId = users[name].id;
     const input = { conversationId, clientId: randomUUID(), kind, body };
-    message = await sendMessage(rewindClock(context, minuteCount), senderId, input);
+    message = await runInPast(server, minuteCount / DAY, () =>
+      sendMessage(context, senderId, input)
+    );
     await markRead(context, senderId, { conversationId, sequence: message.sequence });
   }
   await users[reporterName]?.api.post('/reports', { messageId: message.id, reason: 'spam' });
 }
 
-export async function seedMessages({ context }, users) {
-  for (const chat of SAMPLE_CHATS) await seedChat(context, users, chat);
+export async function seedMessages(server, users) {
+  for (const chat of SAMPLE_CHATS) await seedChat(server, users, chat);
 }
