@@ -5,7 +5,7 @@ import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
 /** `role` is 'checkbox' for a filter, or 'radio' for one choice of several. */
-export function ChoiceChip({ label, isSelected, role = 'checkbox', onPress }) {
+export function ChoiceChip({ label, isSelected, role = 'checkbox', trailingIcon, onPress }) {
   const { colors } = useTheme();
   return (
     <Pressable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
@@ -27,6 +27,9 @@ export function ChoiceChip({ label, isSelected, role = 'checkbox', onPress }) {
           >
             {label}
           </Text>
+          {trailingIcon && (
+            <Icon name={trailingIcon} size={16} color={isSelected ? 'primary' : 'text'} />
+          )}
         </View>
       )}
     </Pressable>
@@ -34,7 +37,12 @@ export function ChoiceChip({ label, isSelected, role = 'checkbox', onPress }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE, maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    paddingVertical: 2,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

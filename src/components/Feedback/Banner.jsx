@@ -5,12 +5,16 @@ import { Button } from '../Controls/Button.jsx';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
+// Beside an action, a longer message would become a narrow column on a small phone.
+const MAX_INLINE_MESSAGE_LENGTH = 80;
+
 /** A tinted message with an optional action. */
 export function Banner({ tone = 'warning', icon, message, actionLabel, onAction, style }) {
   const { colors } = useTheme();
+  const isActionBelow = Boolean(actionLabel) && message.length > MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }, style]}>
-      <View style={styles.content}>
+      <View style={[styles.content, isActionBelow && styles.fullWidth]}>
         <Icon name={icon} size={22} color={tone} />
         <Text variant="caption" style={styles.message}>
           {message}
@@ -40,5 +44,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
+  fullWidth: { flexBasis: '100%', paddingTop: SPACING.md },
   message: { flex: 1 },
 });

@@ -7,13 +7,21 @@ export function ButtonRow({ children }) {
   const buttons = Children.toArray(children);
   return (
     <View style={styles.row}>
-      {buttons.slice(0, -1)}
-      <View style={styles.mainButton}>{buttons.at(-1)}</View>
+      {buttons.map((button) => (
+        <View
+          key={button.key}
+          style={button === buttons.at(-1) ? styles.mainButton : styles.sideButton}
+        >
+          {button}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  mainButton: { flexGrow: 1, flexBasis: '50%' },
+  // A side button grows noticeably only after it has wrapped onto its own line.
+  sideButton: { flexGrow: 1, maxWidth: '100%' },
+  mainButton: { flexGrow: 100, flexBasis: '50%' },
 });

@@ -40,7 +40,7 @@ export function ScreenHeader({
               role="heading"
               variant={subtitle ? 'subheading' : 'title'}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.25}
             >
               {title}
             </Text>
