@@ -21,7 +21,7 @@ async function getSessionUser(context, sessionId) {
 
 /** Reads the session on every call, so a revocation or a role change applies at once. */
 export async function authenticateAccessToken(context, accessToken) {
-  const { sessionId } = await verifyToken(context, 'access', accessToken);
+  const { sessionId } = verifyToken(context, 'access', accessToken);
   return { user: await getSessionUser(context, sessionId), sessionId };
 }
 
@@ -30,8 +30,8 @@ const getSessionExpiry = ({ clock }) =>
 
 async function issueTokens(context, sessionId, generation) {
   return {
-    accessToken: await signToken(context, 'access', { sessionId, generation }),
-    refreshToken: await signToken(context, 'refresh', { sessionId, generation }),
+    accessToken: signToken(context, 'access', { sessionId, generation }),
+    refreshToken: signToken(context, 'refresh', { sessionId, generation }),
     user: await getSessionUser(context, sessionId),
   };
 }
@@ -50,7 +50,7 @@ export async function createSession(context, userId) {
  * exchanged, so a lost response can be retried. Reuse after that indicates theft and ends the session.
  */
 export async function refreshSession(context, refreshToken) {
-  const { sessionId, generation } = await verifyToken(context, 'refresh', refreshToken);
+  const { sessionId, generation } = verifyToken(context, 'refresh', refreshToken);
   const [session] = await context.db
     .update(sessions)
     .set({ usedGeneration: generation, expiresAt: getSessionExpiry(context) })

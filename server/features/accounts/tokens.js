@@ -1,6 +1,6 @@
-import { subtle } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@larkway/domain/time';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@larkway/domain/time';
+import jwt from 'jsonwebtoken';
 import { ApiError } from '../../platform/errors.js';
 
 export const TOKEN_LIFETIMES_MS = { access: 15 * MINUTE_MS, refresh: 90 * DAY_MS };
@@ -8,33 +8,25 @@ export const TOKEN_LIFETIMES_MS = { access: 15 * MINUTE_MS, refresh: 90 * DAY_MS
 export const createUnauthorizedError = () =>
   new ApiError(401, 'unauthorized', 'The token is missing, expired or revoked.');
 
-// jose imports a raw secret on every call, which costs more than verifying.
-const keysByConfig = new WeakMap();
+// Given a string, jsonwebtoken first tries to parse it as a public key, which is slow.
+const createSigningKey = (config) => createSecretKey(config.tokenSecret, 'utf8');
 
-function getSigningKey(config) {
-  if (!keysByConfig.has(config)) {
-    const secret = Buffer.from(config.tokenSecret);
-    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-    keysByConfig.set(config, subtle.importKey('raw', secret, algorithm, false, ['sign', 'verify']));
-  }
-  return keysByConfig.get(config);
-}
+const getEpochSeconds = (clock) => Math.floor(clock.now() / SECOND_MS);
 
 /** `kind` is 'access' or 'refresh'. */
-export async function signToken({ config, clock }, kind, claims) {
-  return new SignJWT(claims)
-    .setProtectedHeader({ alg: 'HS256' })
-    .setAudience(kind)
-    .setExpirationTime(new Date(clock.now().getTime() + TOKEN_LIFETIMES_MS[kind]))
-    .sign(await getSigningKey(config));
-}
+export const signToken = ({ config, clock }, kind, claims) =>
+  jwt.sign({ ...claims, iat: getEpochSeconds(clock) }, createSigningKey(config), {
+    algorithm: 'HS256',
+    audience: kind,
+    expiresIn: TOKEN_LIFETIMES_MS[kind] / SECOND_MS,
+  });
 
 /** Returns the token's claims, or throws a 401. */
-export async function verifyToken({ config, clock }, kind, token) {
+export function verifyToken({ config, clock }, kind, token) {
+  const options = { algorithms: ['HS256'], audience: kind, clockTimestamp: getEpochSeconds(clock) };
   try {
-    const options = { audience: kind, algorithms: ['HS256'], currentDate: clock.now() };
-    return (await jwtVerify(token, await getSigningKey(config), options)).payload;
-  } catch (error) {
-    throw error instanceof errors.JOSEError ? createUnauthorizedError() : error;
+    return jwt.verify(token, createSigningKey(config), options);
+  } catch {
+    throw createUnauthorizedError();
   }
 }
