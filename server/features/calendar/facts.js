@@ -1,11 +1,12 @@
 import { compareEvents } from '@larkway/domain/events';
 import { localizeText } from '@larkway/domain/languages';
 import { getDisplayName } from '@larkway/domain/names';
-import { and, eq, gt, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lt, ne, or, sql } from 'drizzle-orm';
 import {
   defineFactsQuery,
   selectJsonList,
   selectJsonRecord,
+  selectReferencedColumn,
 } from '../../platform/database/facts.js';
 import { users } from '../accounts/tables.js';
 import { courses } from '../college/tables.js';
@@ -27,8 +28,8 @@ const EVENT_FIELDS = {
   cancelledAt: events.cancelledAt,
   openedAt: events.openedAt,
   endedAt: events.endedAt,
-  courseCode: courses.code,
-  courseTitle: courses.title,
+  courseCode: selectReferencedColumn(courses.code, events.courseId),
+  courseTitle: selectReferencedColumn(courses.title, events.courseId),
   hostLegalName: users.legalName,
   hostPreferredName: users.preferredName,
 };
@@ -37,7 +38,6 @@ const selectVisibleEvents = (db, selection, ...conditions) =>
   db
     .select(selection)
     .from(events)
-    .leftJoin(courses, eq(courses.id, events.courseId))
     .leftJoin(users, eq(users.id, events.hostId))
     .where(and(matchVisibleEvents(db, sql.placeholder('userId')), ...conditions));
 
@@ -54,7 +54,8 @@ export const eventFacts = {
     selectVisibleEvents(
       db,
       selectJsonRecord(EVENT_FIELDS),
-      isNotNull(events.liveRoomId),
+      // Every other kind has a room. A test of `liveRoomId` would scan that column's whole index.
+      ne(events.kind, 'personal'),
       isNull(events.cancelledAt),
       isNull(events.endedAt),
       or(gt(events.endAt, sql.placeholder('now')), isNotNull(events.openedAt))

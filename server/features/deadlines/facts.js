@@ -3,7 +3,11 @@ import { isSuperseded, resolveDeadline } from '@larkway/domain/deadlines';
 import { localizeText } from '@larkway/domain/languages';
 import { toEpochMs } from '@larkway/domain/time';
 import { and, eq, not, or, sql } from 'drizzle-orm';
-import { defineFactsQuery, selectJsonList } from '../../platform/database/facts.js';
+import {
+  defineFactsQuery,
+  selectJsonList,
+  selectReferencedColumn,
+} from '../../platform/database/facts.js';
 import { admissionFacts } from '../admissions/facts.js';
 import { applications } from '../admissions/tables.js';
 import { aidFacts, selectApplicationColumn } from '../aid/facts.js';
@@ -47,7 +51,7 @@ export const deadlineFacts = {
           title: deadlines.title,
           linkType: deadlines.linkType,
           linkId: deadlines.linkId,
-          courseCode: courses.code,
+          courseCode: selectReferencedColumn(courses.code, deadlines.courseId),
           isRemovable: sql`${deadlines.key} is null`,
           dueAt: sql`coalesce(${deadlines.movedDueAt}, ${deadlines.dueAt})`,
           scheduledAt: sql`greatest(${deadlines.scheduledAt}, ${deadlineStates.extendedAt})`,
@@ -57,13 +61,16 @@ export const deadlineFacts = {
         })
       )
       .from(deadlines)
-      .leftJoin(courses, eq(courses.id, deadlines.courseId))
       .leftJoin(
         deadlineStates,
         and(eq(deadlineStates.userId, userIdParameter), eq(deadlineStates.deadlineId, deadlines.id))
       )
       .where(
-        and(matchAudience(db), not(deadlines.isArchived), sql`${courses.isArchived} is not true`)
+        and(
+          matchAudience(db),
+          not(deadlines.isArchived),
+          sql`${selectReferencedColumn(courses.isArchived, deadlines.courseId)} is not true`
+        )
       ),
 };
 
@@ -84,7 +91,7 @@ function resolveDeadlines(facts) {
     .filter((deadline) => !isSuperseded(deadline, facts.deadlines))
     .flatMap((deadline) => {
       const resolved = resolveDeadline(deadline, progress);
-      return resolved ? { ...deadline, ...resolved, sharedDueAt: deadline.dueAt } : [];
+      return resolved ? Object.assign({ sharedDueAt: deadline.dueAt }, deadline, resolved) : [];
     })
     .sort((a, b) => (a.dueAt + a.id < b.dueAt + b.id ? -1 : 1));
 }

@@ -1,6 +1,4 @@
-import { evaluateJourney } from '@larkway/domain/journey';
 import { and, eq, isNull, not, sql } from 'drizzle-orm';
-import { defineFactsQuery } from '../../platform/database/facts.js';
 import { admissionFacts, isCurrentApplication } from '../admissions/facts.js';
 import { applications } from '../admissions/tables.js';
 import { aidRecords } from '../aid/tables.js';
@@ -66,11 +64,3 @@ export const toJourneyInput = ({
   orientationEndAt,
   firstClassEndAt,
 });
-
-const selectJourneyFacts = defineFactsQuery('journey', journeyFacts);
-
-/** Returns `{ steps, currentStep, outcome }`. */
-export async function loadJourney(context, userId) {
-  const facts = await selectJourneyFacts(context, { userId });
-  return evaluateJourney(toJourneyInput(facts), context.clock.now());
-}

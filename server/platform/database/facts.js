@@ -4,7 +4,7 @@ import { definePreparedQuery } from './queries.js';
 // A fact is `(db) => query` that selects one value. Features export their facts by name, and a route
 // combines the ones it needs into one round trip. Inside JSON, instants are ISO strings with an offset.
 
-export function buildJsonObject(fields) {
+function buildJsonObject(fields) {
   const pairs = Object.entries(fields).map(
     ([name, value]) => sql`${sql.raw(`'${name}'`)}, ${value}`
   );
@@ -18,6 +18,13 @@ export const selectJsonRecord = (fields) => ({ value: buildJsonObject(fields) })
 export const selectJsonList = (fields) => ({
   value: sql`coalesce(json_agg(${buildJsonObject(fields)}), '[]')`,
 });
+
+/**
+ * Selects `column` of the row whose id is `foreignKey`. Unlike a join, for which PostgreSQL may hash
+ * the whole table, this is always a lookup by primary key.
+ */
+export const selectReferencedColumn = (column, foreignKey) =>
+  sql`(select ${column} from ${column.table} where ${column.table.id} = ${foreignKey})`;
 
 /** Returns `(context, parameters) => values`, which has one value for each name in `facts`. */
 export function defineFactsQuery(name, facts) {

@@ -13,6 +13,3 @@ export function definePreparedQuery(name, buildQuery) {
 }
 
 export const isUniqueViolation = (error) => error.cause?.code === UNIQUE_VIOLATION;
-
-/** Escapes the wildcards of LIKE, so that user text matches literally. */
-export const escapeLikePattern = (text) => text.replace(/[\\%_]/g, '\\$&');
