@@ -31,4 +31,4 @@ export function FunnelCard({ overview: { funnel, termNames }, onOpenApplicants }
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({ card: { paddingBottom: SPACING.sm } });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { GradientProgressBar } from '../Deadlines/GradientProgressBar.jsx';
+import { FractionBar } from '../Deadlines/FractionBar.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { AidStatusChip } from './AidStatusChip.jsx';
@@ -44,7 +44,7 @@ export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, ou
           >
             {formatMoney(outOfPocket)}
           </Text>
-          <GradientProgressBar fraction={outOfPocket === 0 ? 1 : aidAmount / tuitionCost} />
+          <FractionBar fraction={outOfPocket === 0 ? 1 : aidAmount / tuitionCost} />
         </>
       )}
       <View>

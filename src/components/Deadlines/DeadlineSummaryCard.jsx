@@ -4,7 +4,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Text } from '../Theme/Text.jsx';
-import { GradientProgressBar } from './GradientProgressBar.jsx';
+import { FractionBar } from './FractionBar.jsx';
 import { TASK_ICONS } from './taskIcons.js';
 
 /** `deadlines` are the most urgent ones, all of that `urgency`. */
@@ -22,7 +22,7 @@ export function DeadlineSummaryCard({ urgency, deadlines, doneCount, totalCount 
           {t(`screens.deadlines.summaries.${urgency}`, { count: deadlines.length })}
         </Text>
       </View>
-      <GradientProgressBar fraction={doneCount / totalCount} />
+      <FractionBar fraction={doneCount / totalCount} />
       <Button
         variant="gold"
         icon={TASK_ICONS[linkType]}

@@ -22,6 +22,8 @@ import { ScopeField } from './ScopeField.jsx';
 
 const DEFAULT_LEAD_DAYS = 7;
 
+const getTaskKey = ({ linkType, linkId }) => linkId ?? linkType;
+
 /** `owner` is `{ courseId }`, or `{ userId }` with the applicant's `tasks` to choose from. */
 export function NewDeadlineSheet({ owner, tasks, onClose }) {
   const { t } = useTranslation();
@@ -29,7 +31,6 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
   const showToast = useToast();
   const [createDeadline] = useCreateDeadlineMutation();
   const [idempotencyKey] = useState(() => nanoid());
-  const [taskIndex, setTaskIndex] = useState(0);
   const dueDay = addDaysToKey(useToday(), DEFAULT_LEAD_DAYS);
   const dueAt = resolveWallClock(dueDay, END_OF_DAY_MINUTE, timeZone).toISOString();
 
@@ -47,18 +48,16 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
     },
   });
 
-  function selectTask(index) {
-    setTaskIndex(index);
-    form.reset({ ...form.getValues(), ...tasks[index] });
-  }
+  const selectTask = (key) =>
+    form.reset({ ...form.getValues(), ...tasks.find((task) => getTaskKey(task) === key) });
 
   return (
     <BottomSheet title={t('deadlines.form.newTitle')} onClose={onClose}>
       {tasks && (
         <ChipGroup
           label={t('deadlines.form.task')}
-          options={tasks.map(({ title }, index) => ({ value: index, label: title }))}
-          value={taskIndex}
+          options={tasks.map((task) => ({ value: getTaskKey(task), label: task.title }))}
+          value={getTaskKey(form.watch())}
           onChange={selectTask}
         />
       )}

@@ -14,6 +14,7 @@ export function CourseRow({ course: { id, code, title, studentCount }, detail })
   return (
     <ListRow
       hasDivider
+      hasChevron={false}
       leading={
         <View style={[styles.code, { backgroundColor: colors.primaryTint }]}>
           <Text variant="captionStrong" color="primary" align="center" maxFontSizeMultiplier={1.3}>

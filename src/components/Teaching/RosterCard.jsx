@@ -2,12 +2,12 @@ import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { listPageItems } from '../../store/paging.js';
 import { useGetRosterInfiniteQuery } from '../../store/teaching.js';
+import { IconButton } from '../Controls/IconButton.jsx';
 import { Avatar } from '../Feedback/Avatar.jsx';
 import { CardQueryView } from '../Feedback/CardQueryView.jsx';
 import { NextPageButton } from '../Feedback/NextPageButton.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
-import { Icon } from '../Theme/Icon.jsx';
 
 export function RosterCard({ course }) {
   const { t } = useTranslation();
@@ -20,9 +20,14 @@ export function RosterCard({ course }) {
       hasDivider
       leading={<Avatar name={displayName} url={avatarUrl} />}
       title={displayName}
-      trailing={<Icon name="message-text-outline" color="primary" />}
-      aria-label={t('screens.applicant.message', { name: displayName })}
-      onPress={() => openLink(`messages/with/${id}`)}
+      action={
+        <IconButton
+          icon="message-text-outline"
+          color="primary"
+          label={t('screens.applicant.message', { name: displayName })}
+          onPress={() => openLink(`messages/with/${id}`)}
+        />
+      }
     />
   );
 

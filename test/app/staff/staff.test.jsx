@@ -13,7 +13,11 @@ import {
   SESSION,
 } from './records.js';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(label) {
+  const button = await screen.findByText(label);
+  await act(async () => fireEvent.press(button));
+}
+
 const settleRequests = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 describe('an advisor', () => {
@@ -50,8 +54,8 @@ describe('an advisor', () => {
     ]);
   });
 
-  test('does not refetch a list of six pages when an applicant changes', async () => {
-    const { api, socket } = await renderAdvisorApp('applicants', {
+  async function loadSixPages() {
+    const app = await renderAdvisorApp('applicants', {
       'GET /applicants': ({ params: { cursor } }) => ({
         items: [{ ...APPLICANT_ROW, userId: `user-${cursor}` }],
         next: Number(cursor) < 5 ? String(Number(cursor) + 1) : null,
@@ -63,9 +67,41 @@ describe('an advisor', () => {
       fireEvent.press(screen.getByText('Show more'));
       await settleRequests();
     }
+    return app;
+  }
+
+  test('reloads the first page of a list of six on returning to its top', async () => {
+    const { api } = await loadSixPages();
+    fireEvent(screen.getByTestId('applicant-list'), 'startReached');
+    await settleRequests();
+    expect(api.listRequests('GET /applicants').slice(6)).toMatchObject([
+      { params: { cursor: null } },
+    ]);
+  });
+
+  test('does not refetch a list of six pages when an applicant changes', async () => {
+    const { api, socket } = await loadSixPages();
     act(() => socket.receiveEvent('cache:invalidate', { tags: ['Applicants'] }));
     await settleRequests();
     expect(api.listRequests('GET /applicants')).toHaveLength(6);
+  });
+
+  test('sets a deadline for the chosen task, a week ahead by default', async () => {
+    const tasks = [
+      { linkType: 'application', linkId: null, title: 'Submit your application' },
+      { linkType: 'enrollment', linkId: null, title: 'Confirm your enrollment' },
+    ];
+    const { api } = await renderAdvisorApp(APPLICANT_PATH, {
+      [`GET /${APPLICANT_PATH}/deadlines`]: { ...createList([]), tasks },
+      [`POST /${APPLICANT_PATH}/deadlines`]: { id: 'deadline-1' },
+    });
+    for (const label of ['Set a deadline', 'Confirm your enrollment', 'Set deadline']) {
+      await pressButton(label);
+    }
+    await screen.findByText('Deadline set. It appears once an offer is made.');
+    expect(api.listRequests(`POST /${APPLICANT_PATH}/deadlines`)).toMatchObject([
+      { body: { ...tasks[1], scope: 'person', dueAt: '2027-01-16T04:59:00.000Z' } },
+    ]);
   });
 
   test('can offer after the request that opens the application was lost', async () => {
