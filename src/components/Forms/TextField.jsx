@@ -16,7 +16,7 @@ export function TextField({ label, hint, errorMessage, trailing, ...inputProps }
           aria-label={label}
           aria-invalid={Boolean(errorMessage)}
           error={Boolean(errorMessage)}
-          outlineStyle={styles.outline}
+          outlineStyle={[styles.outline, inputProps.disabled && { borderColor: colors.divider }]}
           contentStyle={trailing && styles.contentWithTrailing}
           style={{ backgroundColor: colors.surface }}
           {...inputProps}
@@ -39,7 +39,8 @@ const styles = StyleSheet.create({
   contentWithTrailing: { paddingRight: MIN_TARGET_SIZE + SPACING.xs },
   trailing: {
     position: 'absolute',
-    top: 0,
+    // Paper reserves this space above the outline for the floating label.
+    top: 6,
     bottom: 0,
     right: SPACING.xs,
     justifyContent: 'center',

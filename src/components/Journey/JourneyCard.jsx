@@ -6,7 +6,7 @@ import { AdmissionStatusCard } from '../Application/AdmissionStatusCard.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
-import { JourneyStepper } from './JourneyStepper.jsx';
+import { getStepTitleKey, JourneyStepper } from './JourneyStepper.jsx';
 import { NextAction } from './NextAction.jsx';
 
 /** The current step, the stepper and the next action, or the outcome of an admission that has ended. */
@@ -30,7 +30,7 @@ export function JourneyCard({ dashboard: { journey, nextAction, termStart }, onP
         {captions.filter(Boolean).join(' · ')}
       </Text>
       <Text variant="heading" color="onGradient">
-        {t(currentStep ? `journeySteps.${currentStep}` : 'screens.journey.madeIt')}
+        {t(currentStep ? getStepTitleKey(steps[stepNumber - 1]) : 'screens.journey.madeIt')}
       </Text>
     </View>
   );

@@ -6,7 +6,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../Layout/Card.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 import { Icon } from '../Theme/Icon.jsx';
-import { getStepState } from './JourneyStepper.jsx';
+import { getStepState, getStepTitleKey } from './JourneyStepper.jsx';
 import { STEP_ICONS } from './stepIcons.js';
 
 const STEP_LINKS = {
@@ -67,7 +67,7 @@ export function JourneyPathCard({ journey }) {
                 {renderConnector(step, steps[index + 1])}
               </View>
             }
-            title={t(`journeySteps.${step.name}`)}
+            title={t(getStepTitleKey(step))}
             titleVariant="subheading"
             titleColor={state === 'current' ? 'primary' : 'text'}
             subtitle={state === 'current' ? `${t('screens.journey.youAreHere')} · ${hint}` : hint}

@@ -17,6 +17,10 @@ export function getStepState(step, journey) {
   return step.name === journey.currentStep ? 'current' : 'upcoming';
 }
 
+/** Before it is complete, "Enrollment confirmed" would read as if nothing were left to do. */
+export const getStepTitleKey = ({ name, isComplete }) =>
+  name === 'enrollment' && !isComplete ? 'screens.enrollment.title' : `journeySteps.${name}`;
+
 /** The six steps in a row, for a GradientCard. */
 export function JourneyStepper({ journey }) {
   const { colors } = useTheme();

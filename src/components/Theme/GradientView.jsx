@@ -12,7 +12,7 @@ export function GradientView({ style, children, ...viewProps }) {
       {...viewProps}
       style={[styles.container, { backgroundColor: colors.gradientStart }, style]}
     >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.gradient]}>
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0.3" y1="0" x2="0.7" y2="1">
@@ -28,4 +28,4 @@ export function GradientView({ style, children, ...viewProps }) {
   );
 }
 
-const styles = StyleSheet.create({ container: { overflow: 'hidden' } });
+const styles = StyleSheet.create({ container: { overflow: 'hidden' }, gradient: { zIndex: -1 } });

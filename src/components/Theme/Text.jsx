@@ -5,7 +5,7 @@ import { TEXT_VARIANTS } from '../../constants/theme.js';
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
 // Like the system's own titles, large text grows less, so that a long word still fits on a line.
-const MAX_FONT_SCALES = { display: 1.2, title: 1.5, heading: 1.6 };
+const MAX_FONT_SCALES = { display: 1.2, title: 1.5, heading: 1.6, subheading: 1.8 };
 
 /** `variant` is a key of TEXT_VARIANTS and `color` is a theme token. */
 export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {

@@ -20,6 +20,7 @@ import {
 import { getDocumentRow, pickFiles, pressDocumentRow, pressSend } from '../support/documents.js';
 import { test as baseTest, expect } from '../support/fixtures.js';
 import { expectPlayingVideo } from '../support/live.js';
+import { observeMedia } from '../support/media.js';
 
 const APPLICANT_EMAIL = 'rosa@example.test';
 
@@ -167,11 +168,9 @@ test('a new person goes from an empty database to a first live class', async ({
     'apply',
     buildCollege({ orientationDay, firstClassDay })
   );
-  const [page, advisorPage, instructorPage] = await Promise.all([
-    openPhone(),
-    openPhone(),
-    openPhone(),
-  ]);
+  const [page, advisorPage, instructorPage] = await Promise.all(
+    Array.from({ length: 3 }, () => openPhone({ onContext: observeMedia }))
+  );
   const advisor = { email: ADVISOR_EMAIL, role: 'advisor', legalName: 'Dana Okafor' };
   const instructor = { email: INSTRUCTOR_EMAIL, role: 'instructor', legalName: 'Astrid Lindqvist' };
   await inviteStaff(server, advisorPage, advisor);
