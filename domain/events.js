@@ -5,8 +5,8 @@ import { createRequiredTextSchema, createTextSchema, instantSchema } from './val
 export const EVENT_KINDS = ['class', 'live', 'personal', 'orientation'];
 export const JOIN_WINDOW_MS = 10 * MINUTE_MS;
 export const MAX_EVENT_TITLE_LENGTH = 120;
-export const MAX_EVENT_NOTE_LENGTH = 2000;
-export const MAX_EVENT_DAYS = 31;
+const MAX_EVENT_NOTE_LENGTH = 2000;
+const MAX_EVENT_DAYS = 31;
 export const MAX_EVENT_COPIES = 31;
 export const MAX_PERSONAL_EVENTS = 3000;
 

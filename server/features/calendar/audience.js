@@ -62,6 +62,7 @@ function listMembers(db, { kind, courseId, termId }) {
 
 /** Lists the ids of everyone who sees `event`, a row or a fact, its host included. */
 export async function listAudienceIds({ db }, event) {
+  if (event.isArchived) return [];
   const members = await listMembers(db, event);
   const userIds = [event.ownerId, event.hostId, ...members.map(({ id }) => id)];
   return [...new Set(userIds.filter(Boolean))];
