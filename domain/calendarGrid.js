@@ -1,8 +1,8 @@
-import { addDaysToKey, getWeekdayIndex } from './time.js';
+import { addDaysToKey, DAY_MS, getWeekdayIndex, parseDayKey } from './time.js';
 
 // A month key is 'YYYY-MM'. Grids are built from plain dates, so no time zone can shift them.
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 export const getMonthKey = (dayKey) => dayKey.slice(0, 7);
@@ -11,6 +11,12 @@ export const getDayOfMonth = (dayKey) => Number(dayKey.slice(8));
 
 /** Takes a day key or a month key. */
 export const getYear = (key) => Number(key.slice(0, 4));
+
+/** Returns a number that is one higher for each following month. */
+export const getMonthIndex = (monthKey) =>
+  getYear(monthKey) * MONTHS_PER_YEAR + Number(monthKey.slice(5));
+
+export const addWeeksToKey = (dayKey, weekCount) => addDaysToKey(dayKey, weekCount * DAYS_PER_WEEK);
 
 export function addMonthsToKey(monthKey, monthCount) {
   const [year, month] = monthKey.split('-').map(Number);
@@ -25,13 +31,17 @@ export function listWeekDays(dayKey, firstWeekday) {
   );
 }
 
+/** Returns a number that is one higher for each following week. */
+export const getWeekIndex = (dayKey, firstWeekday) =>
+  Math.floor(parseDayKey(listWeekDays(dayKey, firstWeekday)[0]) / (DAYS_PER_WEEK * DAY_MS));
+
 /** Lists the four to six weeks that cover a month. */
 export function listMonthWeeks(monthKey, firstWeekday) {
   const weeks = [];
   let week = listWeekDays(getFirstDayKey(monthKey), firstWeekday);
   while (getMonthKey(week[0]) <= monthKey) {
     weeks.push(week);
-    week = week.map((dayKey) => addDaysToKey(dayKey, DAYS_PER_WEEK));
+    week = week.map((dayKey) => addWeeksToKey(dayKey, 1));
   }
   return weeks;
 }

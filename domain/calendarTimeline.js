@@ -5,6 +5,9 @@ export const HOURS_PER_DAY = 24;
 const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 // A shorter block would be too small to read or press.
 const MIN_BLOCK_MINUTES = 48;
+const MORNING_HOUR = 8;
+
+export const getHour = (minuteOfDay) => Math.floor(minuteOfDay / MINUTES_PER_HOUR);
 
 /** Returns the wall-clock minute of `instant` on `dayKey`, clamped to that day. */
 function getMinuteOnDay(instant, dayKey, timeZone) {
@@ -12,6 +15,10 @@ function getMinuteOnDay(instant, dayKey, timeZone) {
   if (wallClock.dayKey === dayKey) return wallClock.minuteOfDay;
   return wallClock.dayKey < dayKey ? 0 : MINUTES_PER_DAY;
 }
+
+/** Returns the hour of `dayKey` at which its sorted `events` begin, or the morning on a free day. */
+export const getFirstBusyHour = ([firstEvent], dayKey, timeZone) =>
+  firstEvent ? getHour(getMinuteOnDay(firstEvent.startAt, dayKey, timeZone)) : MORNING_HOUR;
 
 /** Splits blocks, sorted by start, into runs that are connected by overlaps. */
 function groupOverlappingBlocks(blocks) {

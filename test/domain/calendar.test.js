@@ -6,7 +6,13 @@ import {
   listAgendaItems,
   movePeriodToDay,
 } from '@larkway/domain/calendarDays';
-import { addMonthsToKey, listMonthWeeks, listWeekDays } from '@larkway/domain/calendarGrid';
+import {
+  addMonthsToKey,
+  getMonthIndex,
+  getWeekIndex,
+  listMonthWeeks,
+  listWeekDays,
+} from '@larkway/domain/calendarGrid';
 import { layOutTimeline } from '@larkway/domain/calendarTimeline';
 import { getJoinState, getPeriodError, listClassConflicts } from '@larkway/domain/events';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@larkway/domain/time';
@@ -100,6 +106,15 @@ describe('the grid', () => {
     assert.deepEqual(
       ['2026-02', '2027-02', '2027-01'].map((key) => listMonthWeeks(key, 0).length),
       [4, 5, 6]
+    );
+  });
+
+  test('numbers consecutive months and weeks consecutively', () => {
+    assert.equal(getMonthIndex('2028-01') - getMonthIndex('2027-12'), 1);
+    const sundayIndex = getWeekIndex('2027-08-01', 1);
+    assert.deepEqual(
+      ['2027-07-26', '2027-08-02'].map((dayKey) => getWeekIndex(dayKey, 1)),
+      [sundayIndex, sundayIndex + 1]
     );
   });
 

@@ -11,7 +11,13 @@ import { JoinButton } from './JoinButton.jsx';
 import { useClockSelector } from './useClockSelector.js';
 
 /** Opens the event's details. With `dayKey`, a start or end on another day shows as that date. */
-export function EventRow({ event, dayKey, isOverlapping = false, hasDivider = false }) {
+export function EventRow({
+  event,
+  dayKey,
+  isOverlapping = false,
+  hasDivider = false,
+  Row = AgendaRow,
+}) {
   const { t } = useTranslation();
   const { timeZone, formatTime, formatDate } = useFormatter();
   const openLink = useOpenLink();
@@ -20,7 +26,7 @@ export function EventRow({ event, dayKey, isOverlapping = false, hasDivider = fa
   const isOnDay = (epochMs) => !dayKey || getDayKey(epochMs, timeZone) === dayKey;
 
   return (
-    <AgendaRow
+    <Row
       time={isOnDay(event.startAt) ? formatTime(event.startAt) : formatDate(event.startAt, 'short')}
       secondaryTime={
         isOnDay(toEpochMs(event.endAt) - 1)

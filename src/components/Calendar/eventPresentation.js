@@ -29,13 +29,15 @@ export function describeEvent(event, now, t) {
   return [kindLabel, event.courseCode, describeTiming(event, now, t)].filter(Boolean).join(' · ');
 }
 
-/** Returns "2:00 PM – 3:15 PM". A start or end that is not on `dayKey` also gets its date. */
+const REPEATED_DAY_PERIOD = /^([\d:]+)(\D+)( – [\d:]+\2)$/;
+
+/** Returns "2:00 – 3:15 PM". A start or end that is not on `dayKey` also gets its date. */
 export function formatPeriod({ startAt, endAt }, dayKey, { timeZone, formatDate, formatTime }) {
   const formatBound = (instant) =>
     getDayKey(instant, timeZone) === dayKey
       ? formatTime(instant)
       : `${formatDate(instant, 'short')}, ${formatTime(instant)}`;
-  return `${formatBound(startAt)} – ${formatBound(endAt)}`;
+  return `${formatBound(startAt)} – ${formatBound(endAt)}`.replace(REPEATED_DAY_PERIOD, '$1$3');
 }
 
 /** Returns phrases such as ["3 events", "1 deadline"]. `day` is undefined until it has loaded. */

@@ -1,8 +1,10 @@
 import { getDayKey } from '@larkway/domain/time';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { PeriodFields } from '../../components/Calendar/Event/PeriodFields.jsx';
 import { useEventForm } from '../../components/Calendar/Event/useEventForm.js';
+import { useDaySelection } from '../../components/Calendar/useDaySelection.js';
 import { Button } from '../../components/Controls/Button.jsx';
 import { UnsavedChangesGuard } from '../../components/Dialogs/UnsavedChangesGuard.jsx';
 import { Banner } from '../../components/Feedback/Banner.jsx';
@@ -12,21 +14,18 @@ import { Card } from '../../components/Layout/Card.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useToday } from '../../hooks/useNow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { setSelection } from '../../store/calendar/view.js';
 import { selectIsOnline } from '../../store/connection.js';
 
 export function EventFormScreen({ route }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { timeZone } = useFormatter();
-  const today = useToday();
+  const { selectDay } = useDaySelection();
   const isOnline = useSelector(selectIsOnline);
   const [isSaved, setIsSaved] = useState(false);
 
   const form = useEventForm(route.params, (event) => {
-    dispatch(setSelection({ dayKey: getDayKey(event.startAt, timeZone), today }));
+    selectDay(getDayKey(event.startAt, timeZone));
     setIsSaved(true);
   });
 
@@ -49,7 +48,7 @@ export function EventFormScreen({ route }) {
             form={form}
             name="note"
             multiline
-            numberOfLines={4}
+            contentStyle={styles.note}
             label={t('screens.event.note')}
             hint={t('screens.eventForm.noteHint')}
             onSubmitEditing={undefined}
@@ -60,3 +59,5 @@ export function EventFormScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ note: { minHeight: 112 } });

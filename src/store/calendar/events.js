@@ -17,15 +17,17 @@ function getMonthRange(monthKey) {
   };
 }
 
-/** Replaces the events of every cached month with `updateEvents(events)`. Returns the patches. */
-const patchMonths = ({ dispatch, getState }, updateEvents) =>
-  api.util.selectCachedArgsForQuery(getState(), MONTH_ENDPOINT_NAME).map((monthKey) =>
+/** In every cached month, removes the events with the ids of `oldEvents` and adds `newEvents`. */
+function replaceCachedEvents({ dispatch, getState }, oldEvents, newEvents) {
+  const oldIds = oldEvents.map(({ id }) => id);
+  for (const monthKey of api.util.selectCachedArgsForQuery(getState(), MONTH_ENDPOINT_NAME)) {
     dispatch(
       api.util.updateQueryData(MONTH_ENDPOINT_NAME, monthKey, (month) => {
-        month.items = updateEvents(month.items);
+        month.items = [...month.items.filter(({ id }) => !oldIds.includes(id)), ...newEvents];
       })
-    )
-  );
+    );
+  }
+}
 
 /** Shows saved events without waiting for the refetch. */
 async function cacheSavedEvents(_argument, lifecycle) {
@@ -33,11 +35,7 @@ async function cacheSavedEvents(_argument, lifecycle) {
   const result = await lifecycle.queryFulfilled.catch(() => null);
   if (!result) return;
   const savedEvents = result.data.items ?? [result.data];
-  const savedIds = savedEvents.map(({ id }) => id);
-  patchMonths(lifecycle, (events) => [
-    ...events.filter(({ id }) => !savedIds.includes(id)),
-    ...savedEvents,
-  ]);
+  replaceCachedEvents(lifecycle, savedEvents, savedEvents);
   for (const event of savedEvents) {
     lifecycle.dispatch(api.util.updateQueryData('getEvent', event.id, () => event));
   }
@@ -81,12 +79,11 @@ const eventsApi = api.injectEndpoints({
       }))
     ),
     deleteEvent: build.mutation({
-      query: (eventId) => ({ method: 'DELETE', url: `/events/${eventId}` }),
-      onQueryStarted(eventId, lifecycle) {
-        const patches = patchMonths(lifecycle, (events) =>
-          events.filter(({ id }) => id !== eventId)
-        );
-        lifecycle.queryFulfilled.catch(() => patches.forEach((patch) => patch.undo()));
+      query: (event) => ({ method: 'DELETE', url: `/events/${event.id}` }),
+      onQueryStarted(event, lifecycle) {
+        replaceCachedEvents(lifecycle, [event], []);
+        // Undoing the patch would also undo every change that came after it.
+        lifecycle.queryFulfilled.catch(() => replaceCachedEvents(lifecycle, [event], [event]));
       },
       invalidatesTags: listChangedTags,
     }),

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 export const calendarViewSlice = createSlice({
   name: 'calendarView',
   initialState: {
-    // `{ dayKey, today }`: the selected day, and the day on which it was selected.
+    // `{ dayKey, today }`: the selected day, and the day on which it was selected. Null is today.
     selection: null,
     // 'month' or 'week'.
     viewMode: 'month',
@@ -13,7 +13,7 @@ export const calendarViewSlice = createSlice({
   },
   reducers: {
     setSelection(state, { payload }) {
-      if (payload.dayKey !== state.selection?.dayKey) state.panelPosition.scrollOffset = 0;
+      if (payload?.dayKey !== state.selection?.dayKey) state.panelPosition.scrollOffset = 0;
       state.selection = payload;
     },
     setViewMode(state, { payload }) {

@@ -4,7 +4,7 @@ import {
   getRowTop,
   getScrollDistance,
   MIN_ROW_HEIGHT,
-} from '../../../src/components/Calendar/Panel/geometry.js';
+} from '../../../src/components/Calendar/geometry.js';
 
 test.each([
   ['a slow release goes to the nearest height', 0.6, 0, 1],

@@ -33,12 +33,17 @@ const DEADLINE = {
 };
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressButton = async (name) => fireEvent.press(await screen.findByLabelText(name));
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+const pressButton = async (name) => pressElement(await screen.findByLabelText(name));
+const pressText = async (text) => pressElement(await screen.findByText(text));
 const failRequest = () => Promise.reject(new Error('Network Error'));
 const getHandle = () => screen.getByLabelText('Day panel height');
 const adjustHandle = (actionName) =>
   fireEvent(getHandle(), 'accessibilityAction', { nativeEvent: { actionName } });
+
+async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime(50);
+}
 
 function setLocale(device, changes) {
   const locale = { ...device.locale.read(), ...changes };
@@ -175,7 +180,7 @@ test('an event counts down to Join, and adds the college time in another zone', 
   await openLink('events/meeting', {
     device: setLocale(createTestDevice(), { timeZone: 'America/Chicago' }),
   });
-  expect(await screen.findByText(/^10:10.AM – 11:30.AM$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^10:10 – 11:30.AM$/)).toBeOnTheScreen();
   expect(screen.getByText(/^The room opens in 0 min \d+ s$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
   await advanceTime(30_000);

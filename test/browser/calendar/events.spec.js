@@ -61,13 +61,13 @@ test('offline, stored months and their events open, and a month never fetched sa
   );
   await setOffline(page, true);
 
-  await jumpToMonth(page, 'February 2027');
+  await jumpToMonth(page, 'Feb 2027');
   await page.getByTestId('day-2027-02-16').click();
   await getPanelButton(page, 'College Algebra').click();
   await expect(getText(page, 'Tuesday, February 16')).toBeVisible();
   await pressButton(page, 'Go back');
 
-  await jumpToMonth(page, 'March 2027');
+  await jumpToMonth(page, 'Mar 2027');
   await expect(page.getByText("This month isn't saved on your phone.")).toBeVisible();
   await expect(getButton(page, 'Tuesday 16 March, not loaded yet')).toBeVisible();
 

@@ -91,7 +91,7 @@ export async function expectPanelFraction(page, fraction) {
 export async function dragPanelTo(page, pointer, fraction) {
   const { height } = await page.getByTestId('calendar-area').boundingBox();
   const distance = ((await measurePanelFraction(page)) - fraction) * height;
-  await pointer.drag(await getPanelPoint(page), { y: distance * 0.85 });
+  await pointer.drag(await getPanelPoint(page), { y: distance * 0.95 });
   await expectPanelFraction(page, fraction);
 }
 

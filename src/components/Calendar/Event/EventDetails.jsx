@@ -1,20 +1,17 @@
 import { getDayKey } from '@larkway/domain/time';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { useGetCollegeQuery } from '../../../store/account.js';
 import { selectLocale } from '../../../store/preferences.js';
 import { capitalizeText, createFormatter } from '../../../utils/format.js';
-import { StatusChip } from '../../Feedback/StatusChip.jsx';
 import { Card } from '../../Layout/Card.jsx';
 import { ListRow } from '../../Layout/ListRow.jsx';
 import { Text } from '../../Theme/Text.jsx';
 import { formatPeriod, getEventTone } from '../eventPresentation.js';
 import { ConflictBanner } from './ConflictBanner.jsx';
+import { EventHeading } from './EventHeading.jsx';
 
 /** Returns the event's times in the college's zone, or null until that zone is known. */
 function useCollegePeriod(event, dayKey) {
@@ -31,7 +28,6 @@ function useCollegePeriod(event, dayKey) {
 }
 
 export function EventDetails({ event }) {
-  const { colors } = useTheme();
   const { t } = useTranslation();
   const formatter = useFormatter();
   const dayKey = getDayKey(event.startAt, formatter.timeZone);
@@ -45,7 +41,8 @@ export function EventDetails({ event }) {
       title: capitalizeText(formatter.formatDayKey(dayKey, 'weekdayMonthDay')),
       subtitle: period,
     },
-    collegePeriod &&
+    event.kind !== 'personal' &&
+      collegePeriod &&
       collegePeriod !== period && {
         icon: 'earth',
         title: t('screens.event.collegeTime'),
@@ -66,19 +63,15 @@ export function EventDetails({ event }) {
   return (
     <>
       <Card>
-        <View style={[styles.header, { borderColor: colors[tone] }]}>
-          <View style={styles.chips}>
-            <StatusChip tone={tone} label={t(`screens.calendar.kinds.${event.kind}`)} />
-            {event.cancelledAt && (
-              <StatusChip tone="danger" icon="close" label={t('screens.calendar.cancelled')} />
-            )}
-          </View>
-          <Text role="heading" variant="title">
-            {event.title}
-          </Text>
-        </View>
-        {rows.map((row) => (
-          <ListRow key={row.icon} hasDivider iconColor={tone} titleVariant="bodyStrong" {...row} />
+        <EventHeading event={event} />
+        {rows.map((row, index) => (
+          <ListRow
+            key={row.icon}
+            hasDivider={index > 0}
+            iconColor={tone}
+            titleVariant="bodyStrong"
+            {...row}
+          />
         ))}
       </Card>
       {event.kind === 'personal' && <ConflictBanner period={event} />}
@@ -90,8 +83,3 @@ export function EventDetails({ event }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, padding: SPACING.lg, borderTopWidth: 6 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});

@@ -7,7 +7,7 @@ import { JoinButton } from '../JoinButton.jsx';
 import { useClockSelector } from '../useClockSelector.js';
 
 function formatWait(waitMs, t) {
-  if (waitMs >= DAY_MS) return t('screens.event.wait.days', { count: Math.round(waitMs / DAY_MS) });
+  if (waitMs >= DAY_MS) return t('screens.event.wait.days', { count: Math.floor(waitMs / DAY_MS) });
   const hours = Math.floor(waitMs / HOUR_MS);
   const minutes = Math.floor((waitMs % HOUR_MS) / MINUTE_MS);
   const seconds = Math.floor((waitMs % MINUTE_MS) / SECOND_MS);

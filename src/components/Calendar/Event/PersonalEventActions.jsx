@@ -35,6 +35,7 @@ export function PersonalEventActions({ event }) {
         icon="trash-can-outline"
         iconColor="danger"
         titleColor="danger"
+        hasChevron={false}
         title={t('actions.delete')}
         onPress={handleDelete}
       />

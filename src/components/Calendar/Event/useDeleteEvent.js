@@ -26,7 +26,7 @@ export function useDeleteEvent() {
   }
 
   return async (event) => {
-    const deletion = dispatch(deleteEvent.initiate(event.id));
+    const deletion = dispatch(deleteEvent.initiate(event));
     showToast({
       message: t('screens.event.deleted'),
       actionLabel: t('actions.undo'),

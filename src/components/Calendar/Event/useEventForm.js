@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR } from '@larkway/domain/calendarTimeline';
+import { getHour, MINUTES_PER_HOUR } from '@larkway/domain/calendarTimeline';
 import { personalEventSchema } from '@larkway/domain/events';
 import { getWallClock, HOUR_MS, resolveWallClock } from '@larkway/domain/time';
 import { nanoid } from '@reduxjs/toolkit';
@@ -14,7 +14,7 @@ const LAST_HOUR = 23;
 
 function getDefaultHour(dayKey, wallClock) {
   if (dayKey !== wallClock.dayKey) return DEFAULT_HOUR;
-  return Math.min(Math.floor(wallClock.minuteOfDay / MINUTES_PER_HOUR) + 1, LAST_HOUR);
+  return Math.min(getHour(wallClock.minuteOfDay) + 1, LAST_HOUR);
 }
 
 function getDefaultValues({ event, dayKey, hour }, now, timeZone) {

@@ -39,7 +39,7 @@ export const DayCell = memo(function DayCell({
   isSelected,
   isToday,
   isMuted,
-  isOnScreen,
+  hasTestIds,
   t,
   formatter,
   onSelect,
@@ -49,7 +49,7 @@ export const DayCell = memo(function DayCell({
     [dayKey, day, t, formatter]
   );
   // Adjacent pages repeat some dates, and an id must name one view.
-  const getTestId = (prefix) => (isOnScreen ? `${prefix}-${dayKey}` : undefined);
+  const getTestId = (prefix) => (hasTestIds ? `${prefix}-${dayKey}` : undefined);
 
   return (
     <Pressable

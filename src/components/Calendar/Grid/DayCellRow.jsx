@@ -14,7 +14,7 @@ export function DayCellRow({
   today,
   getDay,
   areaHeight,
-  isOnScreen,
+  hasTestIds,
   onSelectDay,
 }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function DayCellRow({
           isSelected={dayKey === selectedDayKey}
           isToday={dayKey === today}
           isMuted={Boolean(monthKey) && getMonthKey(dayKey) !== monthKey}
-          isOnScreen={isOnScreen}
+          hasTestIds={hasTestIds}
           t={t}
           formatter={formatter}
           onSelect={selectDay}

@@ -55,6 +55,6 @@ export const DayLabels = memo(function DayLabels({ day, height, t }) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: LABEL_GAP, paddingHorizontal: 1 },
-  label: { paddingHorizontal: 3, borderRadius: 4, fontSize: 10, lineHeight: LABEL_HEIGHT },
+  label: { paddingLeft: 3, borderRadius: 4, fontSize: 10, lineHeight: LABEL_HEIGHT },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../../constants/theme.js';
 import { Text } from '../../Theme/Text.jsx';
-import { MAX_GRID_FONT_SCALE } from './dimensions.js';
+import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
 
 function getTokens({ isSelected, isHighlighted, isMuted }) {
   if (isSelected) return { background: 'primary', foreground: 'onPrimary' };
@@ -24,7 +24,7 @@ export function DayNumber({ dayKey, size, ...state }) {
       <Text
         variant={state.isMuted ? 'body' : 'bodyStrong'}
         color={foreground}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       >
         {getDayOfMonth(dayKey)}
       </Text>

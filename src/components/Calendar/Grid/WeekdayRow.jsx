@@ -7,7 +7,7 @@ import { selectLocale } from '../../../store/preferences.js';
 import { capitalizeText } from '../../../utils/format.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { Text } from '../../Theme/Text.jsx';
-import { MAX_GRID_FONT_SCALE } from './dimensions.js';
+import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
 
 const ANY_DAY_KEY = '2001-01-01';
 
@@ -24,7 +24,7 @@ export const WeekdayRow = memo(function WeekdayRow({ leftInset = 0 }) {
           color="muted"
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={contentStyles.fill}
         >
           {capitalizeText(formatDayKey(dayKey, 'weekdayShort'))}

@@ -1,7 +1,5 @@
-import { getRowHeight, HALF_FRACTION } from '../Panel/geometry.js';
+import { getRowHeight, HALF_FRACTION } from '../geometry.js';
 
-/** Seven columns cannot grow with the text. The panel repeats the grid's content at full scale. */
-export const MAX_GRID_FONT_SCALE = 1.3;
 /** The height of a day cell beside its number: the top padding and the dots. */
 export const CELL_EXTRA_HEIGHT = 11;
 const MAX_NUMBER_SIZE = 32;

@@ -1,24 +1,21 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { getInactiveProps } from '../inactiveProps.js';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { MovingView } from '../MovingView.jsx';
 
 /** A page of `usePager`. `offset` is 0 for the current page, and -1 or 1 for an adjacent one. */
 export function PagerPage({ pager, offset, children }) {
-  const { pageIndex, pageWidth, position } = pager;
+  const { turnCount, pageWidth, position } = pager;
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -position.get() * pageWidth }],
   }));
+  // Toggling this restyles the whole page, which can wait until the turn has been painted.
+  const isInactive = useDeferredValue(offset !== 0);
+  const frame = { left: (turnCount + offset) * pageWidth, width: pageWidth };
   return (
-    <Animated.View
-      {...getInactiveProps(offset !== 0)}
-      style={[
-        styles.page,
-        { left: (pageIndex + offset) * pageWidth, width: pageWidth },
-        slideStyle,
-      ]}
-    >
+    <MovingView isInactive={isInactive} style={[styles.page, frame, slideStyle]}>
       {children}
-    </Animated.View>
+    </MovingView>
   );
 }
 

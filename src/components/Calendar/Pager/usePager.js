@@ -2,22 +2,22 @@ import { use, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampValue } from '../Panel/geometry.js';
+import { clampValue, PROJECTION_SECONDS } from '../geometry.js';
 import { allowPresses, blockPresses, PressGuardContext } from '../pressGuard.js';
 
 const ACTIVATION_DISTANCE = 12;
 const MAX_VERTICAL_DISTANCE = 24;
 const TURN_FRACTION = 0.25;
-const PROJECTION_SECONDS = 0.15;
-const TIMING_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
+export const TURN_DURATION_MS = 220;
+const TIMING_CONFIG = { duration: TURN_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 /**
  * Endless sideways paging for PagerPage. A swipe calls `onTurn(direction)`, with 1 for forward.
- * `pageIndex` counts swipes, so a turn moves no page and never has to recenter them.
+ * `turnCount` sums the turns, so a turn moves no page and never has to recenter them.
  */
 export function usePager(pageWidth, onTurn) {
   const pressGuard = use(PressGuardContext);
-  const [pageIndex, setPageIndex] = useState(0);
+  const [turnCount, setTurnCount] = useState(0);
   const targetIndex = useSharedValue(0);
   const position = useSharedValue(0);
 
@@ -29,7 +29,7 @@ export function usePager(pageWidth, onTurn) {
 
   const config = useMemo(() => {
     function turnPage(direction) {
-      setPageIndex((index) => index + direction);
+      setTurnCount((count) => count + direction);
       onTurnRef.current(direction);
     }
 
@@ -59,5 +59,5 @@ export function usePager(pageWidth, onTurn) {
   }, [pageWidth, pressGuard, targetIndex, position]);
 
   const gesture = usePanGesture(config);
-  return { gesture, pageIndex, pageWidth, position };
+  return { gesture, turnCount, pageWidth, position };
 }

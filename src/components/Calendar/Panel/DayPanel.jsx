@@ -1,58 +1,46 @@
 import { getMonthKey } from '@larkway/domain/calendarGrid';
 import { addDaysToKey } from '@larkway/domain/time';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useDispatch, useSelector } from 'react-redux';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
 import { RADIUS, SHADOWS } from '../../../constants/theme.js';
 import { useBackHandler } from '../../../hooks/useBackHandler.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import {
-  selectExpandedMode,
-  selectSnapIndex,
-  setExpandedMode,
-} from '../../../store/calendar/view.js';
+import { selectExpandedMode, selectSnapIndex } from '../../../store/calendar/view.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { listDayCounts } from '../eventPresentation.js';
+import { COLLAPSED_INDEX, EXPANDED_FRACTION, MAX_OVERSHOOT } from '../geometry.js';
+import { MovingView } from '../MovingView.jsx';
 import { PagerPage } from '../Pager/PagerPage.jsx';
 import { usePager } from '../Pager/usePager.js';
-import { useGuardedPress } from '../pressGuard.js';
 import { useCalendarMonth } from '../useCalendarMonth.js';
-import { EXPANDED_FRACTION, EXPANDED_INDEX } from './geometry.js';
+import { MonthStatus } from './MonthStatus.jsx';
 import { PanelBody } from './PanelBody.jsx';
-import { PanelHandle } from './PanelHandle.jsx';
 import { PanelHeader } from './PanelHeader.jsx';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled.js';
 import { usePanelDrag } from './usePanelDrag.js';
 import { usePanelWheel } from './usePanelWheel.js';
 
-const MODE_ICONS = { list: 'format-list-bulleted', timeline: 'view-day-outline' };
-
-export function DayPanel({ dayKey, today, motion, width, onSelectDay }) {
+export const DayPanel = memo(function DayPanel({ dayKey, today, motion, width, onSelectDay }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const snapIndex = useSelector(selectSnapIndex);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const mode = useSelector(selectExpandedMode) ?? (isScreenReaderEnabled ? 'list' : 'timeline');
-  const otherMode = mode === 'list' ? 'timeline' : 'list';
   const { query, getDay } = useCalendarMonth(getMonthKey(dayKey));
   const day = getDay(dayKey);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const shiftDay = (dayCount) => onSelectDay(addDaysToKey(dayKey, dayCount));
-  const addEvent = useGuardedPress(() => navigation.navigate('event-form', { dayKey }));
-  const toggleMode = useGuardedPress(() => dispatch(setExpandedMode(otherMode)));
-
   const pager = usePager(width, shiftDay);
   const gesture = useCompetingGestures(usePanelDrag(motion, headerHeight), pager.gesture);
   const handleWheel = usePanelWheel(motion);
-  useBackHandler(isFocused && snapIndex > 0, () => motion.snapToIndex(snapIndex - 1));
+  useBackHandler(isFocused && snapIndex > COLLAPSED_INDEX, () => motion.snapToIndex(snapIndex - 1));
 
   const restoreScrollOffset = useEffectEvent(motion.restoreScrollOffset);
   useEffect(() => {
@@ -66,48 +54,46 @@ export function DayPanel({ dayKey, today, motion, width, onSelectDay }) {
   const surfaceStyle = {
     height: EXPANDED_FRACTION * areaHeight,
     backgroundColor: colors.background,
-    // The solid shadow fills the gap below the panel when it is pulled past its top.
-    boxShadow: `0 48px 0 ${colors.background}, ${SHADOWS.raised}`,
   };
 
   return (
-    <Animated.View testID="day-panel" style={[styles.panel, surfaceStyle, positionStyle]}>
+    <MovingView testID="day-panel" style={[styles.panel, surfaceStyle, positionStyle]}>
+      <View style={[styles.overshootFill, surfaceStyle, { height: MAX_OVERSHOOT * areaHeight }]} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} onWheel={handleWheel} style={contentStyles.fill}>
-          <PanelHandle snapIndex={snapIndex} onSnap={motion.snapToIndex} onShiftDay={shiftDay} />
           <PanelHeader
             dayKey={dayKey}
             isToday={dayKey === today}
             summary={
               !day && query.isFetching ? t('states.loading') : listDayCounts(day, t).join(' · ')
             }
-            toggle={
-              snapIndex === EXPANDED_INDEX && {
-                icon: MODE_ICONS[otherMode],
-                label: t(`screens.calendar.showMode.${otherMode}`),
-                onPress: toggleMode,
-              }
-            }
-            onAdd={addEvent}
+            mode={mode}
+            onSnap={motion.snapToIndex}
+            onShiftDay={shiftDay}
             onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
           />
           <View style={styles.body}>
             <PagerPage pager={pager} offset={0}>
-              <PanelBody
-                dayKey={dayKey}
-                day={day}
-                query={query}
-                mode={mode}
-                motion={motion}
-                isScreenReaderEnabled={isScreenReaderEnabled}
-              />
+              <View style={[contentStyles.fill, contentStyles.column]}>
+                <MonthStatus query={query} />
+                {day && (
+                  <PanelBody
+                    dayKey={dayKey}
+                    day={day}
+                    mode={mode}
+                    motion={motion}
+                    headerHeight={headerHeight}
+                    isScreenReaderEnabled={isScreenReaderEnabled}
+                  />
+                )}
+              </View>
             </PagerPage>
           </View>
         </View>
       </GestureDetector>
-    </Animated.View>
+    </MovingView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {
@@ -117,6 +103,10 @@ const styles = StyleSheet.create({
     right: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+    boxShadow: SHADOWS.raised,
+    // A browser repaints a moving view unless it has a layer of its own, as every native view does.
+    willChange: 'transform',
   },
+  overshootFill: { position: 'absolute', top: '100%', left: 0, right: 0, marginTop: -1 },
   body: { flex: 1, overflow: 'hidden' },
 });

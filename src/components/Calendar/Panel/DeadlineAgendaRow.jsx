@@ -5,13 +5,13 @@ import { StatusChip } from '../../Feedback/StatusChip.jsx';
 import { AgendaRow } from '../AgendaRow.jsx';
 import { useDeadlineStatus } from '../useDeadlineStatus.js';
 
-export function DeadlineAgendaRow({ deadline }) {
+export function DeadlineAgendaRow({ deadline, Row = AgendaRow }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const openLink = useOpenLink();
   const { name, tone } = useDeadlineStatus(deadline);
   return (
-    <AgendaRow
+    <Row
       time={formatTime(deadline.dueAt)}
       tone={tone}
       title={deadline.title}

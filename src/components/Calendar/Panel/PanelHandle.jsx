@@ -1,15 +1,22 @@
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
-import { MIN_TARGET_SIZE } from '../../../constants/theme.js';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { useSelector } from 'react-redux';
+import { RADIUS } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { SheetHandle } from '../../Dialogs/SheetHandle.jsx';
+import { selectSnapIndex } from '../../../store/calendar/view.js';
+import { clampValue, COLLAPSED_INDEX, EXPANDED_INDEX, SNAP_NAMES } from '../geometry.js';
 import { useGuardedPress } from '../pressGuard.js';
-import { clampValue, COLLAPSED_INDEX, EXPANDED_INDEX, SNAP_NAMES } from './geometry.js';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const MAX_TAP_DISTANCE = 8;
+const MAX_TAP_DURATION_MS = 2000;
 
-/** Reaches every height without a drag: by a press, the arrow keys or a screen reader's adjust. */
-export function PanelHandle({ snapIndex, onSnap, onShiftDay }) {
+/**
+ * Fills its parent, and reaches every height without a drag: by a tap, the arrow keys or a screen
+ * reader's adjust. It is not a Pressable, which would render as each drag begins.
+ */
+export function PanelHandle({ onSnap, onShiftDay }) {
   const { t } = useTranslation();
+  const snapIndex = useSelector(selectSnapIndex);
   const describeHeight = (index) => t(`screens.calendar.heights.${SNAP_NAMES[index]}`);
 
   function moveToIndex(index) {
@@ -18,16 +25,25 @@ export function PanelHandle({ snapIndex, onSnap, onShiftDay }) {
     AccessibilityInfo.announceForAccessibility(describeHeight(nextIndex));
   }
 
-  const cycleHeight = useGuardedPress(() => moveToIndex((snapIndex + 1) % SNAP_NAMES.length));
-
+  const actions = {
+    activate: () => moveToIndex((snapIndex + 1) % SNAP_NAMES.length),
+    increment: () => moveToIndex(snapIndex + 1),
+    decrement: () => moveToIndex(snapIndex - 1),
+  };
   const keyActions = {
-    ArrowUp: () => moveToIndex(snapIndex + 1),
-    ArrowDown: () => moveToIndex(snapIndex - 1),
+    ArrowUp: actions.increment,
+    ArrowDown: actions.decrement,
     Home: () => moveToIndex(COLLAPSED_INDEX),
     End: () => moveToIndex(EXPANDED_INDEX),
     ArrowLeft: () => onShiftDay(-1),
     ArrowRight: () => onShiftDay(1),
   };
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    maxDistance: MAX_TAP_DISTANCE,
+    maxDuration: MAX_TAP_DURATION_MS,
+    onActivate: useGuardedPress(actions.activate),
+  });
 
   function handleKeyDown(event) {
     const action = keyActions[event.nativeEvent.key];
@@ -37,33 +53,23 @@ export function PanelHandle({ snapIndex, onSnap, onShiftDay }) {
   }
 
   return (
-    <Pressable
-      accessibilityRole="adjustable"
-      aria-label={t('screens.calendar.panelHeight')}
-      aria-valuemin={COLLAPSED_INDEX}
-      aria-valuemax={EXPANDED_INDEX}
-      aria-valuenow={snapIndex}
-      aria-valuetext={describeHeight(snapIndex)}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        moveToIndex(snapIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
-      onKeyDown={handleKeyDown}
-      onPress={cycleHeight}
-      style={styles.handle}
-    >
-      <SheetHandle />
-    </Pressable>
+    <GestureDetector gesture={tapGesture}>
+      <View
+        accessible
+        tabIndex={0}
+        accessibilityRole="adjustable"
+        aria-label={t('screens.calendar.panelHeight')}
+        aria-valuemin={COLLAPSED_INDEX}
+        aria-valuemax={EXPANDED_INDEX}
+        aria-valuenow={snapIndex}
+        aria-valuetext={describeHeight(snapIndex)}
+        accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
+        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]()}
+        onKeyDown={handleKeyDown}
+        style={[StyleSheet.absoluteFill, styles.handle]}
+      />
+    </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
-  handle: {
-    position: 'absolute',
-    zIndex: 1,
-    top: 0,
-    left: '35%',
-    width: '30%',
-    height: MIN_TARGET_SIZE,
-  },
-});
+const styles = StyleSheet.create({ handle: { borderRadius: RADIUS.sheet, outlineOffset: -3 } });

@@ -1,66 +1,80 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../../constants/theme.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { MIN_TARGET_SIZE, SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
+import { selectSnapIndex, setExpandedMode } from '../../../store/calendar/view.js';
 import { capitalizeText } from '../../../utils/format.js';
 import { IconButton } from '../../Controls/IconButton.jsx';
+import { SheetHandle } from '../../Dialogs/SheetHandle.jsx';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { Text } from '../../Theme/Text.jsx';
+import { EXPANDED_INDEX } from '../geometry.js';
+import { useGuardedPress } from '../pressGuard.js';
+import { MAX_FIXED_FONT_SCALE, useTextChooser } from '../textFit.js';
+import { PanelHandle } from './PanelHandle.jsx';
 
-// The collapsed panel must still have room for an item below the header.
-const MAX_FONT_SCALE = 1.4;
-const MIN_LONG_DATE_WIDTH = 480;
+const MODE_ICONS = { list: 'format-list-bulleted', timeline: 'view-day-outline' };
+const BUTTONS_WIDTH = 2 * (MIN_TARGET_SIZE + SPACING.lg);
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE };
 
-/** `toggle` holds the props of the button that switches between the timeline and the list. */
-export function PanelHeader({ dayKey, isToday, summary, toggle, onAdd, onLayout }) {
+/** The day's title, which is also the handle, and its buttons. Remaining props go to PanelHandle. */
+export function PanelHeader({ dayKey, isToday, summary, mode, onLayout, ...handleProps }) {
   const { t } = useTranslation();
   const { formatDayKey } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const dateStyle =
-    width / fontScale < MIN_LONG_DATE_WIDTH ? 'weekdayMonthDayShort' : 'weekdayMonthDay';
-  const title = isToday
-    ? `${t('time.today')}, ${formatDayKey(dayKey, 'monthDay')}`
-    : formatDayKey(dayKey, dateStyle);
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const chooseText = useTextChooser('heading');
+  const isExpanded = useSelector(selectSnapIndex) === EXPANDED_INDEX;
+  const otherMode = mode === 'list' ? 'timeline' : 'list';
+  const addEvent = useGuardedPress(() => navigation.navigate('event-form', { dayKey }));
+  const toggleMode = useGuardedPress(() => dispatch(setExpandedMode(otherMode)));
+
+  const titles = isToday
+    ? ['monthDay', 'short'].map((style) => `${t('time.today')}, ${formatDayKey(dayKey, style)}`)
+    : ['weekdayMonthDay', 'weekdayMonthDayShort'].map((style) => formatDayKey(dayKey, style));
 
   return (
     <View onLayout={onLayout} style={[contentStyles.column, styles.header]}>
-      <View style={contentStyles.fill}>
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {capitalizeText(title)}
-        </Text>
-        <Text
-          variant="caption"
-          color="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {capitalizeText(summary)}
-        </Text>
+      <View style={[StyleSheet.absoluteFill, styles.passive]}>
+        <SheetHandle />
       </View>
-      {toggle && <IconButton color="muted" {...toggle} />}
-      <IconButton
-        icon="plus"
-        color="primary"
-        background="primaryTint"
-        label={t('screens.calendar.addEvent')}
-        onPress={onAdd}
-      />
+      <View style={contentStyles.fill}>
+        <PanelHandle {...handleProps} />
+        <View style={[styles.texts, styles.passive]}>
+          <Text role="heading" variant="heading" {...LINE_PROPS}>
+            {capitalizeText(chooseText(titles, BUTTONS_WIDTH))}
+          </Text>
+          <Text variant="caption" color="muted" {...LINE_PROPS}>
+            {capitalizeText(summary)}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.buttons}>
+        {isExpanded && (
+          <IconButton
+            icon={MODE_ICONS[otherMode]}
+            color="muted"
+            label={t(`screens.calendar.showMode.${otherMode}`)}
+            onPress={toggleMode}
+          />
+        )}
+        <IconButton
+          icon="plus"
+          color="primary"
+          background="primaryTint"
+          label={t('screens.calendar.addEvent')}
+          onPress={addEvent}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingTop: 20,
-    paddingBottom: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  passive: { pointerEvents: 'none' },
+  texts: { paddingTop: 18, paddingBottom: SPACING.sm, paddingLeft: SPACING.lg },
+  buttons: { flexDirection: 'row', paddingTop: SPACING.sm, paddingRight: SPACING.lg },
 });

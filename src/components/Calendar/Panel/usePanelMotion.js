@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import {
   cancelAnimation,
+  ReduceMotion,
   useDerivedValue,
   useSharedValue,
   withDecay,
@@ -16,7 +17,7 @@ import {
   getScrollDistance,
   isFullyExpanded,
   SNAP_FRACTIONS,
-} from './geometry.js';
+} from '../geometry.js';
 
 const SPRING_CONFIG = { mass: 1, stiffness: 400, damping: 36, overshootClamping: true };
 
@@ -82,16 +83,16 @@ export function usePanelMotion(areaHeight) {
       draggedFraction.set(draggedFraction.get() + (distance - scrollDistance) / areaHeight);
     };
 
-    const isScrolling = () => {
-      'worklet';
-      return isFullyExpanded(draggedFraction.get()) && scrollOffset.get() > 0;
-    };
-
     /** `velocity` is in area heights per second. */
     const releaseDrag = (velocity, canScroll) => {
       'worklet';
-      if (canScroll && isScrolling()) {
-        const config = { velocity: velocity * areaHeight, clamp: [0, maxScrollOffset.get()] };
+      if (canScroll && isFullyExpanded(draggedFraction.get()) && scrollOffset.get() > 0) {
+        const config = {
+          velocity: velocity * areaHeight,
+          clamp: [0, maxScrollOffset.get()],
+          // The system's own lists keep their momentum under Reduce Motion.
+          reduceMotion: ReduceMotion.Never,
+        };
         targetIndex.set(EXPANDED_INDEX);
         scrollOffset.set(withDecay(config, handleAnimationEnd));
       } else {
@@ -104,8 +105,15 @@ export function usePanelMotion(areaHeight) {
       scheduleOnUI(animateToSnap, snapIndex, 0);
     }
 
+    const jumpToOffset = (offset) => {
+      'worklet';
+      scrollOffset.set(offset);
+      // Setting the offset has ended any momentum.
+      if (isFullyExpanded(draggedFraction.get())) isMoving.set(false);
+    };
+
     const restoreScrollOffset = () =>
-      scrollOffset.set(selectPanelPosition(store.getState()).scrollOffset);
+      scheduleOnUI(jumpToOffset, selectPanelPosition(store.getState()).scrollOffset);
 
     return {
       areaHeight,
@@ -114,7 +122,6 @@ export function usePanelMotion(areaHeight) {
       scrollOffset,
       maxScrollOffset,
       isMoving,
-      isScrolling,
       stopAnimations,
       applyDrag,
       releaseDrag,

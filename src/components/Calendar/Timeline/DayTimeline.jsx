@@ -1,4 +1,9 @@
-import { layOutTimeline, MINUTES_PER_HOUR } from '@larkway/domain/calendarTimeline';
+import {
+  getFirstBusyHour,
+  getHour,
+  HOURS_PER_DAY,
+  layOutTimeline,
+} from '@larkway/domain/calendarTimeline';
 import { getWallClock } from '@larkway/domain/time';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,8 +11,10 @@ import { SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Button } from '../../Controls/Button.jsx';
+import { EXPANDED_FRACTION } from '../geometry.js';
 import { PanelScrollView } from '../Panel/PanelScrollView.jsx';
 import { useGuardedPress } from '../pressGuard.js';
+import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
 import { useClockSelector } from '../useClockSelector.js';
 import { getBlockStyle } from './blockStyle.js';
 import { HourSlots } from './HourSlots.jsx';
@@ -17,35 +24,34 @@ import { TimelineEvent } from './TimelineEvent.jsx';
 
 const HOUR_HEIGHT = 60;
 const LABEL_WIDTH = 60;
-const FREE_DAY_FIRST_HOUR = 8;
-// A later start would leave the bottom of the panel blank.
-const MAX_FIRST_HOUR = 14;
-
-const toHour = (minuteOfDay) => Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+const MIN_WIDTH_WITH_JOIN = 160;
 
 /** Empty early hours are left out, so that raising the panel shows the day's events unscrolled. */
-function getFirstHour(blocks, currentHour) {
-  const eventHour = blocks.length > 0 ? toHour(blocks[0].startMinute) : FREE_DAY_FIRST_HOUR;
-  return Math.min(eventHour, currentHour ?? Infinity, MAX_FIRST_HOUR);
-}
-
 export const DayTimeline = memo(function DayTimeline({ dayKey, day, motion, hasOwnScrolling }) {
   const { t } = useTranslation();
   const { timeZone } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const hourHeight = HOUR_HEIGHT * Math.max(1, fontScale);
-  const labelWidth = LABEL_WIDTH * Math.max(1, fontScale);
+  const labelWidth = LABEL_WIDTH * Math.min(fontScale, MAX_FIXED_FONT_SCALE);
+  const maxColumnsWithJoin = (width - labelWidth) / (MIN_WIDTH_WITH_JOIN * fontScale);
   const blocks = useMemo(
     () => layOutTimeline(day.events, dayKey, timeZone),
     [day, dayKey, timeZone]
   );
   const currentHour = useClockSelector((now) => {
     const wallClock = getWallClock(now, timeZone);
-    return wallClock.dayKey === dayKey ? toHour(wallClock.minuteOfDay) : null;
+    return wallClock.dayKey === dayKey ? getHour(wallClock.minuteOfDay) : null;
   });
   const [fullDayKey, setFullDayKey] = useState(null);
   const showEarlierHours = useGuardedPress(() => setFullDayKey(dayKey));
-  const firstHour = fullDayKey === dayKey ? 0 : getFirstHour(blocks, currentHour);
+  // A later start would leave the bottom of the panel blank.
+  const visibleHourCount = Math.floor((EXPANDED_FRACTION * motion.areaHeight) / hourHeight);
+  const maxFirstHour = fullDayKey === dayKey ? 0 : Math.max(0, HOURS_PER_DAY - visibleHourCount);
+  const firstHour = Math.min(
+    getFirstBusyHour(day.events, dayKey, timeZone),
+    currentHour ?? Infinity,
+    maxFirstHour
+  );
 
   return (
     <>
@@ -78,6 +84,7 @@ export const DayTimeline = memo(function DayTimeline({ dayKey, day, motion, hasO
                 key={block.entry.id}
                 block={block}
                 dayKey={dayKey}
+                hasRoomForJoin={block.columnCount <= maxColumnsWithJoin}
                 style={getBlockStyle(block, hourHeight, firstHour)}
               />
             ))}

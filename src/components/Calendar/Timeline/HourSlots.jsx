@@ -6,6 +6,7 @@ import { SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Text } from '../../Theme/Text.jsx';
 import { useGuardedPress } from '../pressGuard.js';
+import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
 import { useHourLabels } from './useHourLabels.js';
 
 /** The hours from `firstHour` to midnight. Pressing one starts a new event at that hour. */
@@ -32,6 +33,7 @@ export const HourSlots = memo(function HourSlots({ dayKey, firstHour, hourHeight
         variant="caption"
         color="muted"
         align="right"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={[styles.label, { width: labelWidth }]}
       >
         {label}

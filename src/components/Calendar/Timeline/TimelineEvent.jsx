@@ -9,11 +9,10 @@ import { formatPeriod, getEventTone } from '../eventPresentation.js';
 import { JoinButton } from '../JoinButton.jsx';
 import { useGuardedPress } from '../pressGuard.js';
 
-const MAX_COLUMNS_WITH_JOIN = 2;
 const MIN_WRAPPING_MINUTES = 90;
 
-export function TimelineEvent({ block, dayKey, style }) {
-  const { entry: event, startMinute, endMinute, columnCount } = block;
+export function TimelineEvent({ block, dayKey, hasRoomForJoin, style }) {
+  const { entry: event, startMinute, endMinute } = block;
   const { colors } = useTheme();
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -49,9 +48,7 @@ export function TimelineEvent({ block, dayKey, style }) {
             </Text>
           </View>
         </TouchableRipple>
-        {event.liveRoomId && columnCount <= MAX_COLUMNS_WITH_JOIN && (
-          <JoinButton event={event} style={styles.join} />
-        )}
+        {event.liveRoomId && hasRoomForJoin && <JoinButton event={event} style={styles.join} />}
       </View>
     </View>
   );

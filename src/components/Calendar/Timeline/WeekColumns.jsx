@@ -10,7 +10,7 @@ import { selectLocale } from '../../../store/preferences.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { Text } from '../../Theme/Text.jsx';
 import { DEADLINE_TONE, getEventTone, getShortTitle } from '../eventPresentation.js';
-import { MAX_GRID_FONT_SCALE } from '../Grid/dimensions.js';
+import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
 import { useGuardedPress } from '../pressGuard.js';
 import { useCalendarMonth } from '../useCalendarMonth.js';
 import { getBlockStyle } from './blockStyle.js';
@@ -62,7 +62,7 @@ export const WeekColumns = memo(function WeekColumns({ dayKey, today, hourHeight
           color={tone}
           numberOfLines={block.columnCount > 1 ? 1 : 2}
           ellipsizeMode="clip"
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={[styles.text, cancelledAt && styles.struck]}
         >
           {text}

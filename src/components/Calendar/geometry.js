@@ -6,11 +6,14 @@ export const SNAP_FRACTIONS = [0.25, 0.5, 0.9];
 export const [COLLAPSED_FRACTION, HALF_FRACTION, EXPANDED_FRACTION] = SNAP_FRACTIONS;
 export const COLLAPSED_INDEX = 0;
 export const EXPANDED_INDEX = 2;
+/** What belongs to the collapsed height has faded out at this fraction. */
+export const LOW_FADE_FRACTION = 0.38;
 
 /** In area heights per second. */
 export const FLICK_VELOCITY = 0.6;
-const PROJECTION_SECONDS = 0.15;
-const MAX_OVERSHOOT = 0.025;
+/** A released drag is judged by where it would be after coasting for this long. */
+export const PROJECTION_SECONDS = 0.15;
+export const MAX_OVERSHOOT = 0.025;
 const RESISTANCE_RANGE = 0.08;
 const TOLERANCE = 1e-6;
 export const MIN_ROW_HEIGHT = 34;

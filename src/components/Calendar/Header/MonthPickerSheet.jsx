@@ -1,33 +1,40 @@
 import {
   addMonthsToKey,
-  DAYS_PER_WEEK,
+  addWeeksToKey,
   getDefaultDayKey,
   getFirstDayKey,
   getMonthKey,
   getYear,
   MONTHS_PER_YEAR,
 } from '@larkway/domain/calendarGrid';
-import { addDaysToKey } from '@larkway/domain/time';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
-import { useFormatter } from '../../hooks/useFormatter.js';
-import { useOpenLink } from '../../hooks/useOpenLink.js';
-import { useTranslation } from '../../hooks/useTranslation.js';
-import { capitalizeText } from '../../utils/format.js';
-import { Button } from '../Controls/Button.jsx';
-import { BottomSheet } from '../Dialogs/BottomSheet.jsx';
-import { PeriodStepper } from './PeriodStepper.jsx';
+import { useSelector } from 'react-redux';
+import { SPACING } from '../../../constants/theme.js';
+import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useOpenLink } from '../../../hooks/useOpenLink.js';
+import { useTranslation } from '../../../hooks/useTranslation.js';
+import { selectViewMode } from '../../../store/calendar/view.js';
+import { capitalizeText } from '../../../utils/format.js';
+import { Button } from '../../Controls/Button.jsx';
+import { BottomSheet } from '../../Dialogs/BottomSheet.jsx';
+import { PeriodStepper } from '../PeriodStepper.jsx';
+import { useDaySelection } from '../useDaySelection.js';
 
 /** Jumps to any month. In the week view it also steps by week, for those who cannot swipe. */
-export function MonthPickerSheet({ selectedDayKey, today, viewMode, onSelectDay, onClose }) {
+export function MonthPickerSheet({ onClose }) {
   const { t } = useTranslation();
   const { formatDayKey } = useFormatter();
   const openLink = useOpenLink();
+  const { today, selectedDayKey, selectDay } = useDaySelection();
+  const viewMode = useSelector(selectViewMode);
   const [year, setYear] = useState(getYear(selectedDayKey));
   const monthKeys = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
     addMonthsToKey(`${year}-01`, index)
   );
+
+  const formatName = (monthKey) =>
+    capitalizeText(formatDayKey(getFirstDayKey(monthKey), 'monthShort'));
 
   function getVariant(monthKey) {
     if (monthKey === getMonthKey(selectedDayKey)) return 'primary';
@@ -35,7 +42,7 @@ export function MonthPickerSheet({ selectedDayKey, today, viewMode, onSelectDay,
   }
 
   function selectMonth(monthKey) {
-    onSelectDay(getDefaultDayKey(monthKey, today));
+    selectDay(getDefaultDayKey(monthKey, today));
     onClose();
   }
 
@@ -52,8 +59,8 @@ export function MonthPickerSheet({ selectedDayKey, today, viewMode, onSelectDay,
           <Button
             key={monthKey}
             variant={getVariant(monthKey)}
-            label={capitalizeText(formatDayKey(getFirstDayKey(monthKey), 'monthShort'))}
-            aria-label={formatDayKey(getFirstDayKey(monthKey), 'monthYear')}
+            label={formatName(monthKey)}
+            aria-label={`${formatName(monthKey)} ${year}`}
             onPress={() => selectMonth(monthKey)}
             style={styles.month}
           />
@@ -63,7 +70,7 @@ export function MonthPickerSheet({ selectedDayKey, today, viewMode, onSelectDay,
         <PeriodStepper
           unit="week"
           label={t('screens.calendar.weekOf', { date: formatDayKey(selectedDayKey, 'monthDay') })}
-          onStep={(step) => onSelectDay(addDaysToKey(selectedDayKey, step * DAYS_PER_WEEK))}
+          onStep={(step) => selectDay(addWeeksToKey(selectedDayKey, step))}
         />
       )}
       <Button
