@@ -7,7 +7,7 @@ import {
   sumSizeBytes,
 } from '@larkway/domain/documentFiles';
 import { enqueueDecode } from './decoding/decodeQueue.js';
-import { bindPhotos, inspectPdf, renderPdfPage } from './decoding/pdfs.js';
+import { bindPhotos, inspectPdf } from './decoding/pdfs.js';
 import { assessPhoto, convertPhoto, encodePage, scalePhoto } from './decoding/photos.js';
 import { DOCUMENT_FILE_NAME, getPageFileName, THUMBNAIL_FILE_NAME } from './storedFiles.js';
 
@@ -16,8 +16,7 @@ const THUMBNAIL_EDGE_PIXELS = 240;
 const MAX_PHOTO_BYTES = MAX_DOCUMENT_BYTES - 32 * 1024;
 
 async function assemblePdf(files, fileKey, [{ path }]) {
-  const { pageCount } = await inspectPdf(path);
-  const thumbnail = await renderPdfPage(path, 1, THUMBNAIL_EDGE_PIXELS);
+  const { pageCount, thumbnail } = await inspectPdf(path, THUMBNAIL_EDGE_PIXELS);
   await rename(path, files.getPath(fileKey, DOCUMENT_FILE_NAME));
   return { mimeType: PDF_TYPE, pageCount, photos: null, thumbnail };
 }
@@ -49,7 +48,7 @@ async function assemblePhotos(files, fileKey, sources) {
     pagePaths.push(files.getPath(fileKey, name));
     photos.push({
       sizeBytes: jpeg.length,
-      advice: source.isCarried ? null : await assessPhoto(jpeg),
+      advice: source.isCarried ? null : await assessPhoto(pagePaths.at(-1)),
     });
   }
   return {

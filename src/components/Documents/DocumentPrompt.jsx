@@ -41,14 +41,17 @@ export function DocumentPrompt({ item: { requirement, status, document, upload }
       }
     );
   }
+  const openEditor = () => navigation.navigate('document-pages', { requirement });
+  if (errorMessage) {
+    return renderPrompt(
+      { headline: t('screens.documents.refused'), message: errorMessage },
+      { icon: 'pencil', label: t('screens.documents.fix'), onPress: openEditor }
+    );
+  }
   if (upload) {
     return renderPrompt(
-      { message: errorMessage || t('screens.documents.kept') },
-      {
-        icon: 'send',
-        label: t('screens.documents.finish'),
-        onPress: () => navigation.navigate('document-pages', { requirement }),
-      }
+      { message: t('screens.documents.kept') },
+      { icon: 'send', label: t('screens.documents.finish'), onPress: openEditor }
     );
   }
   if (status === 'rejected') {

@@ -1,12 +1,10 @@
 import { isOverdue } from '@larkway/domain/deadlines';
-import { needsUpload } from '@larkway/domain/documents';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { useGetDeadlinesQuery } from '../../store/deadlines.js';
 import { cancelUpload } from '../../store/documents/uploadActions.js';
 import { selectUploadFraction } from '../../store/documents/uploads.js';
 import { IconButton } from '../Controls/IconButton.jsx';
@@ -15,6 +13,7 @@ import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { getRequirementIcon, STATUS_APPEARANCES } from './appearance.js';
 import { useDocumentTexts } from './useDocumentTexts.js';
+import { usePendingDeadline } from './usePendingDeadline.js';
 
 /** A checklist item, tinted by its status. While it is sent, its background is the progress bar. */
 export function DocumentRow({ item, onPress, children }) {
@@ -25,9 +24,7 @@ export function DocumentRow({ item, onPress, children }) {
   const now = useNow();
   const { describeItem } = useDocumentTexts();
   const sentFraction = useSelector((state) => selectUploadFraction(state, requirement.type));
-  const deadline = useGetDeadlinesQuery().data?.items.find(
-    ({ link }) => needsUpload(item) && link === `documents/${requirement.id}`
-  );
+  const deadline = usePendingDeadline(item);
 
   const { tone, icon } = STATUS_APPEARANCES[displayStatus];
   const tint = colors[`${tone}Tint`];
@@ -35,7 +32,7 @@ export function DocumentRow({ item, onPress, children }) {
   const isMissing = displayStatus === 'missing';
   const percent = Math.round(sentFraction * 100);
   const details = describeItem(item, { deadline, sentFraction });
-  const isLate = Boolean(deadline) && !upload && isOverdue(deadline, now);
+  const isLate = Boolean(deadline) && !isSending && isOverdue(deadline, now);
 
   return (
     <View

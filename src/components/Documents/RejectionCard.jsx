@@ -7,11 +7,14 @@ import { Pip } from '../Brand/Pip.jsx';
 import { Button } from '../Controls/Button.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { useDocumentTexts } from './useDocumentTexts.js';
+import { usePendingDeadline } from './usePendingDeadline.js';
 
-export function RejectionCard({ document }) {
+export function RejectionCard({ item }) {
+  const { document } = item;
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { describeRejection } = useDocumentTexts();
+  const { describeDeadline, describeRejection } = useDocumentTexts();
+  const deadline = usePendingDeadline(item);
   const openLink = useOpenLink();
   const { rejectCode, rejectedPages, photos } = document;
 
@@ -31,6 +34,7 @@ export function RejectionCard({ document }) {
             })}
           </Text>
         )}
+        {deadline && <Text variant="captionStrong">{describeDeadline(deadline)}</Text>}
         <Button
           variant="text"
           icon="message-text-outline"

@@ -44,8 +44,8 @@ export function useDocumentTexts() {
   }
 
   function describeProgress({ document, upload }, { deadline, sentFraction }) {
+    if (deadline && upload?.status !== 'queued') return describeDeadline(deadline);
     if (upload) return describeUpload(upload, sentFraction);
-    if (deadline) return describeDeadline(deadline);
     return document && describeDocument(document);
   }
 
@@ -65,5 +65,5 @@ export function useDocumentTexts() {
       .map(({ pageNumber, advice }) => t(`photoAdvice.${advice}`, { pageNumber }))
       .join(' ');
 
-  return { describeItem, describeAdvice, describeRejection };
+  return { describeItem, describeDeadline, describeAdvice, describeRejection };
 }

@@ -65,7 +65,7 @@ export function DocumentScreen({ navigation, route }) {
           onPress={editUnsentPages}
         />
       )}
-      {item.status === 'rejected' && <RejectionCard document={document} />}
+      {item.status === 'rejected' && <RejectionCard item={item} />}
       <Card isPadded icon="lightbulb-on-outline" title={t('screens.document.guidance')}>
         <Text>{requirement.guidance}</Text>
       </Card>

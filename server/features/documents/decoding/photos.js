@@ -3,7 +3,7 @@ import { createDocumentError } from '../errors.js';
 import { DECODE_TIMEOUT_SECONDS, MAX_IMAGE_PIXELS, MAX_PROGRESSIVE_PIXELS } from '../limits.js';
 
 const STORED_EDGE_PIXELS = 2600;
-const JPEG_QUALITIES = [85, 70, 50, 30];
+const JPEG_QUALITIES = [80, 65, 50, 30];
 
 const MIN_EDGE_PIXELS = 700;
 const MIN_PEAK_BRIGHTNESS = 100;
@@ -60,23 +60,19 @@ export async function encodePage(photo, maxBytes) {
 export const scalePhoto = (path, edgePixels) =>
   sharp(path).resize(fitWithin(edgePixels)).jpeg().toBuffer();
 
-// `stats()` ignores the earlier steps of a pipeline, so the sample is rendered first.
-async function measureSample(jpeg, edgePixels) {
-  const { data, info } = await sharp(jpeg)
-    .resize(fitWithin(edgePixels))
+/** Returns 'too_small', 'too_dark', 'blurred' or null. */
+export async function assessPhoto(path) {
+  // `stats()` ignores the earlier steps of a pipeline, so the sample is rendered first.
+  const { data, info } = await sharp(path)
+    .resize(fitWithin(SHARPNESS_SAMPLE_PIXELS))
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return sharp(data, { raw: info }).stats();
-}
-
-/** Returns 'too_small', 'too_dark', 'blurred' or null. */
-export async function assessPhoto(jpeg) {
-  const { width, height } = await sharp(jpeg).metadata();
-  if (Math.max(width, height) < MIN_EDGE_PIXELS) return 'too_small';
+  const openSample = () => sharp(data, { raw: info });
+  if (Math.max(info.width, info.height) < MIN_EDGE_PIXELS) return 'too_small';
   // The brightest region decides, because an ID on a dark surface has a low mean.
-  const { channels } = await measureSample(jpeg, BRIGHTNESS_SAMPLE_PIXELS);
-  if (channels[0].max < MIN_PEAK_BRIGHTNESS) return 'too_dark';
-  const { sharpness } = await measureSample(jpeg, SHARPNESS_SAMPLE_PIXELS);
+  const regions = await openSample().resize(fitWithin(BRIGHTNESS_SAMPLE_PIXELS)).toBuffer();
+  if (Math.max(...regions) < MIN_PEAK_BRIGHTNESS) return 'too_dark';
+  const { sharpness } = await openSample().stats();
   return sharpness < MIN_SHARPNESS ? 'blurred' : null;
 }
