@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildFileName, checkFile, MAX_DOCUMENT_BYTES } from '@larkway/domain/documentFiles';
 import { countFreeSlots, listCorrectionPages, mergePages } from '@larkway/domain/documentPages';
-import { listHistoryEntries } from '@larkway/domain/documents';
+import { documentDecisionSchema, listHistoryEntries } from '@larkway/domain/documents';
 
 const PDF_PAGE = { id: 'pdf', mimeType: 'application/pdf' };
 const createPhoto = (id) => ({ id, mimeType: 'image/jpeg' });
@@ -96,3 +96,14 @@ test('the history lists every step of every version, newest first', () => {
     ['deleted', 'uploaded', 'rejected', 'under_review', 'uploaded']
   );
 });
+
+for (const [reason, expected] of [
+  [{ rejectReason: '  ' }, false],
+  [{ rejectCode: 'other' }, false],
+  [{ rejectCode: 'expired' }, true],
+]) {
+  test(`a rejection with ${JSON.stringify(reason)} ${expected ? 'has' : 'lacks'} a reason`, () => {
+    const { success } = documentDecisionSchema.safeParse({ status: 'rejected', ...reason });
+    assert.equal(success, expected);
+  });
+}

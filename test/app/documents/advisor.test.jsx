@@ -40,3 +40,25 @@ test("a document in another advisor's hands is read-only", async () => {
   await screen.findByText('Omar is reviewing this right now.');
   expect(screen.queryByText('Reject')).toBeNull();
 });
+
+test("after Undo, the next document still follows the queue's filters", async () => {
+  const { api } = await openQueue(null);
+  Object.assign(api.routes, {
+    'POST /documents/document-1/decision': DOCUMENT,
+    'POST /documents/document-1/reopen': DOCUMENT,
+    'POST /reviews/next': null,
+  });
+  async function acceptDocument() {
+    fireEvent.press(await screen.findByRole('button', { name: /^Accept/, disabled: false }));
+    await screen.findByText('All caught up');
+  }
+  fireEvent.press(await screen.findByText(/^Sent again/));
+  fireEvent.press(await screen.findByText(USER.legalName));
+  await acceptDocument();
+  fireEvent.press(screen.getByText('Undo'));
+  await acceptDocument();
+  expect(api.listRequests('POST /reviews/next').map(({ body }) => body)).toEqual([
+    { resent: 'true' },
+    { resent: 'true' },
+  ]);
+});
