@@ -35,7 +35,12 @@ export function ControlButton({
       <View style={[styles.circle, { backgroundColor: background }]}>
         <Icon name={icon} color={foreground} />
       </View>
-      <Text variant="label" align="center" style={isOverVideo ? styles.scrimLabel : styles.label}>
+      <Text
+        variant="label"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={isOverVideo ? styles.scrimLabel : styles.label}
+      >
         {label}
       </Text>
       <CountBadge count={badgeCount} style={styles.badge} />

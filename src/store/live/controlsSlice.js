@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { resetRoom } from './roomSlice.js';
+import { receiveSnapshot, resetRoom } from './roomSlice.js';
 
 const initialState = {
   requestedInputs: { microphone: false, camera: true },
@@ -43,7 +43,12 @@ export const liveControlsSlice = createSlice({
       state.drafts[name] = value;
     },
   },
-  extraReducers: (builder) => builder.addCase(resetRoom, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(resetRoom, () => initialState)
+      .addCase(receiveSnapshot, (state) => {
+        if (state.notice?.kind === 'error') state.notice = null;
+      }),
   selectors: {
     selectIsInputRequested: (state, kind) => state.requestedInputs[kind],
     selectIsScreenFocused: (state) => state.isScreenFocused,

@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { getLaunchOptions } from '../../support/chromium.js';
 import { createLiveRoom } from '../../support/live.js';
 import { createStudent } from '../../support/users.js';
-import { expect, test } from '../support/fixtures.js';
+import { test } from '../support/fixtures.js';
 import { enterRoom } from '../support/live.js';
 import { expectMedia } from '../support/media.js';
 

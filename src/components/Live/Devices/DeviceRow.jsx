@@ -41,7 +41,6 @@ export function DeviceRow({ kind, devices, hasDivider }) {
       <ListRow
         icon={ICONS[kind]}
         title={selectedOption.label}
-        titleVariant="bodyStrong"
         hasDivider={hasDivider}
         {...pickerProps}
       />

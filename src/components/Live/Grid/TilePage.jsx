@@ -32,7 +32,7 @@ export function TilePage({ participants, style }) {
   return (
     <View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={[styles.page, style]}>
       {participants.map((participant, index) => (
-        <VideoTile key={participant.userId} participant={participant} style={frames[index]} />
+        <VideoTile key={participant.userId} participant={participant} frame={frames[index]} />
       ))}
     </View>
   );

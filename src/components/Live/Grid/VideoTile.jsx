@@ -13,7 +13,10 @@ import { useRoomLabels } from '../useRoomLabels.js';
 import { FlipCameraButton } from './FlipCameraButton.jsx';
 import { HandBadge } from './HandBadge.jsx';
 
-export function VideoTile({ participant, style }) {
+// Below this height the nameplate would cover a full-size avatar.
+const MIN_REGULAR_HEIGHT = 140;
+
+export function VideoTile({ participant, frame }) {
   const { userId, name, isMicOn, isCameraOn } = participant;
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -28,6 +31,7 @@ export function VideoTile({ participant, style }) {
   const isOwn = userId === services.userId;
   const stream = isOwn ? localStream : isCameraOn && remoteStream;
   const micIcon = isMicOn ? 'microphone' : 'microphone-off';
+  const isCompact = frame.height < MIN_REGULAR_HEIGHT;
 
   const description = [
     label,
@@ -37,15 +41,15 @@ export function VideoTile({ participant, style }) {
   ];
 
   return (
-    <View style={[styles.cell, style]}>
+    <View style={[styles.cell, frame]}>
       <View
         accessible
         role="img"
         aria-label={description.filter(Boolean).join(', ')}
         testID={`tile-${userId}`}
-        style={[styles.tile, { backgroundColor: colors.surface }]}
+        style={[styles.tile, isCompact && styles.compactTile, { backgroundColor: colors.surface }]}
       >
-        <Avatar name={name} size={60} />
+        <Avatar name={name} size={isCompact ? 36 : 60} />
         {stream && (
           <VideoView
             testID={`video-${userId}`}
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
+  compactTile: { paddingBottom: SPACING.xl },
   speakingOutline: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADIUS.card },
   hand: { position: 'absolute', top: 6, right: 6 },
   flip: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },

@@ -4,7 +4,8 @@ import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Text } from '../../Theme/Text.jsx';
-import { PresenceRow } from './PresenceRow.jsx';
+
+const MAX_NAME_COUNT = 3;
 
 export function LobbyHeading({ liveRoom: { event, people } }) {
   const { t } = useTranslation();
@@ -20,6 +21,15 @@ export function LobbyHeading({ liveRoom: { event, people } }) {
     return t('screens.lobby.startsIn', { count: Math.max(1, Math.round(remainingMs / MINUTE_MS)) });
   }
 
+  function describePeople() {
+    const names = people
+      .slice(0, MAX_NAME_COUNT)
+      .map(({ name }) => name)
+      .join(', ');
+    const otherCount = people.length - MAX_NAME_COUNT;
+    return otherCount > 0 ? t('screens.lobby.namesAndMore', { names, otherCount }) : names;
+  }
+
   return (
     <View>
       <Text role="heading" variant="title" align="center">
@@ -28,7 +38,11 @@ export function LobbyHeading({ liveRoom: { event, people } }) {
       <Text variant="caption" color="muted" align="center">
         {[describeStart(), t('screens.lobby.peopleHere', { count: people.length })].join(' · ')}
       </Text>
-      <PresenceRow people={people} />
+      {people.length > 0 && (
+        <Text variant="caption" align="center">
+          {describePeople()}
+        </Text>
+      )}
     </View>
   );
 }

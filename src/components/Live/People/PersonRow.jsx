@@ -33,6 +33,12 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexBasis: '35%', justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
+  texts: {
+    flexGrow: 1,
+    flexBasis: '35%',
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: SPACING.xs,
+  },
   controls: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

@@ -50,6 +50,8 @@ export function PollForm({ draft, onDraftChange, onSubmit, onCancel }) {
   return (
     <PanelContent footer={footer}>
       <FormField
+        multiline
+        submitBehavior="submit"
         form={form}
         name="question"
         nextName="options.0"

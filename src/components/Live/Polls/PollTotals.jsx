@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { StatusChip } from '../../Feedback/StatusChip.jsx';
+import { contentStyles } from '../../Layout/contentStyles.js';
 import { Icon } from '../../Theme/Icon.jsx';
 import { Text } from '../../Theme/Text.jsx';
 
@@ -35,12 +35,9 @@ export function PollTotals({ poll }) {
       >
         <View style={styles.labels}>
           {isLeader && <Icon name="trending-up" size={18} color="gold" />}
-          <Text variant={isLeader ? 'bodyStrong' : 'body'} style={styles.optionText}>
+          <Text variant={isLeader ? 'bodyStrong' : 'body'} style={contentStyles.fill}>
             {option}
           </Text>
-          {isOwnVote && (
-            <StatusChip tone="primary" icon="check" label={t('screens.liveRoom.polls.ownVote')} />
-          )}
           <Text variant="captionStrong" color="muted">
             {[total, share].join(' · ')}
           </Text>
@@ -53,6 +50,14 @@ export function PollTotals({ poll }) {
             ]}
           />
         </View>
+        {isOwnVote && (
+          <View style={styles.labels}>
+            <Icon name="check-circle" size={18} color="primary" />
+            <Text variant="captionStrong" color="primary">
+              {t('screens.liveRoom.polls.ownVote')}
+            </Text>
+          </View>
+        )}
       </View>
     );
   });
@@ -62,11 +67,9 @@ const styles = StyleSheet.create({
   option: { gap: SPACING.xs },
   labels: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
     minHeight: SPACING.xl,
   },
-  optionText: { flexGrow: 1, flexBasis: '30%' },
   bar: { height: SPACING.sm, borderRadius: RADIUS.round },
 });

@@ -28,7 +28,6 @@ export function ControlBar({ panelName, onTogglePanel, onLeave }) {
   const isHandRaised = useSelector(selectHandPosition) > 0;
   const unreadCount = useSelector(selectUnreadMessageCount);
   const hasPollToAnswer = useSelector(selectHasPollToAnswer);
-  const isPollHidden = panelName !== null && panelName !== 'polls';
   const style = width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.wideControl : styles.control;
 
   const getDeviceProps = ({ icon, isOn, isBlocked, toggle }) => ({
@@ -82,7 +81,7 @@ export function ControlBar({ panelName, onTogglePanel, onLeave }) {
       <ControlButton icon="message-text" {...getPanelProps('chat', unreadCount)} />
       <ControlButton
         icon="poll"
-        {...getPanelProps('polls', hasPollToAnswer && isPollHidden ? 1 : 0)}
+        {...getPanelProps('polls', hasPollToAnswer && panelName !== 'polls' ? 1 : 0)}
       />
       <ControlButton
         icon="phone-hangup"

@@ -28,10 +28,10 @@ export function RoomHeader({ event, onTogglePanel }) {
   return (
     <View style={styles.header}>
       <View style={contentStyles.fill}>
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="heading" numberOfLines={1}>
           {event.title}
         </Text>
-        <Text testID="live-room-name" variant="caption" color="muted">
+        <Text testID="live-room-name" variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
           {[roomName, timeText].join(' · ')}
         </Text>
       </View>
@@ -57,7 +57,9 @@ export function RoomHeader({ event, onTogglePanel }) {
             ]}
           >
             <Icon name="account-multiple" size={18} />
-            <Text variant="captionStrong">{peopleCount}</Text>
+            <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+              {peopleCount}
+            </Text>
           </View>
         )}
       </Pressable>

@@ -27,12 +27,7 @@ export function RoomPanel({ name, onClose, style }) {
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface }, style]}>
       <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="heading"
-          maxFontSizeMultiplier={1.5}
-          style={contentStyles.fill}
-        >
+        <Text role="heading" variant="heading" style={contentStyles.fill}>
           {t(`screens.liveRoom.panels.${name}`)}
         </Text>
         <IconButton icon="close" color="muted" label={t('actions.close')} onPress={onClose} />
