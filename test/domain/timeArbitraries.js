@@ -57,3 +57,14 @@ export function formatReferenceWallClock(epochMs, timeZone) {
   }
   return formats.get(timeZone).format(epochMs);
 }
+
+export const getReferenceDayKey = (epochMs, timeZone) =>
+  formatReferenceWallClock(epochMs, timeZone).slice(0, 10);
+
+/** Lists the distinct local dates of samples taken every `stepMs` from `startMs` until `endMs`. */
+export function sampleDayKeys(startMs, endMs, stepMs, timeZone) {
+  const dayKeys = new Set();
+  for (let epochMs = startMs; epochMs < endMs; epochMs += stepMs)
+    dayKeys.add(getReferenceDayKey(epochMs, timeZone));
+  return [...dayKeys];
+}

@@ -3,6 +3,7 @@ import { TouchableRipple, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { Text } from '../Theme/Text.jsx';
 import { useGuardedPress } from './pressGuard.js';
+import { useHasLargeText } from './textFit.js';
 
 /** A row of a day: its times, a bar in `tone`, its texts, a passive `mark` and a separate `action`. */
 export function AgendaRow({
@@ -19,21 +20,27 @@ export function AgendaRow({
 }) {
   const { colors } = useTheme();
   const handlePress = useGuardedPress(onPress);
+  const hasLargeText = useHasLargeText();
+  const times = (
+    <View style={hasLargeText ? styles.timesAbove : styles.timesBeside}>
+      <Text variant="captionStrong">{time}</Text>
+      {secondaryTime && (
+        <Text variant="caption" color="muted">
+          {secondaryTime}
+        </Text>
+      )}
+    </View>
+  );
+
   return (
     <View style={[styles.row, hasDivider && styles.divided, { borderColor: colors.divider }]}>
       <TouchableRipple role="button" onPress={handlePress} style={styles.main}>
         <View style={styles.content}>
-          <View style={styles.times}>
-            <Text variant="captionStrong">{time}</Text>
-            {secondaryTime && (
-              <Text variant="caption" color="muted">
-                {secondaryTime}
-              </Text>
-            )}
-          </View>
+          {!hasLargeText && times}
           <View style={[styles.bar, { backgroundColor: colors[tone] }]} />
           <View style={styles.details}>
             <View style={styles.texts}>
+              {hasLargeText && times}
               <Text variant="bodyStrong" numberOfLines={3} style={isStruck && styles.struck}>
                 {title}
               </Text>
@@ -61,7 +68,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 14,
   },
-  times: { minWidth: 62, maxWidth: '36%' },
+  timesAbove: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  timesBeside: { minWidth: 62, maxWidth: '36%' },
   bar: { alignSelf: 'stretch', width: 4, borderRadius: RADIUS.round },
   details: {
     flex: 1,

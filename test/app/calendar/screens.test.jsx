@@ -187,10 +187,24 @@ test('an event counts down to Join, and adds the college time in another zone', 
   expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
 });
 
-test('an event returns to the calendar when deleting it fails', async () => {
-  await openCalendar({ routes: { 'DELETE /events/shift': failRequest } });
-  await pressText('Shift');
-  await pressText('Delete');
+test('each event returns to the calendar when overlapping deletions fail', async () => {
+  const errand = { ...SHIFT, id: 'errand', title: 'Errand' };
+  const failSlowly = () => new Promise((resolve) => setTimeout(resolve, 10_000)).then(failRequest);
+  await openCalendar({
+    routes: {
+      'GET /calendar': { ...createList([SHIFT, errand]), deadlines: [], holidays: [] },
+      'GET /events/errand': errand,
+      'DELETE /events/shift': failSlowly,
+      'DELETE /events/errand': failSlowly,
+    },
+  });
+  for (const title of ['Shift', 'Errand']) {
+    await pressText(title);
+    await pressText('Delete');
+  }
+  expect(screen.getByTestId('day-2027-01-08')).toHaveAccessibleName(/nothing planned/);
+
+  await advanceTime(10_000);
   expect(await screen.findByText(/We couldn't delete the event/)).toBeOnTheScreen();
   expect(screen.getByTestId('day-2027-01-08')).toHaveAccessibleName(/2 events/);
 });

@@ -34,4 +34,4 @@ export const WeekdayRow = memo(function WeekdayRow({ leftInset = 0 }) {
   );
 });
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', paddingBottom: 3 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', paddingVertical: 3 } });

@@ -32,9 +32,10 @@ export const DayAgenda = memo(function DayAgenda({
   hasOwnScrolling,
 }) {
   const pastItemsHeight = useSharedValue(0);
-  const { fraction, scrollOffset } = motion;
+  const { fraction, scrollOffset, maxScrollOffset } = motion;
   const slideStyle = useAnimatedStyle(() => {
-    const distance = (isLinked ? scrollOffset.get() : 0) - pastItemsHeight.get();
+    const offset = isLinked ? Math.min(scrollOffset.get(), maxScrollOffset.get()) : 0;
+    const distance = offset - pastItemsHeight.get();
     const progress = getProgress(fraction.get(), HALF_FRACTION, COLLAPSED_FRACTION);
     return { transform: [{ translateY: hasOwnScrolling ? 0 : distance * progress }] };
   });

@@ -17,6 +17,7 @@ import { COLLAPSED_INDEX, EXPANDED_FRACTION, MAX_OVERSHOOT } from '../geometry.j
 import { MovingView } from '../MovingView.jsx';
 import { PagerPage } from '../Pager/PagerPage.jsx';
 import { usePager } from '../Pager/usePager.js';
+import { useHasLargeText } from '../textFit.js';
 import { useCalendarMonth } from '../useCalendarMonth.js';
 import { MonthStatus } from './MonthStatus.jsx';
 import { PanelBody } from './PanelBody.jsx';
@@ -31,7 +32,8 @@ export const DayPanel = memo(function DayPanel({ dayKey, today, motion, width, o
   const isFocused = useIsFocused();
   const snapIndex = useSelector(selectSnapIndex);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const mode = useSelector(selectExpandedMode) ?? (isScreenReaderEnabled ? 'list' : 'timeline');
+  const defaultMode = useHasLargeText() || isScreenReaderEnabled ? 'list' : 'timeline';
+  const mode = useSelector(selectExpandedMode) ?? defaultMode;
   const { query, getDay } = useCalendarMonth(getMonthKey(dayKey));
   const day = getDay(dayKey);
   const [headerHeight, setHeaderHeight] = useState(0);
