@@ -76,10 +76,11 @@ export function restartApplication(context, userId) {
 export async function moveDraftsToOpenTerm(context) {
   if (!(await findCollege(context))) return;
   const termId = (await findNextOpenTerm(context))?.id ?? null;
-  await context.db
+  const { rowCount } = await context.db
     .update(applications)
     .set({ termId })
     .where(
       and(eq(applications.status, 'draft'), sql`${applications.termId} is distinct from ${termId}`)
     );
+  if (rowCount > 0) await runHooks(context, 'onDraftsMoved');
 }

@@ -1,10 +1,14 @@
 import { syncDeadlines } from './collegeFile.js';
 import { registerRoutes } from './routes.js';
-import { sweepDeadlineSchedules } from './schedules.js';
+import { expireDraftSchedules, sweepDeadlineSchedules } from './schedules.js';
 import { handleApplicantChange } from './states.js';
 
 export const deadlinesFeature = {
   registerRoutes,
   periodicTasks: [sweepDeadlineSchedules],
-  hooks: { onCollegeApplied: syncDeadlines, onApplicantChanged: handleApplicantChange },
+  hooks: {
+    onCollegeApplied: syncDeadlines,
+    onApplicantChanged: handleApplicantChange,
+    onDraftsMoved: expireDraftSchedules,
+  },
 };

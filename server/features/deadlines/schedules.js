@@ -2,6 +2,7 @@ import { DEADLINE_TAGS } from '@larkway/domain/deadlines';
 import { listDeadlineReminders } from '@larkway/domain/reminders';
 import { HOUR_MS, toEpochMs } from '@larkway/domain/time';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { runTransaction } from '../../platform/database/transaction.js';
 import { runHooks } from '../../platform/hooks.js';
 import { runBatches } from '../../platform/jobs/batches.js';
 import { emitInvalidation, getUserRoom } from '../../platform/realtime/emit.js';
@@ -13,7 +14,7 @@ import { loadResolvedDeadlines } from './facts.js';
 import { deadlineSchedules } from './tables.js';
 
 const BATCH_SIZE = 100;
-// Bounds the effect of a change that no hook reports, such as a draft moving to the next term.
+// Bounds the effect of a change that no hook reports.
 const MAX_VALIDITY_MS = 6 * HOUR_MS;
 
 const getPrecedingInstant = (instant) => new Date(toEpochMs(instant) - 1);
@@ -125,19 +126,37 @@ function matchAudienceSchedules({ db }, { userId, courseId, termId, programId })
   return inArray(deadlineSchedules.userId, audienceIds);
 }
 
-/**
- * Reports that a deadline changed at `changedAt` for `audience`: `{ userId }`, `{ courseId }`,
- * `{ termId, programId }`, or null for everyone. One batch is renewed at once, the rest by the sweep.
- */
-export async function expireSchedules(transaction, audience, changedAt) {
+/** One batch is renewed at once, and the rest by the sweep. */
+async function expireMatchingSchedules(transaction, condition, changedAt) {
   const { db } = transaction;
   // Two updates of overlapping audiences could otherwise lock rows in opposite orders.
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('larkway_deadline_schedules'))`);
   await db
     .update(deadlineSchedules)
     .set({ validUntil: capValidUntil(getPrecedingInstant(changedAt)), hasChanges: true })
-    .where(audience ? matchAudienceSchedules(transaction, audience) : undefined);
+    .where(condition);
   await renewExpiredBatch(transaction);
+}
+
+/**
+ * Reports that a deadline changed at `changedAt` for `audience`: `{ userId }`, `{ courseId }`,
+ * `{ termId, programId }`, or null for everyone.
+ */
+export function expireSchedules(transaction, audience, changedAt) {
+  const condition = audience ? matchAudienceSchedules(transaction, audience) : undefined;
+  return expireMatchingSchedules(transaction, condition, changedAt);
+}
+
+/** A draft that has moved to the next term has that term's deadlines. */
+export function expireDraftSchedules(context) {
+  const draftUserIds = context.db
+    .select({ id: applications.userId })
+    .from(applications)
+    .where(eq(applications.status, 'draft'));
+  const condition = inArray(deadlineSchedules.userId, draftUserIds);
+  return runTransaction(context, (transaction) =>
+    expireMatchingSchedules(transaction, condition, context.clock.now())
+  );
 }
 
 export const sweepDeadlineSchedules = (context) => runBatches(context, renewExpiredBatch);

@@ -80,6 +80,14 @@ test('a passed deadline makes an applicant overdue, and the overview names it', 
   });
 });
 
+test('a draft is no longer overdue once it moves to the next term', async () => {
+  await createApplicant(server);
+  await runTasksAt('2027-02-02T04:59:00Z');
+  assert.equal((await getOverview()).overdue.count, 1);
+  await runTasksAt('2027-02-02T05:00:00Z');
+  assert.equal((await getOverview()).overdue.count, 0);
+});
+
 test("a week without a move makes an applicant idle, despite an advisor's view", async () => {
   const { id } = await createApplicant(server);
   server.clock.advance(7 * DAY_MS);
