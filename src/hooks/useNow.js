@@ -1,6 +1,6 @@
 import { getDayKey } from '@larkway/domain/time';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectClockOffsetMs, selectIsForeground } from '../store/connection.js';
 import { selectLocale } from '../store/preferences.js';
@@ -11,16 +11,22 @@ const DEFAULT_INTERVAL_MS = 20_000;
 export function useNow(intervalMs = DEFAULT_INTERVAL_MS) {
   const clockOffsetMs = useSelector(selectClockOffsetMs);
   const isForeground = useSelector(selectIsForeground);
-  const isVisible = useIsFocused() && isForeground;
   const [deviceTime, setDeviceTime] = useState(Date.now);
+  const updateTimeRef = useRef(deviceTime);
 
-  useEffect(() => {
-    const updateTime = () => setDeviceTime(Date.now());
-    // While hidden, the cleanup runs as the screen shows again and catches up.
-    if (!isVisible) return updateTime;
-    const timer = setInterval(updateTime, intervalMs);
-    return () => clearInterval(timer);
-  }, [intervalMs, isVisible]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isForeground) return undefined;
+      function updateTime() {
+        updateTimeRef.current = Date.now();
+        // A transition does not delay the response to a tap.
+        startTransition(() => setDeviceTime(updateTimeRef.current));
+      }
+      if (Date.now() - updateTimeRef.current >= intervalMs) updateTime();
+      const timer = setInterval(updateTime, intervalMs);
+      return () => clearInterval(timer);
+    }, [intervalMs, isForeground])
+  );
 
   return deviceTime + clockOffsetMs;
 }

@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { use } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { use, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +13,7 @@ import { PipTip } from '../Brand/PipTip.jsx';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { OfflineBanner } from '../Feedback/OfflineBanner.jsx';
 import { contentStyles } from './contentStyles.js';
+import { FocusedStatusBar } from './FocusedStatusBar.jsx';
 import { ScreenHeader } from './ScreenHeader.jsx';
 
 /**
@@ -26,8 +26,9 @@ export function Screen({ tipName, hasMascot = false, actions, footer, children, 
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  // A pushed screen draws its frame first, so that its transition starts without waiting for content.
+  const hasContent = useDeferredValue(true, isTab);
   const isTipDismissed = useSelector((state) => selectIsTipDismissed(state, tipName));
   const toggleTip = () => dispatch(setTipDismissed({ tipName, isDismissed: !isTipDismissed }));
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -45,7 +46,7 @@ export function Screen({ tipName, hasMascot = false, actions, footer, children, 
         },
       ]}
     >
-      {isFocused && <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />}
+      <FocusedStatusBar isOnDark={dark} />
       <ScreenHeader
         hasBackButton={!isTab}
         leading={hasMascot && <PipButton label={t('actions.help')} onPress={toggleTip} />}
@@ -57,7 +58,9 @@ export function Screen({ tipName, hasMascot = false, actions, footer, children, 
         )}
       </ScreenHeader>
       <OfflineBanner />
-      <View style={contentStyles.fill}>{children}</View>
+      <View aria-busy={!hasContent} style={contentStyles.fill}>
+        {hasContent && children}
+      </View>
       {tipName && !isTipDismissed && (
         <PipTip tipName={tipName} onDismiss={toggleTip} style={contentStyles.column} />
       )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
@@ -6,7 +7,7 @@ import { BrandMark } from '../Brand/BrandMark.jsx';
 
 const BUTTON_SIZE = 58;
 
-export function HomeTabButton({ isSelected, onPress }) {
+export const HomeTabButton = memo(function HomeTabButton({ isSelected, onSelect }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   return (
@@ -15,7 +16,7 @@ export function HomeTabButton({ isSelected, onPress }) {
       testID="tab-home"
       aria-label={t('tabs.home')}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect('home')}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: colors.primary },
@@ -25,7 +26,7 @@ export function HomeTabButton({ isSelected, onPress }) {
       <BrandMark size={34} color={colors.onPrimary} />
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -10,7 +11,7 @@ const BOUNCE = { 0: { scale: 1 }, 0.4: { scale: 1.22 }, 1: { scale: 1 } };
 
 const useNoBadge = () => 0;
 
-export function SideTabButton({ tab, isSelected, onPress }) {
+export const SideTabButton = memo(function SideTabButton({ tab, isSelected, onSelect }) {
   const { name, icon, selectedIcon, useBadgeCount = useNoBadge } = tab;
   const { t } = useTranslation();
   const badgeCount = useBadgeCount();
@@ -23,7 +24,7 @@ export function SideTabButton({ tab, isSelected, onPress }) {
       testID={`tab-${name}`}
       aria-label={badgeCount ? t('tabs.withBadge', { label, badgeCount }) : label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
       <EntranceView animation={isSelected ? BOUNCE : undefined}>
@@ -42,7 +43,7 @@ export function SideTabButton({ tab, isSelected, onPress }) {
       <CountBadge count={badgeCount} style={styles.badge} />
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.xs },

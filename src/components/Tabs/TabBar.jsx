@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { contentStyles } from '../Layout/contentStyles.js';
@@ -8,10 +9,14 @@ import { SideTabButton } from './SideTabButton.jsx';
 export function TabBar({ tabs, state, navigation, insets }) {
   const { colors } = useTheme();
 
-  function selectRoute(route) {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  }
+  const selectTab = useCallback(
+    (name) => {
+      const { key } = navigation.getState().routes.find((route) => route.name === name);
+      navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation]
+  );
 
   return (
     <View
@@ -32,7 +37,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
               key={route.key}
               tab={tabs[index]}
               isSelected={state.index === index}
-              onPress={() => selectRoute(route)}
+              onSelect={selectTab}
             />
           );
         })}

@@ -1,0 +1,57 @@
+import { getJoinState } from '@larkway/domain/events';
+import { getDayKey, toEpochMs } from '@larkway/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useRef } from 'react';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useGetEnrollmentQuery } from '../../store/application.js';
+import { CoursesCard } from '../Enrollment/CoursesCard.jsx';
+import { JourneyCard } from '../Journey/JourneyCard.jsx';
+import { NextDeadlinesCard } from './NextDeadlinesCard.jsx';
+import { NextSessionCard } from './NextSessionCard.jsx';
+import { ShortcutRow } from './ShortcutRow.jsx';
+import { TodayCard } from './TodayCard.jsx';
+
+/** The server sends no event when time alone changes the dashboard. */
+function useRefetchOnChange(refetch, timeKey) {
+  const previousKeyRef = useRef(timeKey);
+  useEffect(() => {
+    if (previousKeyRef.current !== timeKey) refetch();
+    previousKeyRef.current = timeKey;
+  }, [refetch, timeKey]);
+}
+
+/** The journey until it is complete, and then the courses. */
+function LeadCard({ dashboard }) {
+  const navigation = useNavigation();
+  const isJourneyComplete = dashboard.journey.currentStep === null;
+  const { data: enrollment } = useGetEnrollmentQuery(undefined, { skip: !isJourneyComplete });
+  return isJourneyComplete && enrollment ? (
+    <CoursesCard courses={enrollment.courses} onPress={() => navigation.navigate('my-courses')} />
+  ) : (
+    <JourneyCard dashboard={dashboard} onPress={() => navigation.navigate('journey')} />
+  );
+}
+
+// Memoized, because most refetches return the same dashboard.
+export const DashboardCards = memo(function DashboardCards({ dashboard, refetch }) {
+  const { timeZone } = useFormatter();
+  const now = useNow();
+  const today = getDayKey(now, timeZone);
+  const { nextSession } = dashboard;
+  const hasSessionEnded = Boolean(nextSession) && getJoinState(nextSession, now) === 'ended';
+  useRefetchOnChange(refetch, `${today} ${hasSessionEnded}`);
+
+  const isToday = ({ startAt, endAt }) =>
+    getDayKey(startAt, timeZone) <= today && today <= getDayKey(toEpochMs(endAt) - 1, timeZone);
+
+  return (
+    <>
+      <LeadCard dashboard={dashboard} />
+      <ShortcutRow overdueCount={dashboard.overdueCount} />
+      {nextSession && !hasSessionEnded && <NextSessionCard event={nextSession} now={now} />}
+      <NextDeadlinesCard deadlines={dashboard.deadlines} />
+      <TodayCard events={dashboard.events.filter(isToday)} today={today} />
+    </>
+  );
+});
