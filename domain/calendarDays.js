@@ -19,7 +19,7 @@ export const listDayKeys = (firstDayKey, lastDayKey) =>
   );
 
 /** An event touches every local day that it overlaps; ending at midnight does not touch the next. */
-function listEventDayKeys({ startAt, endAt }, timeZone) {
+export function listEventDayKeys({ startAt, endAt }, timeZone) {
   const firstDayKey = getDayKey(startAt, timeZone);
   const lastDayKey = getDayKey(toEpochMs(endAt) - 1, timeZone);
   return lastDayKey > firstDayKey ? listDayKeys(firstDayKey, lastDayKey) : [firstDayKey];

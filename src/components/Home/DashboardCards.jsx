@@ -1,5 +1,6 @@
+import { listEventDayKeys } from '@larkway/domain/calendarDays';
 import { getJoinState } from '@larkway/domain/events';
-import { getDayKey, toEpochMs } from '@larkway/domain/time';
+import { getDayKey } from '@larkway/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 import { useFormatter } from '../../hooks/useFormatter.js';
@@ -42,8 +43,7 @@ export const DashboardCards = memo(function DashboardCards({ dashboard, refetch 
   const hasSessionEnded = Boolean(nextSession) && getJoinState(nextSession, now) === 'ended';
   useRefetchOnChange(refetch, `${today} ${hasSessionEnded}`);
 
-  const isToday = ({ startAt, endAt }) =>
-    getDayKey(startAt, timeZone) <= today && today <= getDayKey(toEpochMs(endAt) - 1, timeZone);
+  const isToday = (event) => listEventDayKeys(event, timeZone).includes(today);
 
   return (
     <>
