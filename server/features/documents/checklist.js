@@ -1,14 +1,16 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { definePreparedQuery } from '../../platform/database/queries.js';
 import { requireFound } from '../../platform/errors.js';
+import { isCurrentApplication } from '../admissions/facts.js';
 import { applications } from '../admissions/tables.js';
 import { documentRequirements } from '../college/tables.js';
 import { documentColumns, serializeRequirement } from './records.js';
 import { documents } from './tables.js';
 
-const selectChecklist = definePreparedQuery('document_checklist', (db) =>
+/** Selects `columns` from each requirement of the placeholder `userId`, joined to its current version. */
+export const buildChecklistQuery = (db, columns) =>
   db
-    .select({ requirement: documentRequirements, document: documentColumns })
+    .select(columns)
     .from(applications)
     .innerJoin(documentRequirements, eq(documentRequirements.programId, applications.programId))
     .leftJoin(
@@ -19,14 +21,12 @@ const selectChecklist = definePreparedQuery('document_checklist', (db) =>
         documents.isCurrent
       )
     )
-    .where(
-      and(
-        eq(applications.userId, sql.placeholder('userId')),
-        applications.isCurrent,
-        not(documentRequirements.isArchived)
-      )
-    )
-    .orderBy(documentRequirements.sortIndex)
+    .where(and(isCurrentApplication, not(documentRequirements.isArchived)));
+
+const selectChecklist = definePreparedQuery('document_checklist', (db) =>
+  buildChecklistQuery(db, { requirement: documentRequirements, document: documentColumns }).orderBy(
+    documentRequirements.sortIndex
+  )
 );
 
 /** Returns `{ requirement, status, document }` for each requirement of the user's chosen program. */

@@ -17,7 +17,7 @@ import { usePendingDeadline } from './usePendingDeadline.js';
 
 /** A checklist item, tinted by its status. While it is sent, its background is the progress bar. */
 export function DocumentRow({ item, onPress, children }) {
-  const { requirement, upload, displayStatus } = item;
+  const { requirement, displayStatus } = item;
   const { colors } = useTheme();
   const { t } = useTranslation();
   const dispatch = useDispatch();

@@ -50,7 +50,7 @@ export function DocumentsScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t('tabs.documents')} tipName="documents">
+    <Screen title={t('tabs.documents')} tipName={items.length > 0 ? 'documents' : undefined}>
       <QueryView query={query}>
         {() => (
           <ScrollContent onRefresh={query.refetch} contentStyle={styles.content}>
