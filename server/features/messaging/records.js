@@ -24,6 +24,10 @@ export const serializePerson = (row) => ({
   avatarUrl: row.avatarUrl,
 });
 
+// Parsing and formatting each instant in JavaScript is the largest cost of serializing a page.
+const formatInstant = (column) =>
+  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 export const messageFields = {
   id: messages.id,
   conversationId: messages.conversationId,
@@ -32,18 +36,13 @@ export const messageFields = {
   sequence: messages.sequence,
   kind: messages.kind,
   body: messages.body,
-  createdAt: messages.createdAt,
-  deletedAt: messages.deletedAt,
+  createdAt: formatInstant(messages.createdAt),
+  deletedAt: formatInstant(messages.deletedAt),
 };
 
-const formatInstant = (instant) => instant && new Date(instant).toISOString();
-
-export const serializeMessage = (row) => ({
-  ...row,
-  gifUrl: row.kind === 'gif' && !row.deletedAt ? getGifUrl(row.body) : null,
-  createdAt: formatInstant(row.createdAt),
-  deletedAt: formatInstant(row.deletedAt),
-});
+/** Completes a row of `messageFields` in place, because copying every row of a page is slow. */
+export const serializeMessage = (row) =>
+  Object.assign(row, { gifUrl: row.kind === 'gif' && !row.deletedAt ? getGifUrl(row.body) : null });
 
 /** Counts the messages that the `conversationMembers` row in scope has not read. */
 export const selectUnreadCount = (db) =>
@@ -84,19 +83,17 @@ export function getConversationFields(db) {
     type: conversations.type,
     title: conversations.title,
     sequence: conversations.sequence,
-    lastMessageAt: conversations.lastMessageAt,
+    lastMessageAt: formatInstant(conversations.lastMessageAt),
     members: sql`${members}`,
     lastMessage: sql`${lastMessage}`,
     unreadCount: sql`${selectUnreadCount(db)}::integer`,
   };
 }
 
-const serializeMember = ({ deliveredSequence, readSequence, hasLeft, ...person }) => ({
-  ...serializePerson(person),
-  deliveredSequence,
-  readSequence,
-  hasLeft,
-});
+function serializeMember(row) {
+  const { deliveredSequence, readSequence, hasLeft } = row;
+  return Object.assign(serializePerson(row), { deliveredSequence, readSequence, hasLeft });
+}
 
 export function serializeConversation(row) {
   const members = row.members.map(serializeMember).sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -105,7 +102,6 @@ export function serializeConversation(row) {
     members,
     memberIds: members.filter((member) => !member.hasLeft).map((member) => member.id),
     lastMessage: row.lastMessage && serializeMessage(row.lastMessage),
-    lastMessageAt: formatInstant(row.lastMessageAt),
   };
 }
 

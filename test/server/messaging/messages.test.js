@@ -49,6 +49,14 @@ describe('sending', () => {
     assert.equal((await getChanges(sender, chat)).conversation.sequence, 1);
   });
 
+  it("stamps a message with the server's time in UTC", async () => {
+    const { sender, chat } = await createChat();
+    const startTime = server.clock.now().toISOString();
+    const { createdAt } = await sendText(server, sender, chat, 'Hello');
+    assert.equal(createdAt, new Date(createdAt).toISOString());
+    assert.ok(startTime <= createdAt && createdAt <= server.clock.now().toISOString());
+  });
+
   it('numbers concurrent messages without gaps, across pages', async () => {
     const { sender, chat } = await createChat();
     await sendBurst(sender, chat, 90);
@@ -68,6 +76,12 @@ describe('sending', () => {
     const user = await createUser(server);
     assert.equal(countRateLimited(await emitBurst(user, 1002, 'receipt:read', () => ({}))), 2);
   });
+});
+
+it('refuses more than 120 handshakes a minute from one user', async () => {
+  const user = await createUser(server);
+  await Promise.all(Array.from({ length: 120 }, () => connectSocket(server, user)));
+  await assert.rejects(connectSocket(server, user), /socket_handshake exceeded/);
 });
 
 describe('catching up', () => {

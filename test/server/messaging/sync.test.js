@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import { afterEach, it } from 'node:test';
 import { findPartner } from '@larkway/domain/conversations';
 import { TOKEN_LIFETIMES_MS } from '../../../server/features/accounts/tokens.js';
+import { markSeen } from '../../../src/store/messaging/chats.js';
+import { setDraft } from '../../../src/store/messaging/drafts.js';
+import { refreshList } from '../../../src/store/messaging/fetching.js';
+import { selectListRows } from '../../../src/store/messaging/listRows.js';
 import { selectOutbox } from '../../../src/store/messaging/outbox.js';
 import { selectConversation, selectUnreadCount } from '../../../src/store/messaging/selectors.js';
 import { waitUntil } from '../../support/assertions.js';
@@ -77,13 +81,44 @@ it('clears both unread counts when the only unread message is deleted', async ()
   assert.equal((await user.api.get('/dashboard')).unreadCount, 0);
 });
 
+it('counts messages read offline as read, and the server agrees on reconnecting', async () => {
+  const { user, partner, chat, client } = await startClientWithChat();
+  const { sequence } = await sendText(server, partner, chat, 'On screen');
+  await sendText(server, partner, chat, 'Below the screen');
+  await client.openChat(chat);
+  client.socket.stop();
+
+  client.dispatch(markSeen({ conversationId: chat.id, sequence }));
+  assert.equal(selectUnreadCount(client.getState()), 1);
+
+  client.socket.start();
+  await waitUntil(() => selectConversation(client.getState(), chat.id).unreadCount === 1);
+  assert.equal((await user.api.get('/dashboard')).unreadCount, 1);
+});
+
+/** Moves the earlier conversations of `user` off the first page of the list. */
+async function fillFirstListPage(user, advisor) {
+  const members = [user, await createUser(server)];
+  server.clock.advance(1000);
+  await Promise.all(Array.from({ length: 31 }, () => startChat(advisor, members, 'Group')));
+}
+
+it('keeps a conversation with a draft listed beyond the first page', async () => {
+  const { user, partner, chat, client } = await startClientWithChat();
+  client.socket.stop();
+  client.dispatch(setDraft({ conversationId: chat.id, text: 'Unfinished' }));
+  await fillFirstListPage(user, partner);
+
+  await client.dispatch(refreshList());
+
+  assert.equal(selectListRows(client.getState()).at(-1).draft, 'Unfinished');
+});
+
 it('counts unread conversations beyond the first page of the list', async () => {
   const { user, partner, chat, client } = await startClientWithChat();
-  const thirdMember = await createUser(server);
   client.socket.stop();
   await sendText(server, partner, chat, 'Old and unread');
-  for (let index = 0; index < 31; index += 1)
-    await startChat(partner, [user, thirdMember], 'Group');
+  await fillFirstListPage(user, partner);
 
   client.socket.start();
 
