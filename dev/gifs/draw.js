@@ -11,6 +11,8 @@ const resolvePath = (path) => fileURLToPath(new URL(`../../${path}`, import.meta
 
 const SERVER_DIRECTORY = resolvePath('server/features/messaging/gifs');
 const BUNDLE_DIRECTORY = resolvePath('assets/gifs');
+// Android names a resource by its path without the extension, so stills need their own directory.
+const BUNDLE_STILLS_DIRECTORY = join(BUNDLE_DIRECTORY, 'stills');
 const FONT_FILE = resolvePath('assets/fonts/BricolageGrotesque-Bold.ttf');
 
 const FRAME_COUNT = 12;
@@ -72,6 +74,8 @@ async function writeGif({ id, design, title }) {
 
 await mkdir(SERVER_DIRECTORY, { recursive: true });
 for (const gif of GIFS) await writeGif(gif);
-for (const fileName of await readdir(BUNDLE_DIRECTORY)) {
-  await copyFile(join(SERVER_DIRECTORY, fileName), join(BUNDLE_DIRECTORY, fileName));
+const bundledFileNames = await readdir(BUNDLE_DIRECTORY);
+for (const { id } of GIFS.filter((gif) => bundledFileNames.includes(`${gif.id}.gif`))) {
+  await copyFile(join(SERVER_DIRECTORY, `${id}.gif`), join(BUNDLE_DIRECTORY, `${id}.gif`));
+  await copyFile(join(SERVER_DIRECTORY, `${id}.png`), join(BUNDLE_STILLS_DIRECTORY, `${id}.png`));
 }

@@ -15,6 +15,7 @@ export function BlockButton({ person }) {
   return (
     <ConfirmButton
       variant={isBlocked ? 'tonal' : 'textDanger'}
+      icon={isBlocked ? undefined : 'cancel'}
       label={label}
       aria-label={t(`screens.blockedPeople.${action}.labelWithName`, { name })}
       dialog={{

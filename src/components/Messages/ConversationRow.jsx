@@ -26,7 +26,8 @@ function getPreviewPrefix(t, conversation, message, userId) {
 }
 
 function getPreview(t, { conversation, lastMessage, draft, unreadCount }, userId, isSenderBlocked) {
-  if (draft && unreadCount === 0) return `${t('screens.messages.draft')}: ${draft}`;
+  const needsAttention = unreadCount > 0 || lastMessage?.error;
+  if (draft && !needsAttention) return `${t('screens.messages.draft')}: ${draft}`;
   if (!lastMessage) return t('screens.messages.newGroup');
   if (isSenderBlocked && conversation.type === 'group') return t('screens.chat.blockedMessage');
   const prefix = getPreviewPrefix(t, conversation, lastMessage, userId);

@@ -9,8 +9,9 @@ import { BUNDLED_GIFS } from './bundledGifs.js';
 
 function useGifSource(gifId) {
   const { serverUrl } = useServices();
-  if (useReducedMotion()) return { uri: serverUrl + getGifStillUrl(gifId) };
-  return BUNDLED_GIFS[gifId] ?? { uri: serverUrl + getGifUrl(gifId) };
+  const bundledGif = BUNDLED_GIFS[gifId];
+  if (useReducedMotion()) return bundledGif?.still ?? { uri: serverUrl + getGifStillUrl(gifId) };
+  return bundledGif?.animation ?? { uri: serverUrl + getGifUrl(gifId) };
 }
 
 /** Fills its parent's width. Its lettering shows as text until the image covers it. */

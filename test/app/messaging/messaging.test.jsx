@@ -25,6 +25,16 @@ describe('the list', () => {
     expect(screen.getByRole('tab', { name: /Messages, 1/ })).toBeOnTheScreen();
   });
 
+  it("hides a blocked person's text in a group's preview", async () => {
+    await renderWithChat({
+      link: 'messages',
+      conversation: createConversation({ others: [DANA, OMAR] }),
+      routes: { 'GET /blocks': createList([DANA]) },
+    });
+    expect(await screen.findByText('Message from someone you blocked')).toBeOnTheScreen();
+    expect(screen.queryByText(/Hello/)).toBeNull();
+  });
+
   it('orders events that arrive out of order, without a request', async () => {
     const { socket, api } = await renderWithChat({ link: 'messages' });
     await receiveMessageEvent(socket, 'message:new', createMessage(3, 'Third', USER.id));
@@ -83,6 +93,20 @@ describe('the composer', () => {
 
     expect(await screen.findByText(/Not sent\. This person can't get messages/)).toBeOnTheScreen();
     expect(screen.getByText('Please reply')).toBeOnTheScreen();
+  });
+
+  it('sends a refused message again under the same clientId', async () => {
+    const handleSend = jest.fn(() => ({ error: { code: 'recipient_unavailable' } }));
+    await renderWithChat({ socketHandlers: { 'message:send': handleSend } });
+    await typeMessage('Please reply');
+    await pressButton('Send');
+    await screen.findByText(/Not sent\./);
+
+    fireEvent.press(screen.getByText('Please reply'));
+    await pressButton('Send again');
+
+    await waitFor(() => expect(handleSend).toHaveBeenCalledTimes(2));
+    expect(handleSend.mock.calls[1]).toEqual(handleSend.mock.calls[0]);
   });
 
   it('queues a bundled GIF offline', async () => {
@@ -205,8 +229,8 @@ it('lets an advisor remove a reported message', async () => {
     routes: { 'GET /reports': createList([report]), 'POST /reports/report/decision': decideReport },
   });
   await pressButton(/Reported messages/);
-  await pressButton('Remove message');
   await pressButton('Remove');
+  await pressButton('Remove message');
 
   await waitFor(() =>
     expect(decideReport.mock.calls).toMatchObject([[{ body: { status: 'removed' } }]])
