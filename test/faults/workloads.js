@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildUploadForm } from '../../dev/sample/documentFiles.js';
-import { createPdfOfSize, getChecklistItem } from '../support/documents.js';
+import { buildUploadForm, createPdfOfSize, getChecklistItem } from '../support/documents.js';
 import { createLiveRoom, joinLiveRoom } from '../support/live.js';
 import { createApplicant, createStudent, getAdvisor } from '../support/users.js';
 

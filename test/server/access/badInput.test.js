@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { listSocketEvents } from '../../../server/platform/realtime/server.js';
 import { assertRefusal } from '../../support/assertions.js';
-import { buildUploadForm, createPdf } from '../../../dev/sample/documentFiles.js';
+import { buildUploadForm, createPdf } from '../../support/documents.js';
 import { buildExampleInput, buildExamplePath, listFieldNames } from '../../support/exampleInput.js';
 import { startServerForFile } from '../../support/fileServer.js';
 import { createStudentWithAllRecords } from '../../support/scenario.js';
