@@ -19,6 +19,7 @@ function loadAdapter(platformName, initialNotification = null) {
     removeListeners: jest.fn(),
     createChannel: jest.fn(async () => {}),
     displayNotification: jest.fn(async () => {}),
+    cancelDisplayedNotification: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async () => {}),
     getInitialNotification: jest.fn(async () => initialNotification),
   };
@@ -32,6 +33,12 @@ function loadAdapter(platformName, initialNotification = null) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+
+test('iOS dismisses a shown notification by its id', async () => {
+  const { notifications, native } = loadAdapter('ios');
+  await notifications.dismiss('one');
+  expect(native.cancelDisplayedNotification).toHaveBeenCalledWith('one');
+});
 
 test('Android schedules an inexact alarm, with a channel and a press action', async () => {
   const { notifications, native } = loadAdapter('android');

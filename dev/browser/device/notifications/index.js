@@ -23,6 +23,7 @@ function createNotifications(phoneId) {
 
   return {
     display: async (notification) => tray.show(notification),
+    dismiss: async (id) => tray.dismiss(id),
     schedule: async (notification) => replaceScheduled([notification.id], [notification]),
     listScheduledIds: async () => readScheduled().map(({ id }) => id),
     cancelScheduled: async (ids) => replaceScheduled(ids),

@@ -14,11 +14,17 @@ export function createNotificationTray() {
   container.dataset.testid = 'notification-tray';
   document.body.append(container);
   const listeners = new Set();
+  let shownId = null;
   let hideTimer = null;
 
   const clear = () => container.replaceChildren();
 
-  function show({ title, body, link, channel }) {
+  function dismiss(id) {
+    if (id === shownId) clear();
+  }
+
+  function show({ id, title, body, link, channel }) {
+    shownId = id;
     function handleClick() {
       clear();
       listeners.forEach((listener) => listener(link));
@@ -40,5 +46,5 @@ export function createNotificationTray() {
     return () => listeners.delete(onPress);
   }
 
-  return { show, clear, subscribe };
+  return { show, dismiss, clear, subscribe };
 }

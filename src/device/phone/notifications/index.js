@@ -37,6 +37,7 @@ async function scheduleNotification({ showAt, ...content }) {
 export const createNotificationAdapters = () => ({
   notifications: {
     display: async (content) => notifee.displayNotification(await buildNotification(content)),
+    dismiss: (id) => notifee.cancelDisplayedNotification(id),
     schedule: scheduleNotification,
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancelScheduled: (ids) => notifee.cancelTriggerNotifications(ids),

@@ -9,6 +9,9 @@ export function createNotificationAdapters() {
     displayed,
     scheduled,
     display: async (notification) => displayed.push(notification),
+    async dismiss(id) {
+      displayed.splice(0, Infinity, ...displayed.filter((shown) => shown.id !== id));
+    },
     schedule: async (notification) => scheduled.set(notification.id, notification),
     listScheduledIds: async () => [...scheduled.keys()],
     cancelScheduled: async (ids) => ids.forEach((id) => scheduled.delete(id)),
