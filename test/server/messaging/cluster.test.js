@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, describe, it } from 'node:test';
+import { after, before, describe, it } from 'node:test';
 import fc from 'fast-check';
 import { markSeen } from '../../../src/store/messaging/chats.js';
 import { fetchOlderMessages } from '../../../src/store/messaging/fetching.js';
@@ -24,24 +24,26 @@ const GROUP_SIZE = 3;
 
 const server = await startTestServer();
 const peerServer = await startPeerServer(server);
-const clients = [];
-afterEach(() => clients.splice(0).forEach((client) => client.stop()));
+const runningClients = [];
 after(async () => {
+  for (const client of runningClients) client.stop();
   await peerServer.stop();
   await server.close();
 });
 
-/** Starts clients of new users on the two servers in turn. */
-async function startClients(count) {
-  for (let index = 0; index < count; index += 1) {
-    const user = await createUser(server, { role: 'instructor' });
-    clients.push(await startChatClient(index % 2 === 0 ? server : peerServer, user));
-  }
+/** Starts a client of a new user on each of `servers`. */
+async function startClients(servers) {
+  const clients = await Promise.all(
+    servers.map(async (clientServer) =>
+      startChatClient(clientServer, await createUser(server, { role: 'instructor' }))
+    )
+  );
+  runningClients.push(...clients);
   return clients;
 }
 
 /** Puts each user in one group, which their client keeps open, and one direct chat, which it does not. */
-async function createConversations() {
+async function createConversations(clients) {
   const users = clients.map((client) => client.user);
   const conversations = [];
   for (let index = 0; index < USER_COUNT; index += GROUP_SIZE) {
@@ -83,7 +85,7 @@ const stepArbitrary = fc.record({
 });
 
 /** Runs the seeded steps and returns the outbox entries in the order in which they were written. */
-async function runSteps(conversations) {
+async function runSteps(clients, conversations) {
   const steps = fc.sample(stepArbitrary, { seed: SEED, numRuns: MESSAGE_COUNT, unbiased: true });
   const entries = [];
   for (const { clientIndex, type, sideAction } of steps) {
@@ -116,8 +118,10 @@ async function loadWholeTimeline(client, conversation) {
 }
 
 it('delivers 1,000 messages once and in order through dropped sockets, equal to a fresh load', async () => {
-  await startClients(USER_COUNT);
-  const entries = await runSteps(await createConversations());
+  const clients = await startClients(
+    Array.from({ length: USER_COUNT }, (_, index) => (index % 2 === 0 ? server : peerServer))
+  );
+  const entries = await runSteps(clients, await createConversations(clients));
 
   let storedCount = 0;
   for (const client of clients) {
@@ -144,7 +148,7 @@ it('delivers 1,000 messages once and in order through dropped sockets, equal to 
 });
 
 it('relays a message that exceeds the size limit of NOTIFY', async () => {
-  const [sender, reader] = await startClients(2);
+  const [sender, reader] = await startClients([server, peerServer]);
   const chat = await startChat(sender.user, [reader.user]);
   const body = '語'.repeat(4000);
 
@@ -157,30 +161,28 @@ it('relays a message that exceeds the size limit of NOTIFY', async () => {
 describe('after PostgreSQL drops the listening connections', () => {
   const LISTENERS = `pg_stat_activity where datname = current_database() and query like 'LISTEN "socket.io%'`;
 
-  async function dropListeners() {
+  let reader, revokedClient, chat;
+
+  // The adapter takes up to three seconds to listen again, so the tests share one outage.
+  before(async () => {
     const { pool } = server.context;
+    const sender = await createUser(server);
+    [reader, revokedClient] = await startClients([peerServer, peerServer]);
+    chat = await startChat(sender, [reader.user]);
     await waitUntil(async () => (await pool.query(`select from ${LISTENERS}`)).rowCount === 2);
+
     await pool.query(`select pg_terminate_backend(pid) from ${LISTENERS}`);
-  }
+    await sendText(server, sender, chat, 'Meanwhile');
+    await revokedClient.user.api.delete('/me', { password: revokedClient.user.password });
+  });
 
   it('delivers the message that was sent meanwhile', async () => {
-    const [sender, reader] = await startClients(2);
-    const chat = await startChat(sender.user, [reader.user]);
-
-    await dropListeners();
-    await sendText(server, sender.user, chat, 'Meanwhile');
-
     await waitUntil(() => reader.getTimeline(chat).length > 0);
     assert.deepEqual(listBodies(reader.getTimeline(chat)), ['Meanwhile']);
   });
 
   it('disconnects the session that was revoked meanwhile', async () => {
-    const [, client] = await startClients(2);
-
-    await dropListeners();
-    await client.user.api.delete('/me', { password: client.user.password });
-
-    await waitUntil(() => client.session.getCredentials() === null);
-    assert.equal(client.rawSocket.connected, false);
+    await waitUntil(() => revokedClient.session.getCredentials() === null);
+    assert.equal(revokedClient.rawSocket.connected, false);
   });
 });
