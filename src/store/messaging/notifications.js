@@ -4,8 +4,11 @@ import { selectIsForeground } from '../connection.js';
 import { showNotification } from '../notifications/index.js';
 import { selectLanguage } from '../preferences.js';
 import { watchState } from '../watchState.js';
+import { getUnreadCount } from './chat.js';
 import { selectIsBlocked } from './endpoints.js';
 import { selectFocusedChatId } from './selectors.js';
+
+const getNotificationId = (conversationId) => `conversation-${conversationId}`;
 
 function isNotifiable(state, { id, lastMessage, unreadCount }, userId) {
   const isOnScreen = selectFocusedChatId(state) === id && selectIsForeground(state);
@@ -19,25 +22,33 @@ function buildNotification(state, conversation) {
   const { displayName, role } = findMember(conversation, conversation.lastMessage.senderId);
   return {
     category: 'messages',
-    id: `conversation-${conversation.id}`,
+    id: getNotificationId(conversation.id),
     title: displayName ?? t(`roles.${role}`),
     body: t(`screens.messages.notifications.${conversation.type}`),
     link: `messages/${conversation.id}`,
   };
 }
 
-/** Notifies of each message that arrives after the first load, by event or by catching up. */
-export const startMessageNotifications = (store, { userId }) =>
+const getLastSequence = (chat) => chat?.conversation?.lastMessage?.sequence ?? 0;
+const hasUnread = (chat, userId) => Boolean(chat?.conversation) && getUnreadCount(chat, userId) > 0;
+
+/**
+ * Notifies of each message that arrives after the first load, by event or by catching up, and
+ * removes a chat's notification once nothing in it is unread.
+ */
+export const startMessageNotifications = (store, { device, userId }) =>
   watchState(
     store,
     (state) => state.chats,
     (chats, previousChats) => {
-      if (!previousChats.isListFetched) return;
-      for (const [id, { conversation }] of Object.entries(chats.byId)) {
-        const previousSequence = previousChats.byId[id]?.conversation?.lastMessage?.sequence ?? 0;
-        const hasNewMessage = conversation?.lastMessage?.sequence > previousSequence;
-        if (hasNewMessage && isNotifiable(store.getState(), conversation, userId)) {
-          store.dispatch(showNotification(buildNotification(store.getState(), conversation)));
+      for (const [id, chat] of Object.entries(chats.byId)) {
+        const previousChat = previousChats.byId[id];
+        const hasNewMessage =
+          previousChats.isListFetched && getLastSequence(chat) > getLastSequence(previousChat);
+        if (hasNewMessage && isNotifiable(store.getState(), chat.conversation, userId)) {
+          store.dispatch(showNotification(buildNotification(store.getState(), chat.conversation)));
+        } else if (hasUnread(previousChat, userId) && !hasUnread(chat, userId)) {
+          device.notifications.dismiss(getNotificationId(id));
         }
       }
     }

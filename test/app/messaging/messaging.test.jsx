@@ -61,6 +61,17 @@ describe('notifications', () => {
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
 
+  it('removes one whose message is no longer unread', async () => {
+    const { socket, device } = await renderWithChat({ link: 'messages' });
+    const message = createMessage(2, 'Wrong person');
+    await receiveMessageEvent(socket, 'message:new', message);
+    expect(device.notifications.displayed).toHaveLength(1);
+
+    const deletedMessage = { ...message, body: '', deletedAt: message.createdAt };
+    await receiveMessageEvent(socket, 'message:deleted', deletedMessage, 3);
+    expect(device.notifications.displayed).toEqual([]);
+  });
+
   it('shows none for the open chat', async () => {
     expect((await receiveNotifications()).displayed).toEqual([]);
   });

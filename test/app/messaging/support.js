@@ -4,7 +4,7 @@ import { renderApp } from '../support/renderApp.jsx';
 
 export const CONVERSATION_ID = '00000000-0000-4000-8000-0000000000c1';
 
-export const createMember = (id, displayName, overrides) => ({
+const createMember = (id, displayName, overrides) => ({
   id,
   displayName,
   role: 'advisor',
