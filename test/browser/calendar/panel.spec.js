@@ -63,72 +63,117 @@ test('the last of 30 events is reachable, starting from each height', async ({
   }
 });
 
-test('the collapsed panel shows the next event, after a scroll and on a small phone too', async ({
-  server,
-  openPhone,
-}) => {
+test('the panel follows a finger', async ({ server, openPhone }) => {
   const { page, pointer } = await openBusyDay({ server, openPhone });
-  await expandAsList(page);
-  await pointer.drag({ x: 100, y: 700 }, { y: -400 });
-  await dragPanelTo(page, pointer, 0.25);
-  await expect(getPanelButton(page, 'Event 3 Personal')).toBeInViewport({ ratio: 0.95 });
-  await expect(getPanelButton(page, 'Event 2 Personal')).not.toBeInViewport();
 
-  await page.setViewportSize({ width: 360, height: 568 });
-  await expect(getText(page, /^9:45.AM · Event 3$/)).toBeInViewport({ ratio: 1 });
+  await test.step('one touch raises the panel and scrolls on, then scrolls back and lowers it', async () => {
+    await pointer.press({ x: 100, y: 700 });
+
+    await pointer.moveBy({ y: -500 });
+    await expect.poll(() => getScrollTop(page, 'panel-timeline')).toBeGreaterThan(100);
+    expect(await measurePanelFraction(page)).toBeCloseTo(0.9);
+
+    await pointer.moveBy({ y: 450 });
+    await expect.poll(() => measurePanelFraction(page)).toBeLessThan(0.7);
+    expect(await getScrollTop(page, 'panel-timeline')).toBe(0);
+    await pointer.release();
+    await expectPanelFraction(page, 0.5);
+  });
+
+  await test.step('the selected day stays uncovered throughout a drag, and both ends resist', async () => {
+    await page.getByTestId('day-2027-01-31').click();
+    const dayNumber = page.getByTestId('day-2027-01-31').getByText('31');
+
+    await pointer.press(await getPanelPoint(page));
+    await pointer.moveBy({ y: 360 });
+    await expect.poll(() => measurePanelFraction(page)).toBeLessThan(0.24);
+    expect(await measurePanelFraction(page)).toBeGreaterThan(0.22);
+
+    for (let step = 0; step < 10; step += 1) {
+      await pointer.moveBy({ y: -80 }, 1);
+      const panelBox = await getPanel(page).boundingBox();
+      const numberBox = await dayNumber.boundingBox();
+      expect(numberBox.y + numberBox.height).toBeLessThan(panelBox.y);
+    }
+    await expect.poll(() => measurePanelFraction(page)).toBeGreaterThan(0.91);
+    expect(await measurePanelFraction(page)).toBeLessThan(0.93);
+  });
 });
 
-test('one touch raises the panel and scrolls on, then scrolls back and lowers it', async ({
-  server,
-  openPhone,
-}) => {
+test('a scrolled panel is lowered', async ({ server, openPhone }) => {
   const { page, pointer } = await openBusyDay({ server, openPhone });
-  await pointer.press({ x: 100, y: 700 });
 
-  await pointer.moveBy({ y: -500 });
-  await expect.poll(() => getScrollTop(page, 'panel-timeline')).toBeGreaterThan(100);
-  expect(await measurePanelFraction(page)).toBeCloseTo(0.9);
+  await test.step('a nudge down at half height never raises a scrolled panel', async () => {
+    await expandAsList(page);
+    await pointer.drag({ x: 100, y: 700 }, { y: -400 });
+    await dragPanelTo(page, pointer, 0.5);
 
-  await pointer.moveBy({ y: 400 });
-  await expect.poll(() => measurePanelFraction(page)).toBeLessThan(0.7);
-  expect(await getScrollTop(page, 'panel-timeline')).toBe(0);
+    await pointer.press(await getPanelPoint(page, ROW_OFFSET));
+    for (let step = 0; step < 6; step += 1) {
+      await pointer.moveBy({ y: 8 }, 1);
+      expect(await measurePanelFraction(page)).toBeLessThan(0.501);
+    }
+    await expect.poll(() => measurePanelFraction(page)).toBeLessThan(0.49);
+    await pointer.release();
+    await expectPanelFraction(page, 0.5);
+  });
+
+  await test.step('the collapsed panel shows the next event, on a small phone too', async () => {
+    await dragPanelTo(page, pointer, 0.25);
+    await expect(getPanelButton(page, 'Event 3 Personal')).toBeInViewport({ ratio: 0.95 });
+    await expect(getPanelButton(page, 'Event 2 Personal')).not.toBeInViewport();
+
+    await page.setViewportSize({ width: 360, height: 568 });
+    await expect(getText(page, /^9:45.AM · Event 3$/)).toBeInViewport({ ratio: 1 });
+  });
+
+  await test.step('the panel stays collapsed when the window goes from 800 to 360 high', async () => {
+    await page.setViewportSize({ width: 390, height: 800 });
+    await expectPanelFraction(page, 0.25);
+    await page.setViewportSize({ width: 390, height: 360 });
+    await expectPanelFraction(page, 0.25);
+    await expect(getHandle(page)).toBeInViewport({ ratio: 0.7 });
+  });
 });
 
-test('a nudge down at half height never raises a scrolled panel', async ({ server, openPhone }) => {
-  const { page, pointer } = await openBusyDay({ server, openPhone });
-  await expandAsList(page);
-  await pointer.drag({ x: 100, y: 700 }, { y: -400 });
-  await dragPanelTo(page, pointer, 0.5);
+test('the panel works without touch', async ({ server, openPhone }) => {
+  const { page } = await openBusyDay({ server, openPhone }, { hasTouch: false });
 
-  await pointer.press(await getPanelPoint(page, ROW_OFFSET));
-  for (let step = 0; step < 6; step += 1) {
-    await pointer.moveBy({ y: 8 }, 1);
-    expect(await measurePanelFraction(page)).toBeLessThan(0.501);
-  }
-  await expect.poll(() => measurePanelFraction(page)).toBeLessThan(0.49);
-});
+  await test.step('a mouse drag on a row does not open it, and a click does', async () => {
+    const mouse = await createPointer(page, 'mouse');
 
-test('the selected day stays uncovered throughout a drag, and both ends resist', async ({
-  server,
-  openPhone,
-}) => {
-  const { page, pointer } = await openBusyDay({ server, openPhone });
-  await page.getByTestId('day-2027-01-31').click();
-  const dayNumber = page.getByTestId('day-2027-01-31').getByText('31');
+    await mouse.drag(await getPanelPoint(page, ROW_OFFSET), { y: -60 });
+    await expectPanelFraction(page, 0.5);
+    await getPanelButton(page, 'Event 2 Personal').click();
 
-  await pointer.press(await getPanelPoint(page));
-  await pointer.moveBy({ y: 360 });
-  await expect.poll(() => measurePanelFraction(page)).toBeLessThan(0.24);
-  expect(await measurePanelFraction(page)).toBeGreaterThan(0.22);
+    await expect(page.getByRole('heading', { name: 'Event 2' })).toBeVisible();
+    await pressButton(page, 'Go back');
+  });
 
-  for (let step = 0; step < 10; step += 1) {
-    await pointer.moveBy({ y: -80 }, 1);
-    const panelBox = await getPanel(page).boundingBox();
-    const numberBox = await dayNumber.boundingBox();
-    expect(numberBox.y + numberBox.height).toBeLessThan(panelBox.y);
-  }
-  await expect.poll(() => measurePanelFraction(page)).toBeGreaterThan(0.91);
-  expect(await measurePanelFraction(page)).toBeLessThan(0.93);
+  await test.step('a press, the keyboard and the wheel each reach every height', async () => {
+    for (const fraction of [0.9, 0.25, 0.5]) {
+      await getHandle(page).click();
+      await expectPanelFraction(page, fraction);
+    }
+    for (const [key, fraction, text] of [
+      ['Enter', 0.9, 'Expanded'],
+      ['ArrowDown', 0.5, 'Half height'],
+      ['ArrowUp', 0.9, 'Expanded'],
+      ['ArrowDown', 0.5, 'Half height'],
+      ['ArrowDown', 0.25, 'Collapsed'],
+    ]) {
+      await getHandle(page).press(key);
+      await expectPanelFraction(page, fraction);
+      await expect(getHandle(page)).toHaveAttribute('aria-valuetext', text);
+    }
+    await page.mouse.move(100, 720);
+    for (const fraction of [0.5, 0.9]) {
+      await page.mouse.wheel(0, 60);
+      await expectPanelFraction(page, fraction);
+    }
+    await page.mouse.wheel(0, 120);
+    await expect.poll(() => getScrollTop(page, 'panel-timeline')).toBe(120);
+  });
 });
 
 test('a short flick goes where it was thrown, and a touch catches the moving panel', async ({
@@ -157,46 +202,6 @@ test('a short flick goes where it was thrown, and a touch catches the moving pan
   await expectPanelFraction(page, 0.9);
 });
 
-test('a mouse drag on a row does not open it, and a click does', async ({ server, openPhone }) => {
-  const { page } = await openBusyDay({ server, openPhone }, { hasTouch: false });
-  const mouse = await createPointer(page, 'mouse');
-
-  await mouse.drag(await getPanelPoint(page, ROW_OFFSET), { y: -60 });
-  await expectPanelFraction(page, 0.5);
-  await getPanelButton(page, 'Event 2 Personal').click();
-
-  await expect(page.getByRole('heading', { name: 'Event 2' })).toBeVisible();
-});
-
-test('a press, the keyboard and the wheel each reach every height', async ({
-  server,
-  openPhone,
-}) => {
-  const { page } = await openBusyDay({ server, openPhone }, { hasTouch: false });
-  for (const fraction of [0.9, 0.25, 0.5]) {
-    await getHandle(page).click();
-    await expectPanelFraction(page, fraction);
-  }
-  for (const [key, fraction, text] of [
-    ['Enter', 0.9, 'Expanded'],
-    ['ArrowDown', 0.5, 'Half height'],
-    ['ArrowUp', 0.9, 'Expanded'],
-    ['ArrowDown', 0.5, 'Half height'],
-    ['ArrowDown', 0.25, 'Collapsed'],
-  ]) {
-    await getHandle(page).press(key);
-    await expectPanelFraction(page, fraction);
-    await expect(getHandle(page)).toHaveAttribute('aria-valuetext', text);
-  }
-  await page.mouse.move(100, 720);
-  for (const fraction of [0.5, 0.9]) {
-    await page.mouse.wheel(0, 60);
-    await expectPanelFraction(page, fraction);
-  }
-  await page.mouse.wheel(0, 120);
-  await expect.poll(() => getScrollTop(page, 'panel-timeline')).toBe(120);
-});
-
 test('a sideways swipe changes the day on the panel, and the month or week on the grid', async ({
   server,
   openPhone,
@@ -221,20 +226,6 @@ test('a sideways swipe changes the day on the panel, and the month or week on th
 
   await pressButton(page, 'Today');
   await expect(getText(page, 'Today, January 8')).toBeVisible();
-});
-
-test('the panel stays collapsed when the window goes from 800 to 360 high', async ({
-  server,
-  openPhone,
-}) => {
-  const { page, pointer } = await openBusyDay(
-    { server, openPhone },
-    { viewport: { width: 390, height: 800 } }
-  );
-  await dragPanelTo(page, pointer, 0.25);
-  await page.setViewportSize({ width: 390, height: 360 });
-  await expectPanelFraction(page, 0.25);
-  await expect(getHandle(page)).toBeInViewport({ ratio: 0.7 });
 });
 
 test('day, height and scroll survive a detail screen and a restart', async ({
