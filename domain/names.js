@@ -8,6 +8,13 @@ export function getInitials(name) {
   return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
 }
 
+/** The name by which classmates and instructors find a user. A preferred name hides the legal given names. */
+export function getPublicName({ legalName, preferredName }) {
+  if (!preferredName) return legalName ?? '';
+  const [, ...laterWords] = (legalName ?? '').split(/\s+/);
+  return [preferredName, ...laterWords.slice(-1)].join(' ');
+}
+
 /** Lowercases `text` and strips accents and apostrophes, for stored search keys and search queries. */
 export const normalizeSearchText = (text) =>
   text

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@larkway/domain/names';
+import { getPublicName, normalizeSearchText } from '@larkway/domain/names';
 import { eq } from 'drizzle-orm';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { runHooks } from '../../platform/hooks.js';
@@ -18,6 +18,7 @@ export function updateUser(context, actor, userId, changes) {
       ...changes,
       preferredName: preferredName || null,
       searchName: normalizeSearchText(`${legalName ?? ''} ${preferredName ?? ''}`),
+      publicSearchName: normalizeSearchText(getPublicName({ legalName, preferredName })),
     });
     await runHooks(transaction, 'onUserUpdated', { actor, previousUser, user });
     emitInvalidation(transaction, [getUserRoom(userId)], ['Me']);

@@ -29,6 +29,8 @@ export const users = pgTable(
     preferredName: text(),
     // Legal and preferred name after normalizeSearchText.
     searchName: text().notNull().default(''),
+    // The same for getPublicName.
+    publicSearchName: text().notNull().default(''),
     dob: date(),
     phone: text(),
     avatarUrl: text(),
@@ -42,7 +44,7 @@ export const users = pgTable(
   (table) => [
     index().on(table.role),
     index('users_staff_search_name_index')
-      .using('gin', sql`to_tsvector('simple', ${table.searchName})`)
+      .using('gin', sql`to_tsvector('simple', ${table.publicSearchName})`)
       .where(sql`${table.role} in ('advisor', 'instructor')`),
     index('users_search_name_index').using('gin', sql`to_tsvector('simple', ${table.searchName})`),
   ]

@@ -3,7 +3,8 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { requireFound } from '../../platform/errors.js';
 import { users } from './tables.js';
 
-const { passwordHash, searchName, deactivatedAt, ...publicColumns } = getTableColumns(users);
+const { passwordHash, searchName, publicSearchName, deactivatedAt, ...publicColumns } =
+  getTableColumns(users);
 
 /** The columns of the User record, as `req.user` and `GET /me` hold it. */
 export const userColumns = publicColumns;
@@ -41,7 +42,8 @@ export const buildNameQuery = (searchText) =>
     .join(' & ');
 
 /** `nameQuery` is a result of buildNameQuery, or a placeholder for one. */
-export const matchNameQuery = (nameQuery) =>
-  sql`to_tsvector('simple', ${users.searchName}) @@ to_tsquery('simple', ${nameQuery})`;
+export const matchNameQuery = (column, nameQuery) =>
+  sql`to_tsvector('simple', ${column}) @@ to_tsquery('simple', ${nameQuery})`;
 
-export const matchUserName = (searchText) => matchNameQuery(buildNameQuery(searchText));
+export const matchUserName = (searchText) =>
+  matchNameQuery(users.searchName, buildNameQuery(searchText));

@@ -107,11 +107,11 @@ export const isAvailable = (db) =>
  * Search lists staff and course-mates, and advisors find everyone. The alternatives are separate
  * conditions, because a search needs a different index for each.
  */
-export const listSearchConditions = (db, matchesName) => [
-  and(isStaffUser, matchesName),
-  and(isActorAdvisor(db), matchesName),
+export const listSearchConditions = (db, matchName) => [
+  and(isStaffUser, matchName(users.publicSearchName)),
+  and(isActorAdvisor(db), matchName(users.searchName)),
   // IS TRUE rules out the name index, which would read the whole college's matches to filter a class.
-  and(sharesCourse(db), sql`(${matchesName}) is true`),
+  and(sharesCourse(db), sql`(${matchName(users.publicSearchName)}) is true`),
 ];
 
 const isReachable = (db) =>

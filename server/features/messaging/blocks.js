@@ -17,7 +17,7 @@ export async function listBlockedPeople({ db }, userId) {
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(eq(blocks.blockerId, userId))
-    .orderBy(users.searchName);
+    .orderBy(users.publicSearchName);
   return { items: rows.map(serializePerson), next: null };
 }
 

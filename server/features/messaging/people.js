@@ -36,14 +36,15 @@ function selectPeople(db, condition, ordering = []) {
     })
     .from(users)
     .where(and(condition, isAvailable(db)))
-    .orderBy(...ordering, users.searchName, users.id)
+    .orderBy(...ordering, users.publicSearchName, users.id)
     .limit(RESULT_LIMIT);
 }
 
 const selectMatches = definePreparedQuery('people_matches', (db) => {
   // The subquery hides the value from the planner, which would otherwise plan every call again.
-  const matchesName = matchNameQuery(sql`(select ${sql.placeholder('nameQuery')})`);
-  const idQueries = listSearchConditions(db, matchesName).map((condition) =>
+  const matchName = (column) =>
+    matchNameQuery(column, sql`(select ${sql.placeholder('nameQuery')})`);
+  const idQueries = listSearchConditions(db, matchName).map((condition) =>
     db.select({ id: users.id }).from(users).where(condition).limit(CANDIDATE_LIMIT)
   );
   return selectPeople(db, inArray(users.id, unionAll(...idQueries)));

@@ -18,6 +18,7 @@ const instructor = await getInstructor(server);
 const theo = await createStudent(server, { legalName: 'Theo Brandt' });
 const rosa = await createStudent(server, { legalName: 'Rosa Núñez' });
 const applicant = await createUser(server, { legalName: 'Noah Whitefeather' });
+await createStudent(server, { legalName: 'Maria Lucia Ortega', preferredName: 'Sam' });
 
 const searchNames = async (user, text) =>
   (await user.api.get(`/people?q=${encodeURIComponent(text)}`)).items.map(
@@ -28,6 +29,19 @@ const requestChat = (user, body) => user.api.request('POST', '/conversations', b
 describe('people search', () => {
   it('suggests own instructors, then advisors, before a letter is typed', async () => {
     assert.deepEqual(await searchNames(theo, ''), ['Astrid Lindqvist', 'Dana Okafor']);
+  });
+
+  it('finds a classmate by preferred name and surname', async () => {
+    assert.deepEqual(await searchNames(theo, 'sam ortega'), ['Sam']);
+  });
+
+  it('hides from classmates the given names that a preferred name replaces', async () => {
+    assert.deepEqual(await searchNames(theo, 'maria'), []);
+    assert.deepEqual(await searchNames(theo, 'lucia'), []);
+  });
+
+  it('lets advisors search the whole legal name', async () => {
+    assert.deepEqual(await searchNames(advisor, 'maria'), ['Sam']);
   });
 
   it('ignores case and accents', async () => {
