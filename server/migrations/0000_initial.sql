@@ -46,6 +46,7 @@ CREATE TABLE "users" (
 	"legal_name" text,
 	"preferred_name" text,
 	"search_name" text DEFAULT '' NOT NULL,
+	"public_search_name" text DEFAULT '' NOT NULL,
 	"dob" date,
 	"phone" text,
 	"avatar_url" text,
@@ -564,7 +565,7 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_subject_id_users_id_fk" FOREIGN KE
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
-CREATE INDEX "users_staff_search_name_index" ON "users" USING gin (to_tsvector('simple', "search_name")) WHERE "users"."role" in ('advisor', 'instructor');--> statement-breakpoint
+CREATE INDEX "users_staff_search_name_index" ON "users" USING gin (to_tsvector('simple', "public_search_name")) WHERE "users"."role" in ('advisor', 'instructor');--> statement-breakpoint
 CREATE INDEX "users_search_name_index" ON "users" USING gin (to_tsvector('simple', "search_name"));--> statement-breakpoint
 CREATE INDEX "activity_user_id_id_index" ON "activity" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "activity_actor_id_index" ON "activity" USING btree ("actor_id");--> statement-breakpoint
