@@ -1,15 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { THEMES } from '../../constants/theme.js';
 import { contentStyles } from '../Layout/contentStyles.js';
+import { FocusedStatusBar } from '../Layout/FocusedStatusBar.jsx';
 
 /** A screen without a header that is dark in either theme, clear of the keyboard and system bars. */
 export function DarkScreen({ children }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const padding = {
     paddingTop: top,
     paddingRight: right,
@@ -18,7 +17,7 @@ export function DarkScreen({ children }) {
   };
   return (
     <ThemeProvider theme={THEMES.dark}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <FocusedStatusBar isOnDark />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}

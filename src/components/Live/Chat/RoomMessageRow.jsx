@@ -16,7 +16,10 @@ export function RoomMessageRow({ message }) {
   const details = [formatTime(createdAt), isAnnouncement && t('screens.liveRoom.chat.toAllRooms')];
 
   return (
-    <View style={[styles.row, isAnnouncement && { backgroundColor: colors.warningTint }]}>
+    <View
+      collapsable={false}
+      style={[styles.row, isAnnouncement && { backgroundColor: colors.warningTint }]}
+    >
       <View style={styles.byline}>
         <Text variant="captionStrong" color={isAnnouncement ? 'warning' : 'primary'}>
           {getPersonLabel({ userId: senderId, name: senderName })}
