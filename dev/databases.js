@@ -34,10 +34,8 @@ export async function runAdminQuery(text, values) {
   }
 }
 
-export async function createDatabaseIfMissing(name) {
-  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
-  if (rowCount === 0) await runAdminQuery(`create database ${pg.escapeIdentifier(name)}`);
-}
+export const createDatabase = (name) =>
+  runAdminQuery(`create database ${pg.escapeIdentifier(name)}`);
 
 export const dropDatabase = (name) =>
   runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);

@@ -9,7 +9,8 @@ import { migrateDatabase } from '../server/platform/database/migrate.js';
 import { createFileStore } from '../server/platform/files.js';
 import { createLogger } from '../server/platform/logger.js';
 import { allowLoopbackOrigins } from './cors.js';
-import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
+import { DEV_DATABASE_URL } from './databases.js';
+import { prepareDevDatabase } from './devDatabase.js';
 import { createMailbox } from './mailbox.js';
 import { assertPortAvailable } from './prerequisites.js';
 import { loadSampleCollege } from './sample/index.js';
@@ -35,21 +36,32 @@ const DEFAULT_ENVIRONMENT = {
   USER_REQUESTS_PER_MINUTE: '1000000',
 };
 
+// On a port of its own, so that no client sees a half-loaded college or the backdated clock.
+async function loadSampleData({ config, ...dependencies }) {
+  const server = createServer({ ...dependencies, config: { ...config, port: 0 } });
+  const privatePort = await server.listen();
+  await loadSampleCollege({ context: server.context, url: `http://127.0.0.1:${privatePort}` });
+  await server.close();
+}
+
 await runCommand(async () => {
   const config = readConfig({ ...DEFAULT_ENVIRONMENT, ...process.env, HOST: '127.0.0.1' });
   await assertPortAvailable(port, 'PORT');
   await assertPortAvailable(webPort, 'WEB_PORT');
-  await createDatabaseIfMissing(databaseName);
+  const markDatabaseComplete = await prepareDevDatabase(databaseName);
 
   const logger = createLogger(config.logLevel);
   const database = connectDatabase(config.databaseUrl, logger);
   await migrateDatabase(database);
   const mailer = createMailbox();
   const files = createFileStore(config.filesDirectory);
-  const server = createServer({ config, database, files, mailer, clock: systemClock, logger });
+  const dependencies = { config, database, files, mailer, clock: systemClock, logger };
+  await loadSampleData(dependencies);
+  await markDatabaseComplete();
+
+  const server = createServer(dependencies);
   allowLoopbackOrigins(server.httpServer);
   await server.listen();
-  await loadSampleCollege({ context: server.context, url });
   await server.startWorkers();
   const webServer = await startWebServer({ port: webPort, serverUrl: url, mailbox: mailer });
 

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/databases.js';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.js';
 
 export async function findFreeUdpPort() {
   const socket = dgram.createSocket('udp4').bind(0, '127.0.0.1');
@@ -17,7 +17,7 @@ export async function findFreeUdpPort() {
 /** Creates an empty database and files directory. Returns their settings and a function that removes them. */
 export async function createTestEnvironment() {
   const databaseName = `larkway_test_${randomBytes(8).toString('hex')}`;
-  await createDatabaseIfMissing(databaseName);
+  await createDatabase(databaseName);
   const filesDirectory = await mkdtemp(join(tmpdir(), 'larkway-files-'));
   return {
     environment: {
