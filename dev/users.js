@@ -1,5 +1,5 @@
 import { hashPassword } from '../server/features/accounts/passwords.js';
-import { insertUser } from '../server/features/accounts/registration.js';
+import { insertUser } from '../server/features/accounts/users.js';
 import { authenticateAccessToken, createSession } from '../server/features/accounts/sessions.js';
 import { signToken } from '../server/features/accounts/tokens.js';
 import { runHooks } from '../server/platform/hooks.js';

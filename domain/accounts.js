@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from './languages.js';
+import { removeInvisibleCharacters } from './validation.js';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
@@ -7,6 +8,7 @@ export const CODE_LENGTH = 6;
 
 export const emailSchema = z
   .string()
+  .overwrite(removeInvisibleCharacters)
   .trim()
   .toLowerCase()
   .max(254, 'too_long')
@@ -19,7 +21,7 @@ const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'password_too_
 
 const codeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => removeInvisibleCharacters(code).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'invalid_code_format');
 
 export const registrationSchema = z.strictObject({

@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import { LANGUAGES } from './languages.js';
-import { createRequiredTextSchema, createTextSchema, dayKeySchema } from './validation.js';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  dayKeySchema,
+  removeInvisibleCharacters,
+} from './validation.js';
 
 const MIN_AGE = 16;
 const MIN_PHONE_DIGITS = 7;
 const MAX_PHONE_DIGITS = 15;
 const MAX_NAME_LENGTH = 120;
-// Contact apps add Unicode dashes and direction marks to a copied number.
+// Contact apps put Unicode dashes in a copied number.
 const PHONE_PATTERN = /^[\d\s().+\-\u2010-\u2015]*$/;
-const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e]/g;
 
 /** Returns completed years between two day keys. A 29 February birthday counts from 1 March. */
 function calculateAge(dob, today) {
@@ -31,7 +35,7 @@ export const createProfileSchema = (today) =>
     legalName: createRequiredTextSchema(MAX_NAME_LENGTH).overwrite(normalizeName),
     dob: dayKeySchema.refine((dob) => calculateAge(dob, today) >= MIN_AGE, 'too_young'),
     phone: createTextSchema(40)
-      .overwrite((phone) => phone.replace(DIRECTION_MARK_PATTERN, ''))
+      .overwrite(removeInvisibleCharacters)
       .refine(isValidPhone, 'invalid_phone'),
     preferredName: createTextSchema(MAX_NAME_LENGTH).overwrite(normalizeName).nullish(),
   });

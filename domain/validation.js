@@ -5,6 +5,7 @@ import { z } from 'zod';
 const ERROR_CODE_PATTERN = /^[a-z]+(_[a-z]+)*$/;
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 
@@ -12,6 +13,9 @@ const hasSupportedYear = (isoString) => {
   const year = Number(isoString.slice(0, 4));
   return year >= MIN_YEAR && year <= MAX_YEAR;
 };
+
+/** Contact and mail apps add zero-width spaces and direction marks to copied text. */
+export const removeInvisibleCharacters = (text) => text.replace(INVISIBLE_CHARACTER_PATTERN, '');
 
 /** Trimmed text of at most `maxLength` characters, possibly empty. */
 export const createTextSchema = (maxLength) =>

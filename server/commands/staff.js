@@ -1,10 +1,9 @@
 import { isStaff } from '@larkway/domain/roles';
 import { and, eq, not } from 'drizzle-orm';
 import { inviteStaff } from '../features/accounts/invitations.js';
-import { updateAccount } from '../features/accounts/registration.js';
 import { revokeUserSessions } from '../features/accounts/sessions.js';
 import { codes } from '../features/accounts/tables.js';
-import { findAccountByEmail } from '../features/accounts/users.js';
+import { findAccountByEmail, updateAccount } from '../features/accounts/users.js';
 import { courses } from '../features/college/tables.js';
 import { runTransaction } from '../platform/database/transaction.js';
 import { OperatorError } from '../platform/errors.js';

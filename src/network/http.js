@@ -2,6 +2,7 @@ import axios from 'axios';
 import { normalizeError } from './errors.js';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const END_REASONS_BY_ERROR_CODE = { unauthorized: 'expired', account_deleted: 'deleted' };
 
 /**
  * Returns the HTTP client of the account `userId`, or of a signed-out app if it is null.
@@ -38,7 +39,8 @@ export function createHttpClient({ serverUrl, session, userId, adapter, onServer
       if (getCredentials()) await session.storeCredentials(tokens);
       return tokens.accessToken;
     } catch (error) {
-      if (error.code === 'unauthorized' && getCredentials()) await session.end('expired');
+      const endReason = END_REASONS_BY_ERROR_CODE[error.code];
+      if (endReason && getCredentials()) await session.end(endReason);
       throw error;
     }
   }

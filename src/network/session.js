@@ -8,7 +8,8 @@ export function createSession(keychain, onChange) {
 
   async function storeCredentials({ accessToken, refreshToken, user }) {
     credentials = { accessToken, refreshToken, userId: user.id };
-    await keychain.write(JSON.stringify(credentials));
+    // With a broken keystore the session still works, until the app is closed.
+    await keychain.write(JSON.stringify(credentials)).catch(() => {});
   }
 
   return {

@@ -4,9 +4,8 @@ import { ApiError } from '../../platform/errors.js';
 import { runHooks } from '../../platform/hooks.js';
 import { consumeCode, createCodeRecord, sendCodeMail, verifyCode } from './codes.js';
 import { hashPassword } from './passwords.js';
-import { insertUser, updateAccount } from './registration.js';
 import { createSession, revokeUserSessions } from './sessions.js';
-import { findAccountByEmail } from './users.js';
+import { findAccountByEmail, insertUser, updateAccount } from './users.js';
 
 /** Sends the mail directly, without the queue, so that the operator sees a delivery failure. */
 export async function inviteStaff(context, email, invitedRole) {

@@ -2,12 +2,10 @@ import { getPublicName, normalizeSearchText } from '@larkway/domain/names';
 import { eq } from 'drizzle-orm';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { runHooks } from '../../platform/hooks.js';
-import { emitInvalidation, getUserRoom } from '../../platform/realtime/emit.js';
 import { assertPassword } from './passwords.js';
-import { updateAccount } from './registration.js';
 import { revokeUserSessions } from './sessions.js';
 import { codes, users } from './tables.js';
-import { lockUser } from './users.js';
+import { lockUser, updateAccount } from './users.js';
 
 /** Applies validated `changes` on behalf of `actor`. An `onUserUpdated` hook can veto by throwing. */
 export function updateUser(context, actor, userId, changes) {
@@ -21,7 +19,6 @@ export function updateUser(context, actor, userId, changes) {
       publicSearchName: normalizeSearchText(getPublicName({ legalName, preferredName })),
     });
     await runHooks(transaction, 'onUserUpdated', { actor, previousUser, user });
-    emitInvalidation(transaction, [getUserRoom(userId)], ['Me']);
     return user;
   });
 }

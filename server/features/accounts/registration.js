@@ -1,39 +1,9 @@
-import { eq } from 'drizzle-orm';
-import { isUniqueViolation } from '../../platform/database/queries.js';
 import { runTransaction } from '../../platform/database/transaction.js';
-import { ApiError } from '../../platform/errors.js';
 import { consumeCode, deleteUserCodes, enqueueCodeMail, verifyCode } from './codes.js';
 import { codeRequestLimit } from './limits.js';
 import { assertPassword, hashPassword } from './passwords.js';
 import { createSession } from './sessions.js';
-import { users } from './tables.js';
-import { userColumns } from './users.js';
-
-function rethrowDuplicateEmail(error) {
-  if (!isUniqueViolation(error)) throw error;
-  throw new ApiError(409, 'email_taken', 'An account with this email exists.', {
-    email: 'email_taken',
-  });
-}
-
-export async function insertUser({ db, clock }, values) {
-  const [user] = await db
-    .insert(users)
-    .values({ ...values, createdAt: clock.now() })
-    .returning(userColumns)
-    .catch(rethrowDuplicateEmail);
-  return user;
-}
-
-export async function updateAccount({ db }, userId, values) {
-  const [user] = await db
-    .update(users)
-    .set(values)
-    .where(eq(users.id, userId))
-    .returning(userColumns)
-    .catch(rethrowDuplicateEmail);
-  return user;
-}
+import { insertUser, updateAccount } from './users.js';
 
 export async function registerApplicant(context, { email, password, language }) {
   const passwordHash = await hashPassword(password);
@@ -58,6 +28,7 @@ export async function resendConfirmationCode(context, user) {
 }
 
 export async function confirmEmail(context, user, code) {
+  if (user.emailConfirmed) return user;
   const record = await verifyCode(context, 'confirm_email', user.email, code);
   return runTransaction(context, async (transaction) => {
     await consumeCode(transaction, record);

@@ -1,9 +1,10 @@
 import { and, eq, isNull, lt, lte, ne, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../platform/database/queries.js';
+import { ApiError } from '../../platform/errors.js';
 import { disconnectRooms, getSessionRoom } from '../../platform/realtime/emit.js';
 import { sessions, users } from './tables.js';
 import { createUnauthorizedError, signToken, TOKEN_LIFETIMES_MS, verifyToken } from './tokens.js';
-import { userColumns } from './users.js';
+import { findUser, userColumns } from './users.js';
 
 const selectSessionUser = definePreparedQuery('session_user', (db) =>
   db
@@ -29,10 +30,11 @@ const getSessionExpiry = ({ clock }) =>
   new Date(clock.now().getTime() + TOKEN_LIFETIMES_MS.refresh);
 
 async function issueTokens(context, sessionId, generation) {
+  const user = await getSessionUser(context, sessionId);
   return {
     accessToken: signToken(context, 'access', { sessionId, generation }),
-    refreshToken: signToken(context, 'refresh', { sessionId, generation }),
-    user: await getSessionUser(context, sessionId),
+    refreshToken: signToken(context, 'refresh', { sessionId, generation, userId: user.id }),
+    user,
   };
 }
 
@@ -50,17 +52,18 @@ export async function createSession(context, userId) {
  * exchanged, so a lost response can be retried. Reuse after that indicates theft and ends the session.
  */
 export async function refreshSession(context, refreshToken) {
-  const { sessionId, generation } = verifyToken(context, 'refresh', refreshToken);
+  const { sessionId, generation, userId } = verifyToken(context, 'refresh', refreshToken);
   const [session] = await context.db
     .update(sessions)
     .set({ usedGeneration: generation, expiresAt: getSessionExpiry(context) })
     .where(and(eq(sessions.id, sessionId), lte(sessions.usedGeneration, generation)))
     .returning();
-  if (!session) {
-    await revokeSession(context, sessionId);
-    throw createUnauthorizedError();
-  }
-  return issueTokens(context, sessionId, generation + 1);
+  if (session) return issueTokens(context, sessionId, generation + 1);
+
+  await revokeSession(context, sessionId);
+  if (await findUser(context, userId)) throw createUnauthorizedError();
+  // The distinct code makes each of the user's phones erase the account's drafts and unsent files.
+  throw new ApiError(401, 'account_deleted', 'The account of this token was deleted.');
 }
 
 async function revokeMatchingSessions(context, condition) {

@@ -1,6 +1,8 @@
 import { normalizeSearchText } from '@larkway/domain/names';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { requireFound } from '../../platform/errors.js';
+import { isUniqueViolation } from '../../platform/database/queries.js';
+import { ApiError, requireFound } from '../../platform/errors.js';
+import { emitInvalidation, getUserRoom } from '../../platform/realtime/emit.js';
 import { users } from './tables.js';
 
 const { passwordHash, searchName, publicSearchName, deactivatedAt, ...publicColumns } =
@@ -31,6 +33,34 @@ export async function lockUser({ db }, userId) {
     .where(eq(users.id, userId))
     .for('no key update');
   return requireFound(user);
+}
+
+function rethrowDuplicateEmail(error) {
+  if (!isUniqueViolation(error)) throw error;
+  throw new ApiError(409, 'email_taken', 'An account with this email exists.', {
+    email: 'email_taken',
+  });
+}
+
+export async function insertUser({ db, clock }, values) {
+  const [user] = await db
+    .insert(users)
+    .values({ ...values, createdAt: clock.now() })
+    .returning(userColumns)
+    .catch(rethrowDuplicateEmail);
+  return user;
+}
+
+/** Stores `values`, refreshes the user's open apps, and returns the user. */
+export async function updateAccount(context, userId, values) {
+  const [user] = await context.db
+    .update(users)
+    .set(values)
+    .where(eq(users.id, userId))
+    .returning(userColumns)
+    .catch(rethrowDuplicateEmail);
+  emitInvalidation(context, [getUserRoom(userId)], ['Me']);
+  return user;
 }
 
 /** Returns a tsquery in which each word of `searchText` is a prefix of a word in the user's names. */

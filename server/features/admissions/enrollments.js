@@ -7,8 +7,8 @@ import {
 import { localizeText } from '@larkway/domain/languages';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { ApiError, requireFound } from '../../platform/errors.js';
-import { emitInvalidation, getRoleRoom, getUserRoom } from '../../platform/realtime/emit.js';
-import { updateAccount } from '../accounts/registration.js';
+import { emitInvalidation, getRoleRoom } from '../../platform/realtime/emit.js';
+import { updateAccount } from '../accounts/users.js';
 import { recordApplicantChange } from '../activity/service.js';
 import { findCollege, getCollegeToday, serializeProgram } from '../college/service.js';
 import { terms } from '../college/tables.js';
@@ -44,7 +44,6 @@ async function transitionEnrollment(transaction, { id, userId }, { role, action,
   await transaction.db.update(enrollments).set(changes).where(eq(enrollments.id, id));
   await updateAccount(transaction, userId, { role });
   await recordApplicantChange(transaction, { userId, actorId: userId, action });
-  emitInvalidation(transaction, [getUserRoom(userId)], ['Me']);
   emitInvalidation(transaction, [getRoleRoom('instructor')], ['Courses']);
 }
 

@@ -2,7 +2,7 @@ import { getAdmissionOutcome } from '@larkway/domain/enrollment';
 import { isLearner } from '@larkway/domain/roles';
 import { ApiError, requireFound } from '../../platform/errors.js';
 import { findUser, lockUser } from '../accounts/users.js';
-import { getAdmissionStatuses, loadAdmission } from '../admissions/admission.js';
+import { getAdmissionStatuses, loadAdmission } from './admission.js';
 
 const requireLearner = (user) => requireFound(user && isLearner(user) && user);
 

@@ -42,6 +42,13 @@ test('a refresh that fails on the network keeps the session', async () => {
   expect(session.getCredentials().userId).toBe(USER.id);
 });
 
+test('a session starts even if the keychain cannot store it', async () => {
+  const handleChange = jest.fn();
+  const keychain = { write: () => Promise.reject(new Error('Keystore unavailable')) };
+  await createSession(keychain, handleChange).start(createAuthResponse(USER));
+  expect(handleChange).toHaveBeenCalledWith({ user: USER });
+});
+
 test("a client never sends another account's token", async () => {
   const { api, session, requestMe } = await createExpiredClient();
   await session.start(createAuthResponse({ ...USER, id: 'another-user' }, 2));

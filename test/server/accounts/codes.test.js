@@ -69,6 +69,20 @@ test('the mailed code confirms the email, even when typed with a space', async (
   assert.equal(confirmedUser.emailConfirmed, true);
 });
 
+test('repeating an email confirmation succeeds', async () => {
+  const user = await registerUnconfirmedUser();
+  const code = await readLatestCode(server, user.email);
+  await user.api.post('/me/email/confirm', { code });
+  assert.equal((await user.api.request('POST', '/me/email/confirm', { code })).status, 200);
+});
+
+test('an email and a code pasted with direction marks are accepted', async () => {
+  const user = await createUser(server);
+  const code = await requestResetCode(user);
+  const response = await requestReset({ email: `\u202a${user.email}\u202c` }, `\u200e${code}`);
+  assert.equal(response.status, 200);
+});
+
 test('a reset request for an unknown email succeeds like any other', async () => {
   const response = await server.anonymous.request('POST', '/auth/forgot-password', {
     email: createEmail(),

@@ -69,6 +69,15 @@ test('deleting an account disconnects its sockets', async () => {
   assert.equal(await disconnection, 'io server disconnect');
 });
 
+test('the refresh token of a deleted account is refused with account_deleted', async () => {
+  const user = await createUser(server);
+  const { email, password } = user;
+  const { refreshToken } = await server.anonymous.post('/auth/login', { email, password });
+  await requestDeletion(user);
+  const response = await server.anonymous.request('POST', '/auth/refresh', { refreshToken });
+  assertRefusal(response, 401, 'account_deleted');
+});
+
 test('an instructor who has courses cannot delete their account', async () => {
   assertRefusal(await requestDeletion(await getInstructor(server)), 409, 'instructor_has_courses');
 });
