@@ -1,7 +1,7 @@
 export const getDisplayName = (user) => user.preferredName || user.legalName || null;
 
-/** Returns the first word of the display name, for greetings. */
-export const getGreetingName = (user) => getDisplayName(user)?.split(/\s+/)[0] ?? '';
+/** Returns the whole preferred name, or else the first word of the legal name. */
+export const getGreetingName = (user) => user.preferredName || (user.legalName ?? '').split(' ')[0];
 
 export function getInitials(name) {
   const words = name.trim().split(/\s+/).slice(0, 2);

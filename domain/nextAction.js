@@ -1,6 +1,9 @@
 import { needsUpload } from './documents.js';
 import { evaluateJourney } from './journey.js';
 
+/** Takes a result of findNextAction. */
+export const isApplicantAction = (action) => Boolean(action) && !action.kind.startsWith('wait_');
+
 /**
  * Returns `{ kind, requirement }`: the one thing the applicant should do now or, when it is the
  * college's move, `wait_<step>`. Null after the last step. `facts` also has `hasOpenAidItem`.

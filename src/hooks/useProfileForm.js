@@ -1,25 +1,37 @@
 import { createProfileSchema } from '@larkway/domain/profile';
-import { useSelector } from 'react-redux';
-import { selectUser, useUpdateMeMutation } from '../store/account.js';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectUser } from '../store/account.js';
+import { editProfile, selectProfileEdits } from '../store/profileDraft.js';
 import { useToday } from './useNow.js';
 import { useSchemaForm } from './useSchemaForm.js';
 
 const FIELD_NAMES = ['legalName', 'preferredName', 'dob', 'phone'];
 
-/** Returns the form for the user's own profile. An unchanged profile submits without a request. */
-export function useProfileForm(onSaved) {
-  const user = useSelector(selectUser);
-  const today = useToday();
-  const [updateMe] = useUpdateMeMutation();
-  const defaultValues = Object.fromEntries(FIELD_NAMES.map((name) => [name, user[name] ?? '']));
-
-  return useSchemaForm({
-    schema: createProfileSchema(today),
-    defaultValues,
-    async onSubmit(values) {
-      const hasChanges = FIELD_NAMES.some((name) => values[name] !== defaultValues[name]);
-      if (hasChanges) await updateMe(values).unwrap();
-      onSaved?.();
-    },
+/** Returns a form that starts with the values of `profile`. */
+export const useProfileForm = (profile, onSubmit) =>
+  useSchemaForm({
+    schema: createProfileSchema(useToday()),
+    defaultValues: Object.fromEntries(FIELD_NAMES.map((name) => [name, profile[name] ?? ''])),
+    onSubmit,
   });
+
+/** Returns the form of the user's profile, with every edit kept on the phone until it is saved. */
+export function useProfileDraftForm(onSubmit) {
+  const dispatch = useDispatch();
+  const profile = { ...useSelector(selectUser), ...useSelector(selectProfileEdits) };
+  const form = useProfileForm(profile, onSubmit);
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ type, name, values }) {
+          if (type === 'change') dispatch(editProfile({ [name]: values[name] }));
+        },
+      }),
+    [dispatch, subscribe]
+  );
+  return form;
 }

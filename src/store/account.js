@@ -2,9 +2,12 @@ import { CACHE_TAGS } from '@larkway/domain/cacheTags';
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { combineCleanups } from '../utils/cleanup.js';
 import { api } from './api.js';
+import { selectIsOnline } from './connection.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
 import { selectLanguage } from './preferences.js';
 import { watchState } from './watchState.js';
+
+const LOGOUT_TIMEOUT_MS = 4000;
 
 const createPostQuery = (url) => (data) => ({ method: 'POST', url, data });
 
@@ -48,7 +51,8 @@ export const {
 } = accountApi;
 export const useGetCollegeQuery = createOfflineQueryHook(accountApi.endpoints.getCollege);
 
-const { getMe, updateMe, confirmEmail, changeEmail } = accountApi.endpoints;
+export const { updateMe } = accountApi.endpoints;
+const { getMe, confirmEmail, changeEmail } = accountApi.endpoints;
 
 const accountSlice = createSlice({
   name: 'account',
@@ -80,8 +84,10 @@ export const { selectUser, selectEndReason } = accountSlice.selectors;
 export const signOut =
   () =>
   async (_dispatch, _getState, { http, session }) => {
-    // Signing out must work offline too; the tokens are then only discarded.
-    await http.request({ method: 'POST', url: '/auth/logout' }).catch(() => {});
+    // Signing out must work without a connection too; the tokens are then only discarded.
+    await http
+      .request({ method: 'POST', url: '/auth/logout', timeout: LOGOUT_TIMEOUT_MS })
+      .catch(() => {});
     await session.end('signed_out');
   };
 
@@ -92,19 +98,28 @@ export const deleteAccount =
     await session.end('deleted');
   };
 
+const selectServerLanguage = (state) => selectUser(state).language;
+
 /** Keeps the user fresh, and the server's language for mail and college texts equal to the app's. */
 function startAccountSync(store, { socket }) {
-  async function syncLanguage() {
-    const language = selectLanguage(store.getState());
-    if (language === selectUser(store.getState()).language) return;
-    const { data } = await store.dispatch(updateMe.initiate({ language }));
-    if (data) store.dispatch(api.util.invalidateTags(CACHE_TAGS));
+  const isLanguageSynced = (state) => selectLanguage(state) === selectServerLanguage(state);
+
+  function syncLanguage() {
+    const state = store.getState();
+    if (isLanguageSynced(state) || !selectIsOnline(state)) return;
+    store.dispatch(updateMe.initiate({ language: selectLanguage(state) }));
+  }
+
+  function refetchCollegeTexts() {
+    if (isLanguageSynced(store.getState())) store.dispatch(api.util.invalidateTags(CACHE_TAGS));
   }
 
   syncLanguage();
   return combineCleanups([
     store.dispatch(getMe.initiate()).unsubscribe,
+    watchState(store, selectServerLanguage, refetchCollegeTexts),
     watchState(store, selectLanguage, syncLanguage),
+    watchState(store, selectIsOnline, syncLanguage),
     socket.subscribe('connect', syncLanguage),
   ]);
 }

@@ -1,6 +1,6 @@
 import { DEADLINE_TAGS } from '@larkway/domain/deadlines';
-import { api } from './api.js';
-import { applyResponseTo, listApplicantTags } from './deadlines.js';
+import { api, applyResponseTo } from './api.js';
+import { listApplicantTags } from './deadlines.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
 
 const aidApi = api.injectEndpoints({
@@ -9,7 +9,7 @@ const aidApi = api.injectEndpoints({
     setAidItemDone: build.mutation({
       query: ({ id, done }) => ({ method: 'PATCH', url: `/aid/items/${id}`, data: { done } }),
       invalidatesTags: DEADLINE_TAGS,
-      onQueryStarted: applyResponseTo('getAid', (_aid, savedAid) => savedAid),
+      onQueryStarted: applyResponseTo('getAid'),
     }),
     getApplicantAid: build.query({
       query: ({ userId }) => `/applicants/${userId}/aid`,

@@ -19,3 +19,15 @@ export const api = createApi({
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
+
+/** Returns an `onQueryStarted` that shows a saved change without waiting for the refetch. */
+export const applyResponseTo =
+  (endpointName, updateData = (_data, response) => response) =>
+  async (_argument, { dispatch, queryFulfilled }) => {
+    // The control that sent the request shows a failure.
+    const result = await queryFulfilled.catch(() => null);
+    if (!result) return;
+    dispatch(
+      api.util.updateQueryData(endpointName, undefined, (data) => updateData(data, result.data))
+    );
+  };

@@ -1,22 +1,10 @@
 import { DEADLINE_TAGS } from '@larkway/domain/deadlines';
-import { api } from './api.js';
+import { api, applyResponseTo } from './api.js';
 import { createOfflineQueryHook } from './persistence/queries.js';
 
 export const listApplicantTags = (_result, _error, { userId }) => [
   { type: 'Applicant', id: userId },
 ];
-
-/** Returns an `onQueryStarted` that shows a saved change without waiting for the refetch. */
-export const applyResponseTo =
-  (endpointName, updateData) =>
-  async (_argument, { dispatch, queryFulfilled }) => {
-    // The control that sent the request shows a failure.
-    const result = await queryFulfilled.catch(() => null);
-    if (!result) return;
-    dispatch(
-      api.util.updateQueryData(endpointName, undefined, (data) => updateData(data, result.data))
-    );
-  };
 
 // Staff reach a deadline through its owner: an applicant's `userId`, or a `courseId`.
 const getCollectionUrl = ({ userId, courseId }) =>

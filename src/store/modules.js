@@ -1,5 +1,6 @@
 import { accountModule } from './account.js';
-import { applicationModule } from './application.js';
+import { applicationDraftModule } from './applicationDraft.js';
+import { profileDraftModule } from './profileDraft.js';
 import { shellModule } from './shell.js';
 import { documentsModule } from './documents/index.js';
 import { calendarModule } from './calendar/index.js';
@@ -16,7 +17,8 @@ import { liveModule } from './live/index.js';
 export const STORE_MODULES = [
   shellModule,
   accountModule,
-  applicationModule,
+  profileDraftModule,
+  applicationDraftModule,
   documentsModule,
   calendarModule,
   notificationsModule,

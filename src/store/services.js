@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 export const ServicesContext = createContext(null);
 
 /**
- * Returns `{ device, http, socket, session, serverUrl, userId, offlineResults, flushStorage }`.
+ * Returns the current account's `services`, as createAccountStore builds them.
  * Thunks receive the same object as their third argument, and store modules in `start`.
  */
 export const useServices = () => use(ServicesContext);

@@ -1,5 +1,5 @@
 import { dayKeySchema } from '@larkway/domain/validation';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -19,16 +19,25 @@ function splitDayKey(dayKey) {
   return { year, month, day };
 }
 
-const joinParts = ({ year, month, day }) =>
-  `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+const padPart = (digits) => digits && digits.padStart(2, '0');
+const joinParts = ({ year, month, day }) => `${year}-${padPart(month)}-${padPart(day)}`;
 
 /** Edits the form's `dob` day key. Three labelled inputs leave no doubt about the order of day and month. */
-export function BirthDateField({ form, disabled = false }) {
+export function BirthDateField({ form, nextName, disabled = false }) {
   const { t, language, translateFieldError } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: 'dob' });
   const [parts, setParts] = useState(() => splitDayKey(field.value));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isFilled = Object.values(parts).every(Boolean);
+  const inputsRef = useRef([]);
+  useImperativeHandle(field.ref, () => inputsRef.current[0]);
+
+  function focusNextInput(index) {
+    const nextInput = inputsRef.current[index + 1];
+    if (nextInput) nextInput.focus();
+    else if (nextName) form.setFocus(nextName);
+    else form.submit();
+  }
 
   function updateParts(nextParts) {
     setParts(nextParts);
@@ -54,9 +63,14 @@ export function BirthDateField({ form, disabled = false }) {
         {PART_ORDERS[language].map((name, index) => (
           <View key={name} style={styles.part}>
             <TextField
-              ref={index === 0 ? field.ref : undefined}
+              ref={(input) => {
+                inputsRef.current[index] = input;
+              }}
               label={t(`fields.${name}`)}
               inputMode="numeric"
+              autoComplete={`bday-${name}`}
+              enterKeyHint={nextName || name !== 'year' ? 'next' : undefined}
+              onSubmitEditing={() => focusNextInput(index)}
               maxLength={name === 'year' ? 4 : 2}
               disabled={disabled}
               error={fieldState.invalid}

@@ -17,16 +17,18 @@ export function ProfileFields({ form, isIdentityLocked = false }) {
         disabled={isIdentityLocked}
         autoComplete="name"
         autoCapitalize="words"
+        autoCorrect={false}
       />
       <FormField
         form={form}
         name="preferredName"
-        nextName="dob"
+        nextName={isIdentityLocked ? 'phone' : 'dob'}
         label={t('fields.preferredName')}
         hint={t('fields.preferredNameHint')}
         autoCapitalize="words"
+        autoCorrect={false}
       />
-      <BirthDateField form={form} disabled={isIdentityLocked} />
+      <BirthDateField form={form} nextName="phone" disabled={isIdentityLocked} />
       <FormField
         form={form}
         name="phone"

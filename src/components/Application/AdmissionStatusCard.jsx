@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Pip } from '../Brand/Pip.jsx';
+import { Button } from '../Controls/Button.jsx';
 import { EntranceView } from '../Layout/EntranceView.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Text } from '../Theme/Text.jsx';
@@ -19,6 +21,7 @@ const MOODS = {
 /** Explains an application or enrollment status, and offers "Apply again" once it has ended. */
 export function AdmissionStatusCard({ status, children }) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const isOffer = status === 'offered';
   return (
     <GradientCard>
@@ -36,6 +39,14 @@ export function AdmissionStatusCard({ status, children }) {
       </View>
       <Text color="onGradientMuted">{t(`admissionMessages.${status}`)}</Text>
       {['declined', 'withdrawn'].includes(status) && <ApplyAgainButton />}
+      {status === 'declined' && (
+        <Button
+          variant="outlinedOnGradient"
+          icon="message-text-outline"
+          label={t('screens.application.askAdvisor')}
+          onPress={() => openLink('messages/advisor')}
+        />
+      )}
       {children}
     </GradientCard>
   );

@@ -1,11 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useProfileDraftForm } from '../../hooks/useProfileForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectUser } from '../../store/account.js';
-import { selectStepIndex, setStepIndex, submitApplication } from '../../store/application.js';
+import { useSubmitApplicationMutation } from '../../store/application.js';
+import { saveDraft, selectStepName, setStepName } from '../../store/applicationDraft.js';
+import { selectProfileEdits } from '../../store/profileDraft.js';
 import { ProfileFields } from '../Account/ProfileFields.jsx';
 import { Button } from '../Controls/Button.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
@@ -25,23 +28,26 @@ import { WithdrawApplicationButton } from './WithdrawApplicationButton.jsx';
 const STEP_NAMES = ['personal', 'education', 'program', 'review'];
 const FIELD_NAMES = ['highestEducation', 'schoolName', 'gradYear', 'programId'];
 
-/** Steps can be left unfinished: a draft may hold anything, and only submitting validates it. */
+/** After the personal details, steps can be left unfinished: only submitting validates a draft. */
 export function ApplicationForm({ application }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const user = useSelector(selectUser);
-  const stepIndex = useSelector(selectStepIndex);
-  const stepName = STEP_NAMES[stepIndex];
-  const goToStep = (index) => dispatch(setStepIndex(index));
+  const user = { ...useSelector(selectUser), ...useSelector(selectProfileEdits) };
+  const stepName = useSelector(selectStepName);
+  const stepIndex = STEP_NAMES.indexOf(stepName);
+  const goToStep = (index) => dispatch(setStepName(STEP_NAMES[index]));
   const goToNextStep = () => goToStep(stepIndex + 1);
   const goToPreviousStep = () => goToStep(stepIndex - 1);
 
   const draft = useApplicationDraft(application);
-  const profileForm = useProfileForm(goToNextStep);
+  const profileForm = useProfileDraftForm(goToNextStep);
+  const [submitApplication] = useSubmitApplicationMutation();
   const submission = useAsyncAction(async () => {
-    if (draft.validateFields(FIELD_NAMES)) await dispatch(submitApplication());
+    if (!draft.validateFields(FIELD_NAMES)) return;
+    await dispatch(saveDraft());
+    await submitApplication().unwrap();
   });
-  useBackHandler(stepIndex > 0, goToPreviousStep);
+  useBackHandler(useIsFocused() && stepIndex > 0, goToPreviousStep);
 
   const handleMainAction =
     { personal: profileForm.submit, review: submission.run }[stepName] ?? goToNextStep;
@@ -66,7 +72,7 @@ export function ApplicationForm({ application }) {
             )}
             <Button
               label={t(`screens.application.${stepName}Action`)}
-              isPending={profileForm.isPending || submission.isPending}
+              isPending={submission.isPending}
               onPress={handleMainAction}
             />
           </ButtonRow>

@@ -1,5 +1,5 @@
 import { EDUCATION_LEVELS, MAX_SCHOOL_NAME_LENGTH } from '@larkway/domain/application';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { RadioGroup } from '../Forms/RadioGroup.jsx';
 import { TextField } from '../Forms/TextField.jsx';
@@ -13,6 +13,7 @@ function parseYear(text) {
 export function EducationStep({ draft }) {
   const { t } = useTranslation();
   const { values, errorMessages, editField, validateFields } = draft;
+  const yearInputRef = useRef(null);
   // The server trims the saved name, which must not remove a space that was just typed.
   const [typedSchoolName, setTypedSchoolName] = useState(null);
 
@@ -43,9 +44,12 @@ export function EducationStep({ draft }) {
           value={typedSchoolName ?? values.schoolName ?? ''}
           onChangeText={handleSchoolNameChange}
           onBlur={() => setTypedSchoolName(null)}
+          enterKeyHint="next"
+          onSubmitEditing={() => yearInputRef.current.focus()}
           errorMessage={errorMessages.schoolName}
         />
         <TextField
+          ref={yearInputRef}
           label={t('screens.application.gradYear')}
           inputMode="numeric"
           maxLength={4}

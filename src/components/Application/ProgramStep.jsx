@@ -1,5 +1,6 @@
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { TermRow } from '../Enrollment/TermRow.jsx';
 import { Banner } from '../Feedback/Banner.jsx';
 import { QueryView } from '../Feedback/QueryView.jsx';
 import { RadioGroup } from '../Forms/RadioGroup.jsx';
@@ -8,7 +9,7 @@ import { ListRow } from '../Layout/ListRow.jsx';
 
 export function ProgramStep({ draft }) {
   const { t } = useTranslation();
-  const { formatDayKey, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
   const { values, errorMessages, editField, programsQuery } = draft;
   const { program } = values;
 
@@ -36,14 +37,7 @@ export function ProgramStep({ draft }) {
                 title={program.degree}
                 subtitle={t('screens.application.fullyOnline')}
               />
-              <ListRow
-                hasDivider
-                icon="calendar-start-outline"
-                title={program.term}
-                subtitle={t('screens.enrollment.classesStart', {
-                  date: formatDayKey(program.termStart, 'long'),
-                })}
-              />
+              <TermRow program={program} />
               <ListRow
                 hasDivider
                 icon="hand-coin-outline"

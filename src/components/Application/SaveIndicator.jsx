@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { selectHasUnsavedFields } from '../../store/application.js';
+import { selectHasUnsavedEdits } from '../../store/applicationDraft.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
 export function SaveIndicator() {
   const { t } = useTranslation();
-  const isLocalOnly = useSelector(selectHasUnsavedFields);
+  const isLocalOnly = useSelector(selectHasUnsavedEdits);
   return (
     <View style={styles.indicator}>
       <Icon

@@ -3,8 +3,8 @@ import {
   getAdmissionOutcome,
   isEnrolled,
 } from '@larkway/domain/enrollment';
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectUser } from '../../store/account.js';
 import { Button } from '../Controls/Button.jsx';
@@ -19,7 +19,7 @@ function getDisplayStatus(statuses) {
 
 export function SubmittedApplication({ application }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openLink = useOpenLink();
   const user = useSelector(selectUser);
   const statuses = {
     applicationStatus: application.status,
@@ -30,11 +30,18 @@ export function SubmittedApplication({ application }) {
   return (
     <>
       <AdmissionStatusCard status={status}>
+        {['submitted', 'under_review'].includes(status) && (
+          <Button
+            variant="gold"
+            label={t('screens.application.seeDocuments')}
+            onPress={() => openLink('documents')}
+          />
+        )}
         {status === 'offered' && (
           <Button
             variant="gold"
             label={t('screens.application.seeOffer')}
-            onPress={() => navigation.navigate('enrollment')}
+            onPress={() => openLink('enrollment')}
           />
         )}
       </AdmissionStatusCard>

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToday } from '../../hooks/useNow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { editDraft, selectUnsavedFields, useGetProgramsQuery } from '../../store/application.js';
+import { useGetProgramsQuery } from '../../store/application.js';
+import { editApplication, selectApplicationEdits } from '../../store/applicationDraft.js';
 
 /** Merges the server's draft with local edits, and tracks which fields show their errors. */
 export function useApplicationDraft(application) {
@@ -12,8 +13,10 @@ export function useApplicationDraft(application) {
   const today = useToday();
   const { translateFieldError } = useTranslation();
   const programsQuery = useGetProgramsQuery();
-  const fields = { ...application, ...useSelector(selectUnsavedFields) };
+  const fields = { ...application, ...useSelector(selectApplicationEdits) };
   const program = programsQuery.data?.items.find(({ id }) => id === fields.programId);
+  // A program that the college no longer offers counts as not chosen.
+  if (programsQuery.data && !program) fields.programId = null;
   const [validatedNames, setValidatedNames] = useState([]);
 
   const errorCodes = validateInput(createSubmissionSchema(today), fields).fields ?? {};
@@ -27,7 +30,7 @@ export function useApplicationDraft(application) {
     errorMessages: Object.fromEntries(errorEntries),
     programsQuery,
     editField(name, value) {
-      dispatch(editDraft({ [name]: value }));
+      dispatch(editApplication({ [name]: value }));
       setValidatedNames((names) => names.filter((validatedName) => validatedName !== name));
     },
     /** Shows the errors of `names` and returns whether they are all valid. */

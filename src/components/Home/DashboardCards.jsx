@@ -1,11 +1,13 @@
 import { listEventDayKeys } from '@larkway/domain/calendarDays';
+import { isOverdue } from '@larkway/domain/deadlines';
 import { getJoinState } from '@larkway/domain/events';
+import { isApplicantAction } from '@larkway/domain/nextAction';
 import { getDayKey } from '@larkway/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useGetEnrollmentQuery } from '../../store/application.js';
+import { useGetEnrollmentQuery, usePreloadApplication } from '../../store/application.js';
 import { CoursesCard } from '../Enrollment/CoursesCard.jsx';
 import { JourneyCard } from '../Journey/JourneyCard.jsx';
 import { NextDeadlinesCard } from './NextDeadlinesCard.jsx';
@@ -22,12 +24,15 @@ function useRefetchOnChange(refetch, timeKey) {
   }, [refetch, timeKey]);
 }
 
-/** The journey until it is complete, and then the courses. */
+/** The journey or, after the first class and with nothing left for the student to do, the courses. */
 function LeadCard({ dashboard }) {
   const navigation = useNavigation();
-  const isJourneyComplete = dashboard.journey.currentStep === null;
-  const { data: enrollment } = useGetEnrollmentQuery(undefined, { skip: !isJourneyComplete });
-  return isJourneyComplete && enrollment ? (
+  const { journey, nextAction } = dashboard;
+  const showsCourses = journey.steps.at(-1).isComplete && !isApplicantAction(nextAction);
+  const { data: enrollment } = useGetEnrollmentQuery(undefined, { skip: !showsCourses });
+  usePreloadApplication(journey.currentStep === 'application');
+
+  return showsCourses && enrollment ? (
     <CoursesCard courses={enrollment.courses} onPress={() => navigation.navigate('my-courses')} />
   ) : (
     <JourneyCard dashboard={dashboard} onPress={() => navigation.navigate('journey')} />
@@ -43,12 +48,17 @@ export const DashboardCards = memo(function DashboardCards({ dashboard, refetch 
   const hasSessionEnded = Boolean(nextSession) && getJoinState(nextSession, now) === 'ended';
   useRefetchOnChange(refetch, `${today} ${hasSessionEnded}`);
 
+  // A deadline can pass after the dashboard was fetched.
+  const overdueCount = Math.max(
+    dashboard.overdueCount,
+    dashboard.deadlines.filter((deadline) => isOverdue(deadline, now)).length
+  );
   const isToday = (event) => listEventDayKeys(event, timeZone).includes(today);
 
   return (
     <>
       <LeadCard dashboard={dashboard} />
-      <ShortcutRow overdueCount={dashboard.overdueCount} />
+      <ShortcutRow overdueCount={overdueCount} />
       {nextSession && !hasSessionEnded && <NextSessionCard event={nextSession} now={now} />}
       <NextDeadlinesCard deadlines={dashboard.deadlines} />
       <TodayCard events={dashboard.events.filter(isToday)} today={today} />

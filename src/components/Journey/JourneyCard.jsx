@@ -6,8 +6,9 @@ import { AdmissionStatusCard } from '../Application/AdmissionStatusCard.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
-import { getStepTitleKey, JourneyStepper } from './JourneyStepper.jsx';
+import { JourneyStepper } from './JourneyStepper.jsx';
 import { NextAction } from './NextAction.jsx';
+import { getStepTitleKey } from './stepStates.js';
 
 /** The current step, the stepper and the next action, or the outcome of an admission that has ended. */
 export function JourneyCard({ dashboard: { journey, nextAction, termStart }, onPress }) {

@@ -6,8 +6,8 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../Layout/Card.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 import { Icon } from '../Theme/Icon.jsx';
-import { getStepState, getStepTitleKey } from './JourneyStepper.jsx';
 import { STEP_ICONS } from './stepIcons.js';
+import { getStepState, getStepTitleKey } from './stepStates.js';
 
 const STEP_LINKS = {
   application: 'application',

@@ -5,21 +5,13 @@ import { RADIUS } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { STEP_ICONS } from './stepIcons.js';
+import { getStepState } from './stepStates.js';
 
 const STATE_COLORS = {
   complete: { background: 'gold', icon: 'onGold' },
   current: { background: 'onGradient', icon: 'gradientStart' },
   upcoming: { background: 'gradientOverlay', icon: 'onGradient' },
 };
-
-export function getStepState(step, journey) {
-  if (step.isComplete) return 'complete';
-  return step.name === journey.currentStep ? 'current' : 'upcoming';
-}
-
-/** Before it is complete, "Enrollment confirmed" would read as if nothing were left to do. */
-export const getStepTitleKey = ({ name, isComplete }) =>
-  name === 'enrollment' && !isComplete ? 'screens.enrollment.title' : `journeySteps.${name}`;
 
 /** The six steps in a row, for a GradientCard. */
 export function JourneyStepper({ journey }) {

@@ -1,5 +1,6 @@
 import { invitationSchema } from '@larkway/domain/accounts';
 import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
+import { useSignInFallback } from '../../components/Account/useSignInFallback.js';
 import { Button } from '../../components/Controls/Button.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
 import { CodeField } from '../../components/Forms/CodeField.jsx';
@@ -12,10 +13,11 @@ import { useAcceptInvitationMutation } from '../../store/account.js';
 export function AcceptInvitationScreen() {
   const { t, language } = useTranslation();
   const [acceptInvitation] = useAcceptInvitationMutation();
+  const submitInvitation = useSignInFallback(acceptInvitation);
   const form = useSchemaForm({
     schema: invitationSchema,
     defaultValues: { email: '', code: '', password: '' },
-    onSubmit: (values) => acceptInvitation({ ...values, language }).unwrap(),
+    onSubmit: (values) => submitInvitation({ ...values, language }),
   });
 
   return (

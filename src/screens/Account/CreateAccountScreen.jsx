@@ -1,5 +1,6 @@
 import { registrationSchema } from '@larkway/domain/accounts';
 import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
+import { useSignInFallback } from '../../components/Account/useSignInFallback.js';
 import { Button } from '../../components/Controls/Button.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
 import { EmailField } from '../../components/Forms/EmailField.jsx';
@@ -14,10 +15,11 @@ export function CreateAccountScreen() {
   const { links } = useDevice();
   const { data: college } = useGetCollegeQuery();
   const [register] = useRegisterMutation();
+  const submitRegistration = useSignInFallback(register);
   const form = useSchemaForm({
     schema: registrationSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: (values) => register({ ...values, language }).unwrap(),
+    onSubmit: (values) => submitRegistration({ ...values, language }),
   });
 
   return (

@@ -10,12 +10,13 @@ import { useRequestPasswordResetMutation } from '../../store/account.js';
 export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [requestPasswordReset] = useRequestPasswordResetMutation();
+  const openCodeScreen = ({ email }) => navigation.navigate('reset-password', { email });
   const form = useSchemaForm({
     schema: resetRequestSchema,
     defaultValues: { email: route.params.email },
-    async onSubmit({ email }) {
-      await requestPasswordReset({ email }).unwrap();
-      navigation.navigate('reset-password', { email });
+    async onSubmit(values) {
+      await requestPasswordReset(values).unwrap();
+      openCodeScreen(values);
     },
   });
 
@@ -24,6 +25,14 @@ export function ForgotPasswordScreen({ navigation, route }) {
       mood="thinking"
       title={t('screens.forgotPassword.title')}
       message={t('screens.forgotPassword.message')}
+      footer={
+        // A phone can kill the app while the mail is being read, and a new code voids that one.
+        <Button
+          variant="textOnGradient"
+          label={t('screens.forgotPassword.haveCode')}
+          onPress={form.handleSubmit(openCodeScreen)}
+        />
+      }
     >
       <EmailField form={form} testID="reset-email" />
       <InlineError error={form.error} />

@@ -2,14 +2,17 @@ import { useDispatch } from 'react-redux';
 import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
 import { ProfileFields } from '../../components/Account/ProfileFields.jsx';
 import { Button } from '../../components/Controls/Button.jsx';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useProfileDraftForm } from '../../hooks/useProfileForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { signOut } from '../../store/account.js';
+import { saveProfileEdits } from '../../store/profileDraft.js';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const form = useProfileForm();
+  const form = useProfileDraftForm(() => dispatch(saveProfileEdits()));
+  const signOutAction = useAsyncAction(() => dispatch(signOut()));
   return (
     <AuthLayout
       mood="glad"
@@ -20,7 +23,8 @@ export function ProfileSetupScreen() {
         <Button
           variant="textOnGradient"
           label={t('actions.signOut')}
-          onPress={() => dispatch(signOut())}
+          isPending={signOutAction.isPending}
+          onPress={signOutAction.run}
         />
       }
     >

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
 import { BirthDateField } from '../../components/Account/BirthDateField.jsx';
 import { ResendCodeButton } from '../../components/Account/ResendCodeButton.jsx';
+import { useSignInFallback } from '../../components/Account/useSignInFallback.js';
 import { Button } from '../../components/Controls/Button.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
 import { CodeField } from '../../components/Forms/CodeField.jsx';
@@ -13,19 +14,23 @@ import { useRequestPasswordResetMutation, useResetPasswordMutation } from '../..
 
 const schemaWithoutDob = passwordResetSchema.omit({ dob: true }).strip();
 
-export function ResetPasswordScreen({ route }) {
+export function ResetPasswordScreen({ navigation, route }) {
   const { email } = route.params;
   const { t } = useTranslation();
   const [resetPassword] = useResetPasswordMutation();
+  const submitReset = useSignInFallback(resetPassword);
   const resendMutation = useRequestPasswordResetMutation();
   const [isDobRequired, setIsDobRequired] = useState(false);
   const form = useSchemaForm({
     schema: isDobRequired ? passwordResetSchema : schemaWithoutDob,
     defaultValues: { email, code: '', password: '', dob: '' },
     async onSubmit(values) {
-      const { error } = await resetPassword(values);
-      if (error?.code === 'dob_required') setIsDobRequired(true);
-      if (error) throw error;
+      try {
+        await submitReset(values);
+      } catch (error) {
+        if (error.code === 'dob_required') setIsDobRequired(true);
+        throw error;
+      }
     },
   });
 
@@ -33,7 +38,16 @@ export function ResetPasswordScreen({ route }) {
     <AuthLayout
       title={t('screens.resetPassword.title')}
       message={t('screens.resetPassword.message', { email })}
-      footer={<ResendCodeButton mutation={resendMutation} body={{ email }} />}
+      footer={
+        <>
+          <ResendCodeButton mutation={resendMutation} body={{ email }} />
+          <Button
+            variant="textOnGradient"
+            label={t('screens.resetPassword.contactCollege')}
+            onPress={() => navigation.navigate('about')}
+          />
+        </>
+      }
     >
       <CodeField form={form} nextName="password" />
       <PasswordField form={form} isNew testID="new-password" label={t('fields.newPassword')} />

@@ -1,21 +1,24 @@
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { WelcomeSlides } from '../../components/Account/WelcomeSlides.jsx';
 import { BrandMark } from '../../components/Brand/BrandMark.jsx';
 import { Button } from '../../components/Controls/Button.jsx';
+import { Banner } from '../../components/Feedback/Banner.jsx';
 import { contentStyles } from '../../components/Layout/contentStyles.js';
 import { GradientView } from '../../components/Theme/GradientView.jsx';
 import { Text } from '../../components/Theme/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { selectEndReason } from '../../store/account.js';
 import { setLanguage } from '../../store/preferences.js';
 
 export function WelcomeScreen({ navigation }) {
   const { t, language } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
+  const isAccountDeleted = useSelector(selectEndReason) === 'deleted';
   const otherLanguage = language === 'en' ? 'es' : 'en';
 
   return (
@@ -36,6 +39,13 @@ export function WelcomeScreen({ navigation }) {
         </View>
         <WelcomeSlides />
         <View style={[contentStyles.column, styles.actions]}>
+          {isAccountDeleted && (
+            <Banner
+              tone="success"
+              icon="check-circle-outline"
+              message={t('errors.account_deleted')}
+            />
+          )}
           <Button
             variant="gold"
             label={t('screens.welcome.createAccount')}

@@ -1,4 +1,5 @@
 import { ROLES } from '@larkway/domain/roles';
+import { SupportScreen } from '../Settings/SupportScreen.jsx';
 import { AcceptInvitationScreen } from './AcceptInvitationScreen.jsx';
 import { ConfirmEmailScreen } from './ConfirmEmailScreen.jsx';
 import { CreateAccountScreen } from './CreateAccountScreen.jsx';
@@ -15,6 +16,7 @@ export const signedOutRoutes = [
   { name: 'forgot-password', component: ForgotPasswordScreen },
   { name: 'reset-password', component: ResetPasswordScreen },
   { name: 'accept-invitation', component: AcceptInvitationScreen },
+  { name: 'about', component: SupportScreen },
 ];
 
 export const profileSetupRoute = { name: 'profile-setup', component: ProfileSetupScreen };

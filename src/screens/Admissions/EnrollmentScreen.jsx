@@ -5,6 +5,7 @@ import { Button } from '../../components/Controls/Button.jsx';
 import { ConfirmButton } from '../../components/Dialogs/ConfirmButton.jsx';
 import { BlockingDocumentsCard } from '../../components/Enrollment/BlockingDocumentsCard.jsx';
 import { CoursesCard } from '../../components/Enrollment/CoursesCard.jsx';
+import { TermRow } from '../../components/Enrollment/TermRow.jsx';
 import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
@@ -12,7 +13,6 @@ import { Card } from '../../components/Layout/Card.jsx';
 import { ListRow } from '../../components/Layout/ListRow.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
-import { useFormatter } from '../../hooks/useFormatter.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import {
   useConfirmEnrollmentMutation,
@@ -22,21 +22,13 @@ import {
 
 export function EnrollmentScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatDayKey } = useFormatter();
   const query = useGetEnrollmentQuery();
   const [confirmEnrollment, confirmation] = useConfirmEnrollmentMutation();
   const [withdrawEnrollment] = useWithdrawEnrollmentMutation();
   const hasOffer = query.data?.status === 'offered';
   const isBlocked = hasOffer && query.data.blockingDocuments.length > 0;
 
-  const renderEnrollment = ({
-    status,
-    applicationStatus,
-    program,
-    term,
-    courses,
-    blockingDocuments,
-  }) => (
+  const renderEnrollment = ({ status, applicationStatus, program, courses, blockingDocuments }) => (
     <>
       <AdmissionStatusCard
         status={getAdmissionOutcome({ applicationStatus, enrollmentStatus: status }) ?? status}
@@ -44,14 +36,16 @@ export function EnrollmentScreen({ navigation }) {
       {isBlocked && <BlockingDocumentsCard items={blockingDocuments} />}
       <Card>
         <ListRow icon="school-outline" title={program.name} subtitle={program.degree} />
-        <ListRow
-          hasDivider
-          icon="calendar-start-outline"
-          title={term}
-          subtitle={t('screens.enrollment.classesStart', {
-            date: formatDayKey(program.termStart, 'long'),
-          })}
-        />
+        <TermRow program={program} />
+        {hasOffer && (
+          <ListRow
+            hasDivider
+            icon="hand-coin-outline"
+            title={t('journeySteps.aid')}
+            subtitle={t('screens.journey.hints.aid')}
+            onPress={() => navigation.navigate('aid')}
+          />
+        )}
       </Card>
       {courses.length > 0 && <CoursesCard courses={courses} />}
       {hasOffer && <WithdrawApplicationButton />}

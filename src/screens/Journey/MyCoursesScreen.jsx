@@ -55,21 +55,31 @@ export function MyCoursesScreen() {
     </>
   );
 
+  const renderEmptyState = (enrollment) =>
+    enrollment && enrollment.status !== 'withdrawn' ? (
+      <EmptyState
+        title={t('screens.myCourses.emptyTitle')}
+        message={t('screens.myCourses.notScheduled')}
+        actionLabel={t('screens.application.askAdvisor')}
+        onAction={() => openLink('messages/advisor')}
+      />
+    ) : (
+      <EmptyState
+        title={t('screens.myCourses.emptyTitle')}
+        message={t('screens.enrollment.emptyMessage')}
+        actionLabel={t('screens.enrollment.emptyAction')}
+        onAction={() => openLink('application')}
+      />
+    );
+
   return (
     <Screen title={t('screens.enrollment.courses')}>
       <QueryView query={query}>
         {(enrollment) => (
           <ScrollContent onRefresh={query.refetch}>
-            {enrollment?.courses.length > 0 ? (
-              renderCourses(enrollment)
-            ) : (
-              <EmptyState
-                title={t('screens.myCourses.emptyTitle')}
-                message={t('screens.enrollment.emptyMessage')}
-                actionLabel={t('screens.enrollment.emptyAction')}
-                onAction={() => openLink('application')}
-              />
-            )}
+            {enrollment?.courses.length > 0
+              ? renderCourses(enrollment)
+              : renderEmptyState(enrollment)}
           </ScrollContent>
         )}
       </QueryView>

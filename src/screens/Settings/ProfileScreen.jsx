@@ -1,15 +1,17 @@
 import { isIdentityLocked } from '@larkway/domain/enrollment';
 import { isLearner } from '@larkway/domain/roles';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ProfileFields } from '../../components/Account/ProfileFields.jsx';
+import { UnsavedChangesGuard } from '../../components/Dialogs/UnsavedChangesGuard.jsx';
 import { useToast } from '../../components/Feedback/ToastProvider.jsx';
 import { SettingsFormLayout } from '../../components/Settings/SettingsFormLayout.jsx';
 import { useProfileForm } from '../../hooks/useProfileForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { selectUser } from '../../store/account.js';
+import { selectUser, useUpdateMeMutation } from '../../store/account.js';
 import { useGetApplicationQuery } from '../../store/application.js';
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
   const user = useSelector(selectUser);
@@ -18,10 +20,18 @@ export function ProfileScreen({ navigation }) {
     applicationStatus: application?.status,
     enrollmentStatus: application?.enrollmentStatus,
   };
-  const form = useProfileForm(() => {
+  const [isSaved, setIsSaved] = useState(false);
+  const [updateMe] = useUpdateMeMutation();
+  const form = useProfileForm(user, saveChanges);
+  const { isDirty, dirtyFields } = form.formState;
+
+  // An unchanged field is left out, so that it cannot undo a change by an advisor or another phone.
+  async function saveChanges(values) {
+    const changes = Object.entries(values).filter(([name]) => dirtyFields[name]);
+    if (isDirty) await updateMe(Object.fromEntries(changes)).unwrap();
     showToast({ message: t('screens.profile.saved') });
-    navigation.goBack();
-  });
+    setIsSaved(true);
+  }
 
   return (
     <SettingsFormLayout
@@ -30,6 +40,7 @@ export function ProfileScreen({ navigation }) {
       form={form}
     >
       <ProfileFields form={form} isIdentityLocked={isIdentityLocked(statuses)} />
+      <UnsavedChangesGuard isDirty={isDirty} isSaved={isSaved} />
     </SettingsFormLayout>
   );
 }

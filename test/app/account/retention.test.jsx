@@ -65,14 +65,11 @@ test('deleting the account removes everything stored for it', async () => {
   expect(await device.keychain.read()).toBeNull();
 });
 
-test('a notification toggle is saved on the server', async () => {
-  const { api } = await renderApp({
-    link: 'settings',
-    routes: { 'PATCH /me': ({ body }) => ({ ...USER, ...body }) },
+test('an account deleted from another phone is erased from this one', async () => {
+  const { device } = await renderWithUnsavedDraft({
+    'PATCH /application': () => Promise.reject(new Refusal(401, 'unauthorized')),
+    'POST /auth/refresh': () => Promise.reject(new Refusal(401, 'account_deleted')),
   });
-  fireEvent.press(await screen.findByText('3 days and 1 day before'));
-  await screen.findByRole('switch', { checked: false });
-  expect(api.listRequests('PATCH /me').map(({ body }) => body)).toEqual([
-    { notifyDeadlines: false },
-  ]);
+  await screen.findByText('Your account has been deleted.');
+  expect(await listAccountKeys(device)).toEqual([]);
 });

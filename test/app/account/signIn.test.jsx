@@ -26,6 +26,33 @@ test('the first sign-in opens profile setup', async () => {
   expect(await screen.findByText('Tell us about you')).toBeOnTheScreen();
 });
 
+test('a registration whose response was lost signs in on the retry', async () => {
+  const { api } = await renderApp({
+    user: null,
+    routes: { 'POST /auth/register': () => Promise.reject(new Error('Network Error')) },
+  });
+  fireEvent.press(await screen.findByText('Create account'));
+  fireEvent.changeText(await screen.findByTestId('email'), USER.email);
+  fireEvent.changeText(screen.getByTestId('password'), 'a long password');
+  fireEvent(screen.getByTestId('password'), 'submitEditing');
+  await screen.findByText(/We couldn't reach the college/);
+
+  api.routes['POST /auth/register'] = () => Promise.reject(new Refusal(409, 'email_taken'));
+  fireEvent(screen.getByTestId('password'), 'submitEditing');
+
+  expect(await screen.findByText('Hi, Marisol')).toBeOnTheScreen();
+});
+
+test('a reset code can be entered without requesting another', async () => {
+  const { api } = await renderApp({ user: null });
+  fireEvent.press(await screen.findByTestId('sign-in-open'));
+  fireEvent.press(await screen.findByText('Forgot password?'));
+  fireEvent.changeText(await screen.findByTestId('reset-email'), USER.email);
+  fireEvent.press(screen.getByText('I already have a code'));
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+  expect(api.listRequests('POST /auth/forgot-password')).toEqual([]);
+});
+
 test('a refused sign-in shows its reason inline', async () => {
   const refuseLogin = () => Promise.reject(new Refusal(401, 'invalid_credentials'));
   await renderApp({ user: null, routes: { 'POST /auth/login': refuseLogin } });
