@@ -19,6 +19,7 @@ import { capitalizeText } from '../../../utils/format.js';
 import { Button } from '../../Controls/Button.jsx';
 import { BottomSheet } from '../../Dialogs/BottomSheet.jsx';
 import { PeriodStepper } from '../PeriodStepper.jsx';
+import { useHasLargeText } from '../textFit.js';
 import { useDaySelection } from '../useDaySelection.js';
 
 /** Jumps to any month. In the week view it also steps by week, for those who cannot swipe. */
@@ -28,6 +29,7 @@ export function MonthPickerSheet({ onClose }) {
   const openLink = useOpenLink();
   const { today, selectedDayKey, selectDay } = useDaySelection();
   const viewMode = useSelector(selectViewMode);
+  const hasLargeText = useHasLargeText();
   const [year, setYear] = useState(getYear(selectedDayKey));
   const monthKeys = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
     addMonthsToKey(`${year}-01`, index)
@@ -62,7 +64,7 @@ export function MonthPickerSheet({ onClose }) {
             label={formatName(monthKey)}
             aria-label={`${formatName(monthKey)} ${year}`}
             onPress={() => selectMonth(monthKey)}
-            style={styles.month}
+            style={[styles.month, hasLargeText && styles.wideMonth]}
           />
         ))}
       </View>
@@ -86,4 +88,5 @@ export function MonthPickerSheet({ onClose }) {
 const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   month: { flexGrow: 1, flexBasis: '30%' },
+  wideMonth: { flexBasis: '45%' },
 });
