@@ -155,17 +155,20 @@ test('a screen reader gets a list with its own scrolling in the expanded panel',
   expect(screen.getByTestId('panel-list')).toHaveProp('scrollEnabled', true);
 });
 
-test("Android's Back lowers the panel", async () => {
+test("Android's Back lowers the panel one height at a time", async () => {
   await openCalendar();
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   adjustHandle('decrement');
   adjustHandle('increment');
+  adjustHandle('increment');
   platform.restore();
 
   const [, pressBack] = addListener.mock.lastCall;
-  await act(async () => pressBack());
-  expect(getHandle()).toHaveAccessibilityValue({ text: 'Collapsed' });
+  for (const text of ['Half height', 'Collapsed']) {
+    await act(async () => pressBack());
+    expect(getHandle()).toHaveAccessibilityValue({ text });
+  }
 });
 
 test('a month that failed to load does not look free, and Retry loads it', async () => {

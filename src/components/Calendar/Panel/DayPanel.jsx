@@ -1,19 +1,17 @@
 import { getMonthKey } from '@larkway/domain/calendarGrid';
 import { addDaysToKey } from '@larkway/domain/time';
-import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useEffectEvent, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { RADIUS, SHADOWS } from '../../../constants/theme.js';
-import { useBackHandler } from '../../../hooks/useBackHandler.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { selectExpandedMode, selectSnapIndex } from '../../../store/calendar/view.js';
+import { selectExpandedMode } from '../../../store/calendar/view.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { listDayCounts } from '../eventPresentation.js';
-import { COLLAPSED_INDEX, EXPANDED_FRACTION, MAX_OVERSHOOT } from '../geometry.js';
+import { EXPANDED_FRACTION, MAX_OVERSHOOT } from '../geometry.js';
 import { MovingView } from '../MovingView.jsx';
 import { PagerPage } from '../Pager/PagerPage.jsx';
 import { usePager } from '../Pager/usePager.js';
@@ -29,8 +27,6 @@ import { usePanelWheel } from './usePanelWheel.js';
 export const DayPanel = memo(function DayPanel({ dayKey, today, motion, width, onSelectDay }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const snapIndex = useSelector(selectSnapIndex);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const defaultMode = useHasLargeText() || isScreenReaderEnabled ? 'list' : 'timeline';
   const mode = useSelector(selectExpandedMode) ?? defaultMode;
@@ -42,14 +38,12 @@ export const DayPanel = memo(function DayPanel({ dayKey, today, motion, width, o
   const pager = usePager(width, shiftDay);
   const gesture = useCompetingGestures(usePanelDrag(motion, headerHeight), pager.gesture);
   const handleWheel = usePanelWheel(motion);
-  useBackHandler(isFocused && snapIndex > COLLAPSED_INDEX, () => motion.snapToIndex(snapIndex - 1));
 
-  const restoreScrollOffset = useEffectEvent(motion.restoreScrollOffset);
+  const { fraction, areaHeight, restoreScrollOffset } = motion;
   useEffect(() => {
     restoreScrollOffset();
-  }, [dayKey, mode]);
+  }, [dayKey, mode, restoreScrollOffset]);
 
-  const { fraction, areaHeight } = motion;
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - fraction.get()) * areaHeight }],
   }));

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { RADIUS } from '../../../constants/theme.js';
+import { useBackHandler } from '../../../hooks/useBackHandler.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectSnapIndex } from '../../../store/calendar/view.js';
 import { clampValue, COLLAPSED_INDEX, EXPANDED_INDEX, SNAP_NAMES } from '../geometry.js';
@@ -11,8 +13,8 @@ const MAX_TAP_DISTANCE = 8;
 const MAX_TAP_DURATION_MS = 2000;
 
 /**
- * Fills its parent, and reaches every height without a drag: by a tap, the arrow keys or a screen
- * reader's adjust. It is not a Pressable, which would render as each drag begins.
+ * Fills its parent, and reaches every height without a drag: by a tap, the arrow keys, Android's
+ * Back or a screen reader's adjust. It is not a Pressable, which would render as each drag begins.
  */
 export function PanelHandle({ onSnap, onShiftDay }) {
   const { t } = useTranslation();
@@ -38,6 +40,7 @@ export function PanelHandle({ onSnap, onShiftDay }) {
     ArrowLeft: () => onShiftDay(-1),
     ArrowRight: () => onShiftDay(1),
   };
+  useBackHandler(useIsFocused() && snapIndex > COLLAPSED_INDEX, actions.decrement);
   const tapGesture = useTapGesture({
     runOnJS: true,
     maxDistance: MAX_TAP_DISTANCE,
