@@ -31,13 +31,17 @@ export function AidSheet({ aid, onClose }) {
   const status = form.watch('status');
 
   function selectStatus(value) {
-    form.setValue('status', value);
+    form.setValue('status', value, { shouldDirty: true });
     form.clearErrors('aidAmount');
     if (value === 'denied') form.setValue('aidAmount', '');
   }
 
   return (
-    <BottomSheet title={t('screens.aid.form.title')} onClose={onClose}>
+    <BottomSheet
+      title={t('screens.aid.form.title')}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+    >
       <RadioGroup
         label={t('screens.aid.form.status')}
         options={SELECTABLE_STATUSES.map((value) => ({

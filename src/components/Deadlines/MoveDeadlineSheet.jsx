@@ -1,5 +1,6 @@
 import { applicantDeadlineMoveSchema, courseDeadlineMoveSchema } from '@larkway/domain/deadlines';
 import { addDaysToKey, getWallClock, resolveWallClock } from '@larkway/domain/time';
+import { useState } from 'react';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -8,7 +9,7 @@ import { useMoveDeadlineMutation, useRemoveDeadlineMutation } from '../../store/
 import { Button } from '../Controls/Button.jsx';
 import { ChipGroup } from '../Controls/ChipGroup.jsx';
 import { BottomSheet } from '../Dialogs/BottomSheet.jsx';
-import { ConfirmButton } from '../Dialogs/ConfirmButton.jsx';
+import { SheetConfirmation } from '../Dialogs/SheetConfirmation.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { DueAtField } from './DueAtField.jsx';
@@ -31,6 +32,7 @@ export function MoveDeadlineSheet({ owner, deadline, onClose }) {
   const showToast = useToast();
   const [moveDeadline] = useMoveDeadlineMutation();
   const [removeDeadline] = useRemoveDeadlineMutation();
+  const [isRemoving, setIsRemoving] = useState(false);
   const { id, dueAt } = deadline;
   const canRemove = deadline.isRemovable && (deadline.linkType !== 'course' || !owner.userId);
 
@@ -45,8 +47,23 @@ export function MoveDeadlineSheet({ owner, deadline, onClose }) {
     },
   });
 
+  if (isRemoving) {
+    return (
+      <BottomSheet title={t('deadlines.form.removeTitle')} onClose={onClose}>
+        <SheetConfirmation
+          message={t(
+            deadline.userId ? 'deadlines.form.removeForOne' : 'deadlines.form.removeForAll'
+          )}
+          confirmLabel={t('deadlines.form.confirmRemove')}
+          onConfirm={() => removeDeadline({ owner, id }).unwrap().then(onClose)}
+          onCancel={() => setIsRemoving(false)}
+        />
+      </BottomSheet>
+    );
+  }
+
   return (
-    <BottomSheet title={deadline.title} onClose={onClose}>
+    <BottomSheet title={deadline.title} isDirty={form.formState.isDirty} onClose={onClose}>
       <ChipGroup
         label={t('deadlines.form.extendBy')}
         options={EXTENSION_DAY_COUNTS.map((count) => ({
@@ -54,25 +71,19 @@ export function MoveDeadlineSheet({ owner, deadline, onClose }) {
           label: t('deadlines.form.dayCount', { count }),
         }))}
         value={form.watch('dueAt')}
-        onChange={(value) => form.setValue('dueAt', value, { shouldValidate: true })}
+        onChange={(value) =>
+          form.setValue('dueAt', value, { shouldDirty: true, shouldValidate: true })
+        }
       />
       <DueAtField form={form} />
       {deadline.programId && <ScopeField form={form} />}
       <InlineError error={form.error} />
       <Button label={t('deadlines.form.move')} isPending={form.isPending} onPress={form.submit} />
       {canRemove && (
-        <ConfirmButton
+        <Button
           variant="textDanger"
           label={t('deadlines.form.remove')}
-          dialog={{
-            isDestructive: true,
-            title: t('deadlines.form.removeTitle'),
-            message: t(
-              deadline.userId ? 'deadlines.form.removeForOne' : 'deadlines.form.removeForAll'
-            ),
-            confirmLabel: t('deadlines.form.confirmRemove'),
-          }}
-          onConfirm={() => removeDeadline({ owner, id }).unwrap().then(onClose)}
+          onPress={() => setIsRemoving(true)}
         />
       )}
     </BottomSheet>

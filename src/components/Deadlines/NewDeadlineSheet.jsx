@@ -49,10 +49,17 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
   });
 
   const selectTask = (key) =>
-    form.reset({ ...form.getValues(), ...tasks.find((task) => getTaskKey(task) === key) });
+    form.reset(
+      { ...form.getValues(), ...tasks.find((task) => getTaskKey(task) === key) },
+      { keepDefaultValues: true }
+    );
 
   return (
-    <BottomSheet title={t('deadlines.form.newTitle')} onClose={onClose}>
+    <BottomSheet
+      title={t('deadlines.form.newTitle')}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+    >
       {tasks && (
         <ChipGroup
           label={t('deadlines.form.task')}

@@ -1,68 +1,84 @@
 import Sheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
+import { useInputRevealRef } from '../Layout/useInputRevealRef.js';
 import { Text } from '../Theme/Text.jsx';
+import { ModalBackdrop } from './ModalBackdrop.jsx';
+import { SheetConfirmation } from './SheetConfirmation.jsx';
 import { SheetHandle } from './SheetHandle.jsx';
 
-/** Mount it while it is open. It fits its content, and closes on a drag, a tap outside, or Back. */
-export function BottomSheet({ title, isContentDraggable = true, onClose, children }) {
+/**
+ * Mount it while it is open. It fits its content, and closes on a drag, a tap outside, or Back.
+ * While `isDirty`, a drag does not close it and the other ways ask first.
+ */
+export function BottomSheet({
+  title,
+  isContentDraggable = true,
+  isDirty = false,
+  onClose,
+  children,
+}) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollRef = useInputRevealRef();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = () => (isDirty ? setIsConfirmingClose(!isConfirmingClose) : onClose());
+  const heading = isConfirmingClose ? t('unsavedChanges.title') : title;
+
+  const content = isConfirmingClose ? (
+    <SheetConfirmation
+      message={t('unsavedChanges.message')}
+      confirmLabel={t('unsavedChanges.discard')}
+      cancelLabel={t('unsavedChanges.keepEditing')}
+      onConfirm={onClose}
+      onCancel={() => setIsConfirmingClose(false)}
+    />
+  ) : (
+    children
+  );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[contentStyles.fill, { backgroundColor: colors.backdrop }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <GestureHandlerRootView style={[contentStyles.column, styles.container]}>
-          <Sheet
-            enablePanDownToClose
-            enableContentPanningGesture={isContentDraggable}
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel={null}
-            topInset={insets.top + SPACING.xl}
-            handleComponent={SheetHandle}
-            backgroundComponent={null}
-            style={[styles.sheet, { backgroundColor: colors.surface }]}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-                <View style={styles.header}>
-                  <Text role="heading" variant="heading" style={contentStyles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    color="muted"
-                    label={t('actions.close')}
-                    onPress={onClose}
-                  />
-                </View>
-                {children}
+    <ModalBackdrop label={heading} onClose={requestClose}>
+      <GestureHandlerRootView style={[contentStyles.column, styles.container]}>
+        <Sheet
+          enablePanDownToClose={!isDirty}
+          enableContentPanningGesture={isContentDraggable}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={insets.top + SPACING.xl}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={[styles.sheet, { backgroundColor: colors.surface }]}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              <View style={styles.header}>
+                <Text role="heading" variant="heading" style={contentStyles.fill}>
+                  {heading}
+                </Text>
+                <IconButton
+                  icon="close"
+                  color="muted"
+                  label={t('actions.close')}
+                  onPress={requestClose}
+                />
               </View>
-            </BottomSheetScrollView>
-          </Sheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-    </Modal>
+              {content}
+            </View>
+          </BottomSheetScrollView>
+        </Sheet>
+      </GestureHandlerRootView>
+    </ModalBackdrop>
   );
 }
 

@@ -1,5 +1,4 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -7,7 +6,9 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { EntranceView } from '../Layout/EntranceView.jsx';
+import { useInputRevealRef } from '../Layout/useInputRevealRef.js';
 import { Text } from '../Theme/Text.jsx';
+import { ModalBackdrop } from './ModalBackdrop.jsx';
 
 /**
  * Mount it while it is open. It shows a spinner while the promise of `onConfirm` is pending, closes
@@ -26,6 +27,7 @@ export function ConfirmDialog({
 }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const scrollRef = useInputRevealRef();
   const { run, isPending, error } = useAsyncAction(async () => {
     await onConfirm();
     onClose();
@@ -33,59 +35,46 @@ export function ConfirmDialog({
   const closeIfIdle = () => isPending || onClose();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={closeIfIdle}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+    <ModalBackdrop label={title} style={styles.backdrop} onClose={closeIfIdle}>
+      <EntranceView
+        animation="fadeIn"
+        duration={150}
+        style={[styles.dialog, { backgroundColor: colors.surface }]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={closeIfIdle}
-          style={StyleSheet.absoluteFill}
-        />
-        <EntranceView
-          animation="fadeIn"
-          duration={150}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message ? <Text color="muted">{message}</Text> : null}
-            {children}
-            <InlineError error={error} />
-            <View style={styles.actions}>
-              <Button
-                variant="text"
-                label={cancelLabel ?? t('actions.cancel')}
-                disabled={isPending}
-                onPress={onClose}
-              />
-              <Button
-                variant={isDestructive ? 'danger' : 'primary'}
-                label={confirmLabel}
-                disabled={isConfirmDisabled}
-                isPending={isPending}
-                onPress={run}
-              />
-            </View>
-          </ScrollView>
-        </EntranceView>
-      </KeyboardAvoidingView>
-    </Modal>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+          {children}
+          <InlineError error={error} />
+          <View style={styles.actions}>
+            <Button
+              variant="text"
+              label={cancelLabel ?? t('actions.cancel')}
+              disabled={isPending}
+              onPress={onClose}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              disabled={isConfirmDisabled}
+              isPending={isPending}
+              onPress={run}
+            />
+          </View>
+        </ScrollView>
+      </EntranceView>
+    </ModalBackdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  backdrop: { alignItems: 'center', justifyContent: 'center' },
   dialog: { width: '90%', maxWidth: 420, maxHeight: '88%', borderRadius: RADIUS.sheet },
   content: { gap: SPACING.md, padding: SPACING.xl },
   actions: {

@@ -20,6 +20,8 @@ export function FormField({ form, name, nextName, ...fieldProps }) {
       onBlur={() => field.value !== '' && form.trigger(name)}
       errorMessage={fieldState.error && translateFieldError(fieldState.error.type)}
       enterKeyHint={nextName ? 'next' : undefined}
+      // The default closes the keyboard before the next field reopens it.
+      submitBehavior={nextName ? 'submit' : undefined}
       onSubmitEditing={nextName ? () => form.setFocus(nextName) : form.submit}
       {...fieldProps}
     />

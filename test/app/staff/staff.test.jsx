@@ -160,6 +160,27 @@ describe('an instructor', () => {
     expect(await screen.findByLabelText('Message Theo')).toBeOnTheScreen();
   });
 
+  async function closeEditedDeadlineSheet() {
+    await renderInstructorApp(`courses/${COURSE.id}`, {
+      [`GET /courses/${COURSE.id}/students`]: createList([]),
+    });
+    await pressButton('Set a deadline');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Title'), 'Essay'));
+    fireEvent.press(screen.getByLabelText('Close'));
+  }
+
+  test('keeps a typed deadline title by declining to discard it', async () => {
+    await closeEditedDeadlineSheet();
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Essay');
+  });
+
+  test('closes an edited deadline sheet by discarding it', async () => {
+    await closeEditedDeadlineSheet();
+    await pressButton('Discard');
+    expect(screen.queryByLabelText('Close')).toBeNull();
+  });
+
   test('cannot edit a cancelled session', async () => {
     await renderInstructorApp('sessions', {
       'GET /sessions': createList([{ ...SESSION, cancelledAt: '2027-01-07T15:00:00.000Z' }]),
