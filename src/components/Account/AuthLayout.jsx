@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme.js';
@@ -9,6 +9,7 @@ import { IconButton } from '../Controls/IconButton.jsx';
 import { OfflineBanner } from '../Feedback/OfflineBanner.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
+import { FocusedStatusBar } from '../Layout/FocusedStatusBar.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
 import { GradientView } from '../Theme/GradientView.jsx';
 import { Text } from '../Theme/Text.jsx';
@@ -26,7 +27,7 @@ export function AuthLayout({
   const navigation = useNavigation();
   return (
     <GradientView style={contentStyles.fill}>
-      <StatusBar barStyle="light-content" />
+      <FocusedStatusBar isOnDark />
       <KeyboardAvoidingView behavior="padding" style={contentStyles.fill}>
         <SafeAreaView style={contentStyles.fill}>
           <OfflineBanner />

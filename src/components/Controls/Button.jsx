@@ -44,6 +44,8 @@ export function Button({
     <TouchableRipple
       borderless
       role="button"
+      // Without a label, Android keeps "busy" as the description after the action has ended.
+      aria-label={label}
       aria-busy={isPending}
       disabled={disabled}
       onPress={() => isPending || onPress()}

@@ -21,6 +21,8 @@ export function SegmentedControl({ label, options, value, onChange }) {
           >
             {({ pressed }) => (
               <View
+                // Android loses the radius of a flattened view that gains a background later.
+                collapsable={false}
                 style={[
                   styles.segment,
                   pressed && { backgroundColor: colors.primaryTint },

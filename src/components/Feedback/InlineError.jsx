@@ -5,18 +5,22 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectIsOnline } from '../../store/connection.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
+import { useIosAnnouncement } from './useIosAnnouncement.js';
 
 /** Shows `message`, or the translation of a network `error`. Renders nothing without either. */
 export function InlineError({ error, message }) {
   const { translateError } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  if (!error && !message) return null;
   const isCausedByOffline = error?.code === 'network' && !isOnline;
+  const text =
+    message || (error && translateError(isCausedByOffline ? { code: 'offline' } : error));
+  useIosAnnouncement(text);
+  if (!text) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
       <Icon name="alert-circle" size={16} color="danger" style={styles.icon} />
       <Text variant="caption" color="danger" style={styles.message}>
-        {message || translateError(isCausedByOffline ? { code: 'offline' } : error)}
+        {text}
       </Text>
     </View>
   );

@@ -1,9 +1,12 @@
 import { createContext, use, useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { contentStyles } from '../Layout/contentStyles.js';
+import { useIosAnnouncement } from './useIosAnnouncement.js';
 
 const DEFAULT_DURATION_MS = 5000;
+// Clears the tab bar and screen footers.
+const BOTTOM_OFFSET = 76;
 
 const ToastContext = createContext(null);
 
@@ -17,6 +20,8 @@ export function ToastProvider({ children }) {
     []
   );
   const dismissToast = () => setToast((current) => (current === toast ? null : current));
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  useIosAnnouncement(toast?.message);
 
   return (
     <ToastContext value={showToast}>
@@ -28,7 +33,7 @@ export function ToastProvider({ children }) {
           duration={toast.durationMs ?? DEFAULT_DURATION_MS}
           onDismiss={dismissToast}
           action={toast.actionLabel && { label: toast.actionLabel, onPress: toast.onAction }}
-          wrapperStyle={[contentStyles.column, styles.wrapper]}
+          wrapperStyle={[contentStyles.column, { bottom: keyboardHeight + BOTTOM_OFFSET }]}
         >
           {toast.message}
         </Snackbar>
@@ -36,6 +41,3 @@ export function ToastProvider({ children }) {
     </ToastContext>
   );
 }
-
-// The offset clears the tab bar and screen footers.
-const styles = StyleSheet.create({ wrapper: { bottom: 76 } });

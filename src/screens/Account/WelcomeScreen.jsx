@@ -1,4 +1,4 @@
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -7,6 +7,7 @@ import { BrandMark } from '../../components/Brand/BrandMark.jsx';
 import { Button } from '../../components/Controls/Button.jsx';
 import { Banner } from '../../components/Feedback/Banner.jsx';
 import { contentStyles } from '../../components/Layout/contentStyles.js';
+import { FocusedStatusBar } from '../../components/Layout/FocusedStatusBar.jsx';
 import { GradientView } from '../../components/Theme/GradientView.jsx';
 import { Text } from '../../components/Theme/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
@@ -23,7 +24,7 @@ export function WelcomeScreen({ navigation }) {
 
   return (
     <GradientView style={contentStyles.fill}>
-      <StatusBar barStyle="light-content" />
+      <FocusedStatusBar isOnDark />
       <SafeAreaView style={contentStyles.fill}>
         <View style={[contentStyles.column, styles.header]}>
           <BrandMark size={34} color={colors.gold} />
