@@ -30,9 +30,13 @@ const MESSAGES_BY_SELECTOR = {
     'Hermes lacks this Intl constructor.',
   'CallExpression[callee.property.name=/^(toSorted|formatRange|formatRangeToParts)$/]':
     'Hermes lacks this method.',
+  'CallExpression[callee.name=memo] CallExpression[callee.name=/^use(EffectEvent|BackHandler)$/]':
+    'Inside memo(), React 19.2 keeps the callback of the first render.',
+  'JSXOpeningElement[name.name=Modal]:not(:has(JSXAttribute[name.name=supportedOrientations]))':
+    'An iPhone shows this modal in portrait only. Use ModalBackdrop.',
 };
 
-test('the app uses nothing that exists only in a browser', async () => {
+test('the app uses nothing that works only in a browser', async () => {
   const restrictions = Object.entries(MESSAGES_BY_SELECTOR).map(([selector, message]) => ({
     selector,
     message,
