@@ -29,10 +29,19 @@ export const localeSlice = createSlice({
 export const { setLanguage, setThemeName } = preferencesSlice.actions;
 export const { updateLocale } = localeSlice.actions;
 
+/** The account's own choice, which a later choice by another user of the phone does not change. */
+export const chosenLanguageSlice = createSlice({
+  name: 'chosenLanguage',
+  initialState: null,
+  reducers: {},
+  extraReducers: (builder) => builder.addCase(setLanguage, (_language, { payload }) => payload),
+});
+
 export const selectThemeName = (state) => state.preferences.themeName;
+export const selectChosenLanguage = (state) => state.chosenLanguage;
 export const selectLocale = (state) => state.locale;
 
-export function selectLanguage({ preferences, locale }) {
-  const language = preferences.language ?? locale.languageCode;
+export function selectLanguage({ chosenLanguage, preferences, locale }) {
+  const language = chosenLanguage ?? preferences.language ?? locale.languageCode;
   return LANGUAGES.includes(language) ? language : DEFAULT_LANGUAGE;
 }

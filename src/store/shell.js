@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { connectionSlice } from './connection.js';
-import { localeSlice, preferencesSlice } from './preferences.js';
+import { chosenLanguageSlice, localeSlice, preferencesSlice } from './preferences.js';
 
 const tipsSlice = createSlice({
   name: 'tips',
@@ -36,6 +36,6 @@ export const shellModule = {
   slices: {
     memory: [connectionSlice, localeSlice, linksSlice],
     device: [preferencesSlice],
-    draft: [tipsSlice],
+    draft: [tipsSlice, chosenLanguageSlice],
   },
 };

@@ -3,6 +3,7 @@ import { selectUser, updateAccount } from './account.js';
 import { createAccountStore } from './createAccountStore.js';
 import { STORE_MODULES } from './modules.js';
 import { getKeyPrefix, removeEntries } from './persistence/keys.js';
+import { selectChosenLanguage, setLanguage } from './preferences.js';
 import { openLink, selectPendingLinkPath } from './shell.js';
 
 const LINK_PREFIX = 'larkway://';
@@ -33,6 +34,7 @@ export function startApp({ device, serverUrl, onAccountReady }) {
 
   async function switchAccount(sessionChange) {
     const pendingLinkPath = account && selectPendingLinkPath(account.store.getState());
+    const signInLanguage = sessionChange.user && selectChosenLanguage(account.store.getState());
     await account?.stop();
     if (sessionChange.endReason) await clearAccountData(account.services, sessionChange.endReason);
 
@@ -40,6 +42,7 @@ export function startApp({ device, serverUrl, onAccountReady }) {
     account = await createAccountStore({ device, serverUrl, session, userId });
     account.store.dispatch(updateAccount(sessionChange));
     account.store.dispatch(openLink(pendingLinkPath));
+    if (signInLanguage) account.store.dispatch(setLanguage(signInLanguage));
 
     // The iOS keychain outlives an uninstall, which leaves tokens without their stored user.
     if (userId && !selectUser(account.store.getState())) {

@@ -59,3 +59,19 @@ test('a refused sign-in shows its reason inline', async () => {
   await submitSignIn();
   expect(await screen.findByText(/That email and password don't match/)).toBeOnTheScreen();
 });
+
+test("an account keeps the language chosen at sign-in when the phone's changes", async () => {
+  const { device } = await renderApp({ user: null });
+  fireEvent.press(await screen.findByText('Español'));
+  await submitSignIn();
+  await screen.findByText('Hola, Marisol');
+  screen.unmount();
+  await device.keychain.clear();
+  await renderApp({ device, user: null });
+  fireEvent.press(await screen.findByText('English'));
+  screen.unmount();
+
+  await renderApp({ device });
+
+  expect(await screen.findByText('Hola, Marisol')).toBeOnTheScreen();
+});
