@@ -26,7 +26,12 @@ import { useApplicationDraft } from './useApplicationDraft.js';
 import { WithdrawApplicationButton } from './WithdrawApplicationButton.jsx';
 
 const STEP_NAMES = ['personal', 'education', 'program', 'review'];
-const FIELD_NAMES = ['highestEducation', 'schoolName', 'gradYear', 'programId'];
+const STEP_NAMES_BY_FIELD = {
+  highestEducation: 'education',
+  schoolName: 'education',
+  gradYear: 'education',
+  programId: 'program',
+};
 
 /** After the personal details, steps can be left unfinished: only submitting validates a draft. */
 export function ApplicationForm({ application }) {
@@ -43,7 +48,11 @@ export function ApplicationForm({ application }) {
   const profileForm = useProfileDraftForm(goToNextStep);
   const [submitApplication] = useSubmitApplicationMutation();
   const submission = useAsyncAction(async () => {
-    if (!draft.validateFields(FIELD_NAMES)) return;
+    const [invalidName] = draft.validateFields(Object.keys(STEP_NAMES_BY_FIELD));
+    if (invalidName) {
+      dispatch(setStepName(STEP_NAMES_BY_FIELD[invalidName]));
+      return;
+    }
     await dispatch(saveDraft());
     await submitApplication().unwrap();
   });
@@ -51,7 +60,10 @@ export function ApplicationForm({ application }) {
 
   const handleMainAction =
     { personal: profileForm.submit, review: submission.run }[stepName] ?? goToNextStep;
-  const hasErrors = Object.keys(draft.errorMessages).length > 0;
+  // The footer names the invalid fields, because their own errors can be scrolled out of view.
+  const labels = Object.keys(draft.errorMessages)
+    .map((name) => t(`screens.application.${name}`))
+    .join(', ');
 
   return (
     <Screen
@@ -60,12 +72,8 @@ export function ApplicationForm({ application }) {
       subheader={<StepProgress stepIndex={stepIndex} stepCount={STEP_NAMES.length} />}
       footer={
         <>
-          {stepName === 'review' && (
-            <InlineError
-              error={submission.error}
-              message={hasErrors && t('screens.application.fixErrors')}
-            />
-          )}
+          <InlineError message={labels && t('screens.application.fixErrors', { labels })} />
+          {stepName === 'review' && <InlineError error={submission.error} />}
           <ButtonRow>
             {stepIndex > 0 && (
               <Button variant="outlined" label={t('actions.back')} onPress={goToPreviousStep} />

@@ -33,10 +33,10 @@ export function useApplicationDraft(application) {
       dispatch(editApplication({ [name]: value }));
       setValidatedNames((names) => names.filter((validatedName) => validatedName !== name));
     },
-    /** Shows the errors of `names` and returns whether they are all valid. */
+    /** Shows the errors of `names` and returns those of them that are invalid. */
     validateFields(names) {
       setValidatedNames((current) => [...new Set([...current, ...names])]);
-      return names.every((name) => !errorCodes[name]);
+      return names.filter((name) => errorCodes[name]);
     },
   };
 }

@@ -16,7 +16,8 @@ export function ApplicationScreen() {
     <Screen title={t('screens.application.title')}>
       <QueryView query={query}>
         {(application) => (
-          <ScrollContent onRefresh={query.refetch}>
+          // The key scrolls a new status into view.
+          <ScrollContent key={application.status} onRefresh={query.refetch}>
             <SubmittedApplication application={application} />
           </ScrollContent>
         )}

@@ -85,7 +85,8 @@ export function EnrollmentScreen({ navigation }) {
     >
       <QueryView query={query}>
         {(enrollment) => (
-          <ScrollContent onRefresh={query.refetch}>
+          // The key scrolls a new status into view.
+          <ScrollContent key={enrollment?.status} onRefresh={query.refetch}>
             {enrollment ? (
               renderEnrollment(enrollment)
             ) : (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { USER } from '../support/records.js';
 import { renderApp } from '../support/renderApp.jsx';
 
@@ -8,6 +8,18 @@ test('saving the profile sends only the changed fields', async () => {
   fireEvent.press(screen.getByText('Save'));
   await screen.findByText('Your profile is saved.');
   expect(api.listRequests('PATCH /me')[0].body).toEqual({ phone: '312 555 0100' });
+});
+
+test('a saved profile supersedes an edit left in the application', async () => {
+  const { device } = await renderApp({ link: 'application' });
+  fireEvent.changeText(await screen.findByLabelText('Phone'), '312');
+  screen.unmount();
+  await renderApp({ device, link: 'settings/profile', routes: { 'PATCH /me': USER } });
+  fireEvent.changeText(await screen.findByLabelText('Phone'), '312 555 0100');
+  fireEvent.press(screen.getByText('Save'));
+  await screen.findByText('Your profile is saved.');
+  await act(async () => device.links.emit('larkway://application'));
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 test('a notification toggle is saved on the server', async () => {

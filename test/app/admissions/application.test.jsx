@@ -20,7 +20,10 @@ const typeText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function pressButtons(...labels) {
-  for (const label of labels) fireEvent.press(await screen.findByText(label));
+  for (const label of labels) {
+    const button = await screen.findByText(label);
+    await act(async () => fireEvent.press(button));
+  }
 }
 
 const submitForm = () =>
@@ -109,6 +112,15 @@ test('a submitted application shows without waiting for a refetch', async () => 
   api.routes['GET /application'] = failRequest;
   await submitForm();
   expect(await screen.findByText('Your application is in')).toBeOnTheScreen();
+});
+
+test('submitting an invalid answer opens its step', async () => {
+  await renderApp({
+    link: 'application',
+    routes: { 'GET /application': { ...DRAFT, gradYear: 15 } },
+  });
+  await submitForm();
+  expect(await screen.findByLabelText('Year finished')).toHaveDisplayValue('15');
 });
 
 test('a program that is no longer offered must be chosen again', async () => {
