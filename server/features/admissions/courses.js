@@ -1,9 +1,9 @@
 import { ENROLLED_STATUSES, isEnrolled } from '@larkway/domain/enrollment';
 import { localizeText } from '@larkway/domain/languages';
 import { getDisplayName } from '@larkway/domain/names';
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, desc, eq, inArray, not } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
-import { courseMembers, courses } from '../college/tables.js';
+import { courseMembers, courses, terms } from '../college/tables.js';
 import { enrollments } from './tables.js';
 
 /** `enrollment` is a row or the table itself. */
@@ -21,16 +21,23 @@ export async function listEnrollmentCourses({ db }, enrollment, language) {
     ? inArray(courses.id, memberCourseIds)
     : matchTermCourses(enrollment);
   const rows = await db
-    .select({ course: courses, legalName: users.legalName, preferredName: users.preferredName })
+    .select({
+      course: courses,
+      termName: terms.name,
+      legalName: users.legalName,
+      preferredName: users.preferredName,
+    })
     .from(courses)
+    .innerJoin(terms, eq(terms.id, courses.termId))
     .leftJoin(users, eq(users.id, courses.instructorId))
     .where(and(isListed, not(courses.isArchived)))
-    .orderBy(courses.code);
-  return rows.map(({ course, ...instructor }) => ({
+    .orderBy(desc(terms.startDate), courses.code);
+  return rows.map(({ course, termName, ...instructor }) => ({
     id: course.id,
     programId: course.programId,
     code: course.code,
     title: localizeText(course.title, language),
+    term: localizeText(termName, language),
     instructorId: course.instructorId,
     instructorName: getDisplayName(instructor),
   }));

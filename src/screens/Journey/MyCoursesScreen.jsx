@@ -17,7 +17,7 @@ export function MyCoursesScreen() {
   const openLink = useOpenLink();
   const query = useGetEnrollmentQuery();
 
-  const renderCourses = ({ status, term, courses }) => (
+  const renderCourses = ({ status, courses }) => (
     <>
       {!isEnrolled(status) && (
         <Banner
@@ -26,7 +26,7 @@ export function MyCoursesScreen() {
           message={t('screens.myCourses.notConfirmed')}
         />
       )}
-      {courses.map(({ id, code, title, instructorId, instructorName }) => (
+      {courses.map(({ id, code, title, term, instructorId, instructorName }) => (
         <Card
           key={id}
           icon="book-open-variant-outline"

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addToCourse } from '../../../server/commands/courses.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { startServerForFile } from '../../support/fileServer.js';
 import { createApplicant, createStudent, createUser, getAdvisor } from '../../support/users.js';
@@ -7,7 +8,11 @@ import { createApplicant, createStudent, createUser, getAdvisor } from '../../su
 // Midnight of the term's first day in the college's zone.
 const TERM_START_TIME = '2027-02-01T05:00:00Z';
 
-const server = await startServerForFile();
+const server = await startServerForFile({
+  editCollege({ programs: [{ courses }] }) {
+    courses.push({ ...courses[0], code: 'MAT 120', term: 'fall', meetings: [] });
+  },
+});
 
 test('a draft update changes only the fields that it sends', async () => {
   const { api } = await createUser(server);
@@ -94,6 +99,16 @@ test("confirming makes a student in the term's courses", async () => {
   const student = await createStudent(server);
   const { courses } = await student.api.get('/enrollment');
   assert.deepEqual([student.role, courses.map(({ code }) => code)], ['student', ['MAT 110']]);
+});
+
+test('a course of a later term is listed first, with its own term', async () => {
+  const { email, api } = await createStudent(server);
+  await addToCourse(server.context, { email, code: 'MAT 120', termKey: 'fall' });
+  const { courses } = await api.get('/enrollment');
+  assert.deepEqual(
+    courses.map(({ term }) => term),
+    ['Fall 2027', 'Spring 2027']
+  );
 });
 
 test("a confirmed enrollment becomes active at termStart in the college's zone", async () => {
