@@ -1,9 +1,8 @@
 import * as schemas from '@larkway/domain/accounts';
 import { createUserUpdateSchema } from '@larkway/domain/profile';
-import { getDayKey } from '@larkway/domain/time';
 import { allowAnyone, allowSignedIn } from '../../platform/http/access.js';
 import { acceptBody } from '../../platform/http/input.js';
-import { getCollegeToday } from '../college/service.js';
+import { acceptBodyForToday } from '../college/input.js';
 import { acceptInvitation } from './invitations.js';
 import { addressLimit } from './limits.js';
 import { changePassword, logIn, requestPasswordReset, resetPassword } from './passwords.js';
@@ -57,10 +56,7 @@ function registerAuthRoutes(router, context) {
 }
 
 function registerUserRoutes(router, context) {
-  const acceptUserUpdate = acceptBody(
-    createUserUpdateSchema(getDayKey(context.clock.now(), 'UTC')),
-    async () => createUserUpdateSchema(await getCollegeToday(context))
-  );
+  const acceptUserUpdate = acceptBodyForToday(context, createUserUpdateSchema);
 
   router.get('/me', allowSignedIn(), (req, res) => res.json(req.user));
   router.patch('/me', allowSignedIn(), acceptUserUpdate, async (req, res) =>

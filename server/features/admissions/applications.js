@@ -2,11 +2,16 @@ import { canTransitionApplication, createSubmissionSchema } from '@larkway/domai
 import { canWithdrawApplication } from '@larkway/domain/enrollment';
 import { createProfileSchema } from '@larkway/domain/profile';
 import { eq } from 'drizzle-orm';
-import { ApiError, requireFound } from '../../platform/errors.js';
+import { requireFound } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/input.js';
 import { findUser } from '../accounts/users.js';
 import { recordApplicantChange } from '../activity/service.js';
-import { findNextOpenTerm, getCollegeToday, serializeProgram } from '../college/service.js';
+import {
+  createNoOpenTermError,
+  findNextOpenTerm,
+  getCollegeToday,
+  serializeProgram,
+} from '../college/service.js';
 import { createTransitionError, getAdmissionStatuses, modifyAdmission } from './admission.js';
 import { assertProgramOpen } from './drafts.js';
 import { applications, enrollments } from './tables.js';
@@ -60,7 +65,7 @@ export function submitApplication(context, userId) {
     if (['submitted', 'under_review'].includes(requireFound(application).status)) return;
     await assertSubmittable(transaction, application);
     const term = await findNextOpenTerm(transaction);
-    if (!term) throw new ApiError(409, 'no_open_term', 'No term is open for applications.');
+    if (!term) throw createNoOpenTermError();
 
     await transaction.db.insert(enrollments).values({
       userId,

@@ -1,8 +1,7 @@
 import { createIdentitySchema } from '@larkway/domain/advising';
-import { getDayKey } from '@larkway/domain/time';
 import { allowRoles } from '../../platform/http/access.js';
-import { acceptBody, acceptQuery } from '../../platform/http/input.js';
-import { getCollegeToday } from '../college/service.js';
+import { acceptQuery } from '../../platform/http/input.js';
+import { acceptBodyForToday } from '../college/input.js';
 import { correctIdentity, viewApplicant } from './applicant.js';
 import { historyQuerySchema, listHistory } from './history.js';
 import { applicantQuerySchema, listApplicants } from './list.js';
@@ -30,9 +29,7 @@ export function registerRoutes(router, context) {
   router.put(
     '/applicants/:userId/identity',
     allowAdvisors,
-    acceptBody(createIdentitySchema(getDayKey(context.clock.now(), 'UTC')), async () =>
-      createIdentitySchema(await getCollegeToday(context))
-    ),
+    acceptBodyForToday(context, createIdentitySchema),
     async (req, res) => {
       await correctIdentity(context, req.user, req.params.userId, req.body);
       res.json(req.body);

@@ -39,6 +39,9 @@ export async function findNextOpenTerm(context) {
   return term;
 }
 
+export const createNoOpenTermError = () =>
+  new ApiError(409, 'no_open_term', 'No term is open for applications.');
+
 export const serializeProgram = (program, term, language) => ({
   id: program.id,
   name: localizeText(program.name, language),

@@ -7,6 +7,7 @@ import { ApiError, createValidationError } from '../../platform/errors.js';
 import { emitInvalidation, getRoleRoom } from '../../platform/realtime/emit.js';
 import { recordApplicantChange } from '../activity/service.js';
 import { getLearner, lockOpenAdmission } from '../admissions/openAdmission.js';
+import { createNoOpenTermError } from '../college/service.js';
 import { runIdempotently } from '../idempotency/service.js';
 import { assertValidDueAt, moveDeadline, removeDeadline, upsertTaskDeadline } from './changes.js';
 import { buildDeadlines, buildProgress, selectDeadlineFacts } from './facts.js';
@@ -52,7 +53,7 @@ async function recordDeadlineChange(transaction, { advisor, userId, action, dead
 
 function getAudience({ userId, termId, programId }, scope) {
   if (scope === 'person') return { userId };
-  if (!termId) throw new ApiError(409, 'no_open_term', 'No term is open for applications.');
+  if (!termId) throw createNoOpenTermError();
   return { termId, programId };
 }
 
