@@ -84,3 +84,13 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* Every native view has a layer of its own, so moving one repaints nothing. */
+[data-testid='day-panel'] {
+  will-change: transform;
+}
+
+/* A phone's vertical scroll view leaves sideways touches to the pager. */
+[data-testid='week-grid'] {
+  touch-action: pan-y;
+}

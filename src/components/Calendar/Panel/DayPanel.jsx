@@ -100,8 +100,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: SHADOWS.raised,
-    // A browser repaints a moving view unless it has a layer of its own, as every native view does.
-    willChange: 'transform',
   },
   overshootFill: { position: 'absolute', top: '100%', left: 0, right: 0, marginTop: -1 },
   body: { flex: 1, overflow: 'hidden' },

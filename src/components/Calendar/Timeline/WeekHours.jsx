@@ -32,7 +32,6 @@ export function WeekHours({ selectedDayKey, hourHeight, coveredHeight, children 
       testID="week-grid"
       tabIndex={0}
       onContentSizeChange={() => setIsLaidOut(true)}
-      style={styles.grid}
       // A deadline at midnight is drawn below the last hour.
       contentContainerStyle={{ paddingBottom: coveredHeight + hourHeight }}
     >
@@ -58,8 +57,6 @@ export function WeekHours({ selectedDayKey, hourHeight, coveredHeight, children 
 }
 
 const styles = StyleSheet.create({
-  // Leaves sideways touches to the pager.
-  grid: { touchAction: 'pan-y' },
   hour: { borderTopWidth: StyleSheet.hairlineWidth },
   label: { paddingLeft: SPACING.xs, fontSize: 11 },
 });
