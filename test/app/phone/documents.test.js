@@ -31,6 +31,7 @@ const downloadPreview = () =>
   openDirectory('user', 'cache').downloadFile('page', 'https://college.test', {});
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
 
 test('the camera is not launched without its permission', async () => {
   request.mockResolvedValueOnce('blocked');
@@ -46,6 +47,17 @@ test('a cancelled photo picker gives no files', async () => {
 test('a photo picker that resolves with a permission error rejects', async () => {
   launchImageLibrary.mockResolvedValue({ errorCode: 'permission' });
   await expect(pickers.choosePhotos(3)).rejects.toEqual({ code: 'photos_denied' });
+});
+
+test('on iOS, chosen photos are returned only after the picker has had time to close', async () => {
+  jest.useFakeTimers();
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+  const onPicked = jest.fn();
+  pickers.choosePhotos(3).then(onPicked);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onPicked).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+  expect(onPicked).toHaveBeenCalledWith([{ uri: 'file:///photo.jpg', name: null }]);
 });
 
 test('a cancelled file picker gives no files', async () => {

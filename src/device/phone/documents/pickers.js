@@ -1,8 +1,12 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import { PDF_TYPE } from '@larkway/domain/documentFiles';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PHOTO_EDGE_PIXELS, PHOTO_QUALITY } from '../../../constants/documents.js';
 import { permissions } from '../permissions.js';
+
+// Longer than the system's dismissal animation.
+const IOS_DISMISSAL_DELAY_MS = 600;
 
 // iOS converts HEIC to JPEG only when it re-encodes, which these options force.
 const PHOTO_OPTIONS = {
@@ -38,6 +42,11 @@ export const pickers = {
 
   async choosePhotos(maxCount) {
     const response = await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount });
+    // On iOS the library resolves before its picker has closed. A modal below the picker that
+    // unmounts in that time can stay on screen.
+    if (Platform.OS === 'ios' && response.assets) {
+      await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DELAY_MS));
+    }
     return readPhotoResponse(response, 'photos_denied');
   },
 
