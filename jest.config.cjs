@@ -10,7 +10,8 @@ module.exports = {
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|@gorhom|@shopify|@notifee|@dr.pogodin|make-plural|autolinker))',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/app/support/setup.js'],
-  maxWorkers: 2,
+  // In a cold run, each worker would transform all of React Native again.
+  maxWorkers: 1,
   // The first test in a cold run waits for React Native to be transformed.
   testTimeout: 120_000,
 };

@@ -34,8 +34,10 @@ export async function runAdminQuery(text, values) {
   }
 }
 
-export const createDatabase = (name) =>
-  runAdminQuery(`create database ${pg.escapeIdentifier(name)}`);
+export const createDatabase = (name, templateName = 'template1') =>
+  runAdminQuery(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)}`
+  );
 
 export const dropDatabase = (name) =>
   runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);

@@ -21,7 +21,7 @@ import { waitUntil } from './assertions.js';
 export async function startChatClient(server, user) {
   const { url: serverUrl } = server;
   const { id: userId } = user;
-  const session = createSession({ write() {}, clear() {} }, () => {});
+  const session = createSession({ async write() {}, async clear() {} }, () => {});
   await session.start(await createServerSession(server.context, userId));
 
   let rawSocket;

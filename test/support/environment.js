@@ -14,10 +14,15 @@ export async function findFreeUdpPort() {
   return port;
 }
 
-/** Creates an empty database and files directory. Returns their settings and a function that removes them. */
-export async function createTestEnvironment() {
-  const databaseName = `larkway_test_${randomBytes(8).toString('hex')}`;
-  await createDatabase(databaseName);
+export const createDatabaseName = () => `larkway_test_${randomBytes(8).toString('hex')}`;
+
+/**
+ * Creates a files directory and a database, which is empty without `templateName`.
+ * Returns their settings and a function that removes them.
+ */
+export async function createTestEnvironment(templateName) {
+  const databaseName = createDatabaseName();
+  await createDatabase(databaseName, templateName);
   const filesDirectory = await mkdtemp(join(tmpdir(), 'larkway-files-'));
   return {
     environment: {

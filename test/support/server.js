@@ -53,7 +53,9 @@ async function launchServer({ environment, clock, mailbox, logDestination }) {
 
 /** Starts a server on its own database, with the test college applied. `close()` removes everything. */
 export async function startTestServer({ hasCollege = true, editCollege, logDestination } = {}) {
-  const { environment, removeEnvironment } = await createTestEnvironment();
+  const { environment, removeEnvironment } = await createTestEnvironment(
+    process.env.LARKWAY_TEMPLATE_DATABASE
+  );
   const clock = createTestClock(TEST_START_TIME);
   const server = await launchServer({
     environment,
