@@ -1,9 +1,9 @@
 import { DEFAULT_LANGUAGE } from '@larkway/domain/languages';
 import { I18n } from 'i18n-js';
-import { CATALOGS } from '../../locales/index.js';
+import en from '../../locales/en.json';
+import es from '../../locales/es.json';
 
-const i18n = new I18n({}, { defaultLocale: DEFAULT_LANGUAGE });
-CATALOGS.forEach((catalog) => i18n.store(catalog));
+const i18n = new I18n({ en, es }, { defaultLocale: DEFAULT_LANGUAGE });
 
 // Inserting all values in one pass keeps user text such as "%{name}" or "$&" literal.
 i18n.interpolate = (_i18n, message, values) =>

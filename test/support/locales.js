@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 const flattenMessages = (node, prefix = '') =>
   Object.entries(node).flatMap(([name, value]) =>
@@ -9,8 +9,4 @@ const flattenMessages = (node, prefix = '') =>
 
 /** Returns the messages of `language` as a Map by dotted key. */
 export const readMessages = (language) =>
-  new Map(
-    readdirSync('locales')
-      .filter((name) => name.endsWith(`${language}.json`))
-      .flatMap((name) => flattenMessages(JSON.parse(readFileSync(`locales/${name}`, 'utf8'))))
-  );
+  new Map(flattenMessages(JSON.parse(readFileSync(`locales/${language}.json`, 'utf8'))));
