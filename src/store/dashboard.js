@@ -8,3 +8,6 @@ const dashboardApi = api.injectEndpoints({
 });
 
 export const useGetDashboardQuery = createOfflineQueryHook(dashboardApi.endpoints.getDashboard);
+
+/** True after a decline or a withdrawal, until the user applies again. */
+export const useHasAdmissionEnded = () => Boolean(useGetDashboardQuery().data?.journey.outcome);

@@ -1,5 +1,6 @@
 import { needsUpload } from '@larkway/domain/documents';
 import { useSelector } from 'react-redux';
+import { useHasAdmissionEnded } from '../../store/dashboard.js';
 import { useGetDocumentsQuery } from '../../store/documents/checklist.js';
 import { selectUploads } from '../../store/documents/uploads.js';
 
@@ -35,4 +36,7 @@ export function useChecklist() {
 export const countNeededItems = (items) =>
   items.filter((item) => item.section === 'needsYou').length;
 
-export const useNeededCount = () => countNeededItems(useChecklist().items);
+export function useNeededCount() {
+  const { items } = useChecklist();
+  return useHasAdmissionEnded() ? 0 : countNeededItems(items);
+}

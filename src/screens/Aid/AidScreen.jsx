@@ -14,19 +14,22 @@ export function AidScreen() {
   const openLink = useOpenLink();
   const query = useGetAidQuery();
 
+  const renderHelp = (message) => (
+    <Banner
+      tone="primary"
+      icon="hand-heart-outline"
+      message={message}
+      actionLabel={t('screens.aid.askAdvisor')}
+      onAction={() => openLink('messages/advisor')}
+    />
+  );
+
   const renderAid = (aid) => (
     <>
+      {aid.isReadOnly && renderHelp(t('screens.aid.endedHelp'))}
       <AidSummaryCard aid={aid} />
       <AidChecklistCard aid={aid} />
-      {(aid.outOfPocket > 0 || aid.isReadOnly) && (
-        <Banner
-          tone="primary"
-          icon="hand-heart-outline"
-          message={t(aid.isReadOnly ? 'screens.aid.endedHelp' : 'screens.aid.costHelp')}
-          actionLabel={t('screens.aid.askAdvisor')}
-          onAction={() => openLink('messages/advisor')}
-        />
-      )}
+      {!aid.isReadOnly && aid.outOfPocket > 0 && renderHelp(t('screens.aid.costHelp'))}
     </>
   );
 

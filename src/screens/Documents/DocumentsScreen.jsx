@@ -7,6 +7,7 @@ import { NewVersionSheet } from '../../components/Documents/NewVersionSheet.jsx'
 import { ProgressCard } from '../../components/Documents/ProgressCard.jsx';
 import { useAdviceToast } from '../../components/Documents/useAdviceToast.js';
 import { useChecklist } from '../../components/Documents/useChecklist.js';
+import { Banner } from '../../components/Feedback/Banner.jsx';
 import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
@@ -15,6 +16,7 @@ import { SectionTitle } from '../../components/Layout/SectionTitle.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { useHasAdmissionEnded } from '../../store/dashboard.js';
 
 const SECTIONS = ['needsYou', 'onItsWay', 'done', 'optional'];
 
@@ -22,6 +24,7 @@ export function DocumentsScreen({ navigation }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { query, items } = useChecklist();
+  const hasAdmissionEnded = useHasAdmissionEnded();
   const [sheetProps, setSheetProps] = useState(null);
   useAdviceToast(items);
 
@@ -40,6 +43,19 @@ export function DocumentsScreen({ navigation }) {
     );
   }
 
+  function renderSummary() {
+    if (!hasAdmissionEnded) return <ProgressCard items={items} />;
+    return (
+      <Banner
+        tone="primary"
+        icon="information-outline"
+        message={t('screens.documents.admissionEnded')}
+        actionLabel={t('screens.documents.emptyAction')}
+        onAction={() => openLink('application')}
+      />
+    );
+  }
+
   function renderSection(section) {
     const sectionItems = items.filter((item) => item.section === section);
     if (sectionItems.length === 0) return [];
@@ -55,7 +71,7 @@ export function DocumentsScreen({ navigation }) {
         {() => (
           <ScrollContent onRefresh={query.refetch} contentStyle={styles.content}>
             {items.length > 0 ? (
-              <ProgressCard items={items} />
+              renderSummary()
             ) : (
               <EmptyState
                 title={t('screens.documents.emptyTitle')}

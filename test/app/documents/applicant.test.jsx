@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPickedFile } from '../support/device/documents.js';
 import { Refusal } from '../support/fakeApi.js';
-import { USER } from '../support/records.js';
+import { createDefaultRoutes, USER } from '../support/records.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { createDocument, REQUIREMENT } from './records.js';
 import { createUploadRoutes, failNetwork, listFiles, waitForAbort } from './uploads.js';
@@ -24,6 +24,16 @@ async function sendPhoto() {
   await pressText('Take a photo');
   await pressText(/^Send 1 page/);
 }
+
+test('after a decline, the tab counts no missing document', async () => {
+  const dashboard = createDefaultRoutes(USER)['GET /dashboard'];
+  const journey = { ...dashboard.journey, outcome: 'declined' };
+  await openDocuments({
+    routes: { ...createUploadRoutes().routes, 'GET /dashboard': { ...dashboard, journey } },
+  });
+  expect(await screen.findByText(/^Your application has ended/)).toBeOnTheScreen();
+  expect(screen.getByTestId('tab-documents')).toHaveAccessibleName('Documents');
+});
 
 test('HEIC bytes named id.jpg are refused inline, with what to do instead', async () => {
   const { device } = await openDocuments();
