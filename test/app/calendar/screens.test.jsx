@@ -190,6 +190,17 @@ test('an event counts down to Join, and adds the college time in another zone', 
   expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
 });
 
+test.each([
+  ['the day panel', openCalendar],
+  ["an event's page", () => openLink('events/meeting')],
+])('Join on %s opens the lobby', async (_screenName, openScreen) => {
+  const { api } = await openScreen();
+  await advanceTime(31_000);
+  await pressText('Join');
+  expect(screen.getByTestId('screen-live-room')).toBeOnTheScreen();
+  expect(api.listRequests('GET /live-rooms/room')).not.toEqual([]);
+});
+
 test('each event returns to the calendar when overlapping deletions fail', async () => {
   const errand = { ...SHIFT, id: 'errand', title: 'Errand' };
   const failSlowly = () => new Promise((resolve) => setTimeout(resolve, 10_000)).then(failRequest);

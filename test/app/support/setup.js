@@ -14,3 +14,6 @@ for (const name of [
 ]) {
   delete Intl[name];
 }
+
+// React's development build captures a stack for each element, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 10;
