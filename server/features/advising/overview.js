@@ -1,6 +1,7 @@
 import { JOURNEY_STEPS } from '@larkway/domain/journey';
 import { localizeText } from '@larkway/domain/languages';
 import { eq, gt, isNotNull, sum } from 'drizzle-orm';
+import { selectReferencedColumn } from '../../platform/database/facts.js';
 import { definePreparedQuery } from '../../platform/database/queries.js';
 import { terms } from '../college/tables.js';
 import { deadlines } from '../deadlines/tables.js';
@@ -17,13 +18,16 @@ const selectGroups = definePreparedQuery('applicant_groups', (db) => {
     isIdle,
     termName: terms.name,
     termStart: terms.startDate,
-    deadlineTitle: deadlines.title,
+    overdueDeadlineId: applicantCounts.overdueDeadlineId,
   };
   return db
-    .select({ ...columns, count: sum(applicantCounts.count).mapWith(Number) })
+    .select({
+      ...columns,
+      deadlineTitle: selectReferencedColumn(deadlines.title, applicantCounts.overdueDeadlineId),
+      count: sum(applicantCounts.count).mapWith(Number),
+    })
     .from(applicantCounts)
     .leftJoin(terms, eq(terms.id, applicantCounts.termId))
-    .leftJoin(deadlines, eq(deadlines.id, applicantCounts.overdueDeadlineId))
     .where(isNotNull(step))
     .groupBy(...Object.values(columns))
     .having(({ count }) => gt(count, 0))
