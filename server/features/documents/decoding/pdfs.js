@@ -15,6 +15,8 @@ const pool = new Piscina({
   minThreads: 0,
   maxThreads: THREAD_COUNT,
   idleTimeout: MINUTE_MS,
+  // A small young generation is collected often, which frees each task's large buffers sooner.
+  resourceLimits: { maxYoungGenerationSizeMb: 3 },
 });
 
 // Tasks wait here instead of in the pool, so that the timeout measures only their own work.
