@@ -138,16 +138,18 @@ async function confirmEnrollment(page) {
   await expect(getText(page, 'Your place is saved')).toBeVisible();
 }
 
-async function joinFromHome(page) {
+async function joinFromHome(page, title) {
   await restartApp(page);
+  // Until it is refetched, the cached Home can still offer the previous session.
+  await expect(getScreen(page, 'home')).toContainText(title);
   await getButton(page, /^Join/).first().click();
   await expectPlayingVideo(page, 'live-preview');
   await page.getByTestId('live-join').click();
 }
 
-async function attendSession({ clock }, { day, page, hostPage, hostName }) {
+async function attendSession({ clock }, { title, day, page, hostPage, hostName }) {
   clock.setTime(`${day}T17:55:00Z`);
-  await Promise.all([joinFromHome(hostPage), joinFromHome(page)]);
+  await Promise.all([joinFromHome(hostPage, title), joinFromHome(page, title)]);
   await expectPlayingVideo(page.getByTestId(/^tile-/).filter({ hasText: hostName }), /^video-/);
   await pressButton(hostPage, 'Leave');
   await pressButton(hostPage, 'End class');
@@ -183,12 +185,14 @@ test('a new person goes from an empty database to a first live class', async ({
   await awardAidAndOffer(advisorPage);
   await confirmEnrollment(page);
   await attendSession(server, {
+    title: 'Orientation',
     day: orientationDay,
     page,
     hostPage: advisorPage,
     hostName: advisor.legalName,
   });
   await attendSession(server, {
+    title: 'College Algebra',
     day: firstClassDay,
     page,
     hostPage: instructorPage,
