@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { runCommand } from '../../server/platform/command.js';
 import { createTemplateDatabase } from '../support/templateDatabase.js';
 
-const TEST_OPTIONS = ['--test', '--test-reporter=spec', '--test-concurrency=3'];
+const TEST_OPTIONS = ['--test', '--test-reporter=spec', '--test-concurrency=2'];
 
 await runCommand(async () => {
   const dropTemplateDatabase = await createTemplateDatabase();
