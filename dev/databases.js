@@ -39,5 +39,8 @@ export const createDatabase = (name, templateName = 'template1') =>
     `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)}`
   );
 
-export const dropDatabase = (name) =>
-  runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+export function dropDatabase(name) {
+  const statement = `drop database if exists ${pg.escapeIdentifier(name)}`;
+  // FORCE needs a superuser while autovacuum runs in the database. A plain drop stops autovacuum itself.
+  return runAdminQuery(`${statement} with (force)`).catch(() => runAdminQuery(statement));
+}
