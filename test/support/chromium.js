@@ -17,12 +17,19 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
-export const getLaunchOptions = () => ({
+// Pages share one fake camera with four frame buffers. Pages that skip frames each hold a different
+// buffer, and four of them stall it permanently, so tests run it below the app's frame rate.
+const TEST_CAMERA_FRAME_RATE = 5;
+
+export const getFakeDeviceFlag = (frameRate = TEST_CAMERA_FRAME_RATE) =>
+  `--use-fake-device-for-media-stream=fps=${frameRate}`;
+
+export const getLaunchOptions = ({ cameraFrameRate } = {}) => ({
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
     `--disable-features=${DISABLED_FEATURES}`,
-    '--use-fake-device-for-media-stream',
+    getFakeDeviceFlag(cameraFrameRate),
     '--use-fake-ui-for-media-stream',
     '--allow-loopback-in-peer-connection',
     '--autoplay-policy=no-user-gesture-required',

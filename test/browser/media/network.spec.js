@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import { getLaunchOptions } from '../../support/chromium.js';
+import { getFakeDeviceFlag, getLaunchOptions } from '../../support/chromium.js';
 import { createLiveRoom } from '../../support/live.js';
 import { createStudent } from '../../support/users.js';
 import { test } from '../support/fixtures.js';
@@ -19,7 +19,7 @@ test('a browser without network or autoplay flags gets media', async ({
   const { liveRoomId, host } = await createLiveRoom(server);
   const browser = await playwright.chromium.launch({
     ...getLaunchOptions(),
-    args: ['--use-fake-device-for-media-stream'],
+    args: [getFakeDeviceFlag()],
   });
   try {
     const options = { browser, liveRoomId, permissions: ['camera', 'microphone'] };

@@ -19,7 +19,7 @@ function installObserver() {
   if (!mediaDevices) return;
   const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
   // The smallest fake camera, and no audio processing, let several pages share two cores.
-  const videoFormat = { width: 96, height: 96, frameRate: 5 };
+  const videoFormat = { width: 96, height: 96 };
   const audioFormat = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
   mediaDevices.getUserMedia = async ({ video, audio }) => {
     const stream = await getUserMedia({
