@@ -10,13 +10,16 @@ const BOTTOM_OFFSET = 76;
 
 const ToastContext = createContext(null);
 
-/** Returns `showToast({ message, actionLabel, onAction, durationMs })`. A toast outlives its screen. */
+/**
+ * Returns `showToast({ message, actionLabel, onAction, durationMs })`. A toast outlives its screen;
+ * `showToast(null)` hides it.
+ */
 export const useToast = () => use(ToastContext);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const showToast = useCallback(
-    (nextToast) => setToast((current) => ({ ...nextToast, id: (current?.id ?? 0) + 1 })),
+    (nextToast) => setToast((current) => nextToast && { ...nextToast, id: (current?.id ?? 0) + 1 }),
     []
   );
   const dismissToast = () => setToast((current) => (current === toast ? null : current));
