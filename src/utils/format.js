@@ -4,6 +4,7 @@ import { createTranslator } from './translate.js';
 const LOCALE_TAGS = { en: 'en-US', es: 'es-US' };
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * 1024;
+const NO_BREAK_SPACE = '\u00a0';
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', '0': 'time.today', '1': 'time.tomorrow' };
 
 const DAY_STYLES = {
@@ -41,7 +42,10 @@ export function createFormatter(language, { timeZone, uses24HourClock }) {
     formatInstant(style, { ...DAY_STYLES[style], timeZone: 'UTC' }, parseDayKey(dayKey));
 
   const formatTime = (instant) =>
-    formatInstant('time', { ...clockOptions, hour: 'numeric', minute: '2-digit' }, instant);
+    formatInstant('time', { ...clockOptions, hour: 'numeric', minute: '2-digit' }, instant).replace(
+      /\s/g,
+      NO_BREAK_SPACE
+    );
 
   const formatDate = (instant, style) => formatDayKey(getDayKey(instant, timeZone), style);
 
