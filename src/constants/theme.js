@@ -45,6 +45,7 @@ const LIGHT_COLORS = {
   background: '#F3F6F6',
   surface: '#FFFFFF',
   divider: '#DCE4E5',
+  backdrop: 'rgba(4, 20, 24, 0.55)',
   text: '#10282D',
   muted: '#52666A',
   mutedTint: '#E7EDEE',
@@ -68,6 +69,7 @@ const DARK_COLORS = {
   background: '#0C1517',
   surface: '#162326',
   divider: '#28393D',
+  backdrop: 'rgba(0, 0, 0, 0.72)',
   text: '#E6EFF0',
   muted: '#9DB1B5',
   mutedTint: '#28393D',
@@ -118,7 +120,6 @@ function mapPaperColors(colors) {
     inverseSurface: text,
     inverseOnSurface: surface,
     inversePrimary: primaryTint,
-    backdrop: 'rgba(4, 20, 24, 0.55)',
     elevation: {
       level0: 'transparent',
       level1: surface,

@@ -1,36 +1,44 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
 import { EntranceView } from '../Layout/EntranceView.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { Pip } from './Pip.jsx';
 
+const MAX_WINDOW_FRACTION = 0.42;
+
 /** Shows `tips.<tipName>.title` and `.message`. It takes its own space, so it covers nothing. */
 export function PipTip({ tipName, onDismiss, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   return (
     <EntranceView animation="fadeInUp" style={[styles.container, style]}>
-      <Pip mood="wink" size={76} />
+      {!hasLargeText && <Pip mood="wink" size={76} />}
       <View
         role="status"
         style={[
           styles.bubble,
-          { backgroundColor: colors.surface, borderColor: colors.primaryTint },
+          { maxHeight, backgroundColor: colors.surface, borderColor: colors.primaryTint },
         ]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
           <Text variant="subheading">{t(`tips.${tipName}.title`)}</Text>
           <Text>{t(`tips.${tipName}.message`)}</Text>
+        </ScrollView>
+        <View style={[styles.footer, !hasLargeText && styles.compactFooter]}>
+          {hasLargeText && <Pip mood="wink" size={48} />}
           <Button
             variant="text"
             label={t('actions.gotIt')}
             onPress={onDismiss}
             style={styles.button}
           />
-        </ScrollView>
+        </View>
       </View>
     </EntranceView>
   );
@@ -42,15 +50,16 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: SPACING.xs,
     padding: SPACING.md,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
   },
   bubble: {
     flex: 1,
-    maxHeight: 220,
     borderWidth: 3,
     borderRadius: RADIUS.card,
     borderBottomLeftRadius: SPACING.xs,
   },
   content: { gap: SPACING.xs, paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
-  button: { alignSelf: 'flex-end', marginTop: -SPACING.sm, marginRight: -SPACING.sm },
+  footer: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  compactFooter: { marginTop: -SPACING.xs },
+  button: { marginLeft: 'auto' },
 });

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useIsSlow } from '../../hooks/useIsSlow.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
@@ -36,6 +37,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const isSlow = useIsSlow(isPending);
+  const hasLargeText = useHasLargeText();
   const { background, border, foreground } = disabled
     ? getDisabledTokens(VARIANTS[variant])
     : VARIANTS[variant];
@@ -59,7 +61,7 @@ export function Button({
     >
       <View style={[styles.content, !background && !border && styles.textContent]}>
         {isSlow && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-        {!isSlow && icon && <Icon name={icon} size={20} color={foreground} />}
+        {!isSlow && !hasLargeText && icon && <Icon name={icon} size={20} color={foreground} />}
         <Text variant="bodyStrong" color={foreground} align="center" style={styles.label}>
           {label}
         </Text>

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
@@ -27,6 +28,7 @@ export function ConfirmDialog({
 }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const scrollRef = useInputRevealRef();
   const { run, isPending, error } = useAsyncAction(async () => {
     await onConfirm();
@@ -43,8 +45,9 @@ export function ConfirmDialog({
       >
         <ScrollView
           ref={scrollRef}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, hasLargeText && styles.compactContent]}
         >
           <Text role="heading" variant="heading">
             {title}
@@ -54,10 +57,11 @@ export function ConfirmDialog({
           <InlineError error={error} />
           <View style={styles.actions}>
             <Button
-              variant="text"
+              variant="outlined"
               label={cancelLabel ?? t('actions.cancel')}
               disabled={isPending}
               onPress={onClose}
+              style={styles.button}
             />
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
@@ -65,6 +69,7 @@ export function ConfirmDialog({
               disabled={isConfirmDisabled}
               isPending={isPending}
               onPress={run}
+              style={styles.button}
             />
           </View>
         </ScrollView>
@@ -75,13 +80,14 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   backdrop: { alignItems: 'center', justifyContent: 'center' },
-  dialog: { width: '90%', maxWidth: 420, maxHeight: '88%', borderRadius: RADIUS.sheet },
+  dialog: { width: '90%', maxWidth: 440, maxHeight: '88%', borderRadius: RADIUS.sheet },
   content: { gap: SPACING.md, padding: SPACING.xl },
+  compactContent: { paddingHorizontal: SPACING.lg },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: SPACING.sm,
-    marginTop: SPACING.xs,
+    marginTop: SPACING.sm,
   },
+  button: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { Button } from '../Controls/Button.jsx';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
@@ -11,11 +12,13 @@ const MAX_INLINE_MESSAGE_LENGTH = 80;
 /** A tinted message with an optional action. */
 export function Banner({ tone = 'warning', icon, message, actionLabel, onAction, style }) {
   const { colors } = useTheme();
-  const isActionBelow = Boolean(actionLabel) && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const hasLargeText = useHasLargeText();
+  const isActionBelow =
+    Boolean(actionLabel) && (hasLargeText || message.length > MAX_INLINE_MESSAGE_LENGTH);
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }, style]}>
       <View style={[styles.content, isActionBelow && styles.fullWidth]}>
-        <Icon name={icon} size={22} color={tone} />
+        {!hasLargeText && <Icon name={icon} size={22} color={tone} />}
         <Text variant="caption" style={styles.message}>
           {message}
         </Text>
@@ -44,6 +47,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
-  fullWidth: { flexBasis: '100%', paddingTop: SPACING.md },
+  fullWidth: { flexBasis: '100%', paddingTop: SPACING.md, paddingBottom: 0 },
   message: { flex: 1 },
 });

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { Pip } from '../Brand/Pip.jsx';
 import { Button } from '../Controls/Button.jsx';
 import { Text } from '../Theme/Text.jsx';
 
 export function EmptyState({ mood = 'calm', title, message, actionLabel, actionIcon, onAction }) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.container}>
-      <Pip mood={mood} size={120} />
+    <View style={[styles.container, hasLargeText && styles.compact]}>
+      <Pip mood={mood} size={hasLargeText ? 80 : 120} />
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -27,5 +29,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  compact: { padding: SPACING.sm },
   message: { maxWidth: 340, marginBottom: SPACING.sm },
 });

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SPACING } from '../../constants/theme.js';
+import { SPACING, TEXT_VARIANTS } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectIsOnline } from '../../store/connection.js';
 import { Icon } from '../Theme/Icon.jsx';
@@ -11,6 +11,7 @@ import { useIosAnnouncement } from './useIosAnnouncement.js';
 export function InlineError({ error, message }) {
   const { translateError } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
+  const lineHeight = TEXT_VARIANTS.caption.lineHeight * useWindowDimensions().fontScale;
   const isCausedByOffline = error?.code === 'network' && !isOnline;
   const text =
     message || (error && translateError(isCausedByOffline ? { code: 'offline' } : error));
@@ -18,7 +19,9 @@ export function InlineError({ error, message }) {
   if (!text) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
-      <Icon name="alert-circle" size={16} color="danger" style={styles.icon} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name="alert-circle" size={16} color="danger" />
+      </View>
       <Text variant="caption" color="danger" style={styles.message}>
         {text}
       </Text>
@@ -28,6 +31,6 @@ export function InlineError({ error, message }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  icon: { marginTop: 1 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });

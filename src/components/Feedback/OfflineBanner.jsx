@@ -2,14 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectIsOnline } from '../../store/connection.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
-export function OfflineBanner() {
+/** `hasDetail` adds that the screen shows stored data, where that fits on the line. */
+export function OfflineBanner({ hasDetail = true }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   if (useSelector(selectIsOnline)) return null;
   return (
     <View
@@ -21,9 +24,11 @@ export function OfflineBanner() {
       <Text variant="captionStrong" color="surface">
         {t('states.offline')}
       </Text>
-      <Text variant="caption" color="surface">
-        {t('states.offlineDetail')}
-      </Text>
+      {hasDetail && !hasLargeText && (
+        <Text variant="caption" color="surface">
+          {t('states.offlineDetail')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { Text } from '../Theme/Text.jsx';
 
 /** An outlined input with its hint or error below. `trailing` is an IconButton inside its right edge. */
 export function TextField({ label, hint, errorMessage, trailing, ...inputProps }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, hasLargeText && styles.belowLargeLabel]}>
       <View>
         <TextInput
           mode="outlined"
@@ -35,6 +37,7 @@ export function TextField({ label, hint, errorMessage, trailing, ...inputProps }
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
+  belowLargeLabel: { paddingTop: SPACING.xs },
   outline: { borderRadius: RADIUS.field },
   contentWithTrailing: { paddingRight: MIN_TARGET_SIZE + SPACING.xs },
   trailing: {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
@@ -25,12 +26,14 @@ export function ListRow({
   ...rowProps
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const mainStyle = [styles.main, hasLargeText && styles.wide];
   const content = (
     <View style={styles.content}>
       {leading}
       {icon && <Icon name={icon} size={iconSize} color={iconColor} />}
       <View style={styles.wrapper}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, hasLargeText && styles.wide]}>
           <Text variant={titleVariant} color={titleColor}>
             {title}
           </Text>
@@ -42,7 +45,9 @@ export function ListRow({
         </View>
         {trailing}
       </View>
-      {onPress && hasChevron && <Icon name="chevron-right" color="muted" />}
+      {onPress && hasChevron && (
+        <Icon name="chevron-right" color="muted" style={hasLargeText && styles.narrowChevron} />
+      )}
     </View>
   );
 
@@ -51,11 +56,11 @@ export function ListRow({
       {hasDivider && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
       <View style={styles.row}>
         {onPress ? (
-          <TouchableRipple role="button" onPress={onPress} style={styles.main} {...rowProps}>
+          <TouchableRipple role="button" onPress={onPress} style={mainStyle} {...rowProps}>
             {content}
           </TouchableRipple>
         ) : (
-          <View style={styles.main} {...rowProps}>
+          <View style={mainStyle} {...rowProps}>
             {content}
           </View>
         )}
@@ -86,5 +91,8 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   texts: { flexGrow: 1, flexBasis: '50%' },
+  // Leaves room beside the text for an icon or a switch, but not for a label.
+  wide: { flexBasis: '75%' },
+  narrowChevron: { marginHorizontal: -SPACING.sm },
   action: { paddingRight: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -7,6 +7,9 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { Text } from '../Theme/Text.jsx';
 
+// The header never scrolls away, so its text grows less than the content's.
+const MAX_FONT_SCALE = 1.25;
+
 /** `titleContent` replaces the title, `subheader` goes below the bar, and children are the actions. */
 export function ScreenHeader({
   title,
@@ -40,13 +43,18 @@ export function ScreenHeader({
               role="heading"
               variant={subtitle ? 'subheading' : 'title'}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.25}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {title}
             </Text>
           )}
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}
