@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@larkway/domain/languages';
 import { ROLES } from '@larkway/domain/roles';
 import { idSchema } from '@larkway/domain/validation';
 import { ApiError, createNotFoundError } from '../errors.js';
@@ -5,6 +6,10 @@ import { ApiError, createNotFoundError } from '../errors.js';
 export const ID_PARAMETER_PATTERN = /^id$|Id$/;
 
 export const getBearerToken = (req) => req.get('authorization')?.replace(/^Bearer /i, '');
+
+// Accept-Language overrides the stored language, because each of a user's phones has its own.
+const getRequestLanguage = (req, user) =>
+  req.acceptsLanguages(user.language, ...LANGUAGES) || user.language;
 
 export function assertRole(user, roles) {
   if (!roles.includes(user.role)) {
@@ -35,7 +40,7 @@ export function allowRoles(...roles) {
     const { user, sessionId } = await req.app.locals.authenticateToken(getBearerToken(req));
     assertRole(user, roles);
     assertValidIds(req.params);
-    req.user = user;
+    req.user = { ...user, language: getRequestLanguage(req, user) };
     req.sessionId = sessionId;
     next();
   };
