@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import net from 'node:net';
 import { pipeline } from 'node:stream';
-import { findFreeUdpPort } from '../support/environment.js';
+import { findFreeUdpPort } from '../support/ports.js';
 import { spawnServer } from '../support/processes.js';
 import { startSmtpServer } from '../support/smtp.js';
 

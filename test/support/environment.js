@@ -1,18 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import dgram from 'node:dgram';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.js';
-
-export async function findFreeUdpPort() {
-  const socket = dgram.createSocket('udp4').bind(0, '127.0.0.1');
-  await once(socket, 'listening');
-  const { port } = socket.address();
-  await once(socket.close(), 'close');
-  return port;
-}
+import { findFreeUdpPort } from './ports.js';
 
 export const createDatabaseName = () => `larkway_test_${randomBytes(8).toString('hex')}`;
 

@@ -1,15 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import net from 'node:net';
 import { waitUntil } from './assertions.js';
-
-export async function findFreeTcpPort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
+import { findFreeTcpPort } from './ports.js';
 
 /** Runs `node ...nodeArguments` and resolves once it answers GET /health. PORT '0' picks a free port. */
 export async function spawnServer(nodeArguments, environment) {

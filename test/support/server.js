@@ -12,7 +12,8 @@ import { createWorkerOptions } from '../../server/platform/jobs/worker.js';
 import { createLogger } from '../../server/platform/logger.js';
 import { createTestClock } from './clock.js';
 import { applyTestCollege, TEST_START_TIME } from './college.js';
-import { createTestEnvironment, findFreeUdpPort } from './environment.js';
+import { createTestEnvironment } from './environment.js';
+import { findFreeUdpPort } from './ports.js';
 
 async function launchServer({ environment, clock, mailbox, logDestination }) {
   const config = readConfig(environment);

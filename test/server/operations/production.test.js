@@ -16,7 +16,8 @@ import {
   runInTemporaryDirectory,
   runProgram,
 } from '../../support/commands.js';
-import { createTestEnvironment, findFreeUdpPort } from '../../support/environment.js';
+import { createTestEnvironment } from '../../support/environment.js';
+import { findFreeUdpPort } from '../../support/ports.js';
 import { startSmtpServer } from '../../support/smtp.js';
 import { createEmail, TEST_PASSWORD } from '../../support/users.js';
 
