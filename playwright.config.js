@@ -7,6 +7,11 @@ export default defineConfig({
   outputDir: '.cache/test-results',
   // The project is plain ES modules, which need no transform.
   build: { external: ['**/server/**', '**/domain/**', '**/dev/**'] },
+  // The tours take longest and share one worker, so they start first.
+  projects: [
+    { name: 'tour', testMatch: 'tour/*.spec.js' },
+    { name: 'features', testIgnore: 'tour/*' },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,
