@@ -23,8 +23,8 @@ export function createBrowserDevice(phoneId) {
     permissions,
     clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
     ...createDocumentAdapters({ phoneId, permissions }),
-    ...createNotificationAdapters({ phoneId, permissions }),
-    ...createMediaAdapters({ phoneId, permissions }),
+    ...createNotificationAdapters({ phoneId }),
+    ...createMediaAdapters(),
     screenReader: {
       // A browser cannot detect a screen reader.
       subscribe(onChange) {
