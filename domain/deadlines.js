@@ -31,10 +31,9 @@ export function getLastDay(dueAt, timeZone) {
   return { dayKey: isNight ? addDaysToKey(dayKey, -1) : dayKey, isNight };
 }
 
-const resolveDocumentTask = (requirement, deadline) => ({
+const resolveDocumentTask = (requirement) => ({
   done: !needsUpload(requirement),
   link: `documents/${requirement.id}`,
-  openedAt: deadline.reopenedAt,
 });
 
 // A resolver returns `{ done, link, isManual, openedAt }`, or null if the user has no such task.
@@ -45,13 +44,13 @@ const TASK_RESOLVERS = {
   }),
   document(deadline, { requirements }) {
     const requirement = requirements.find(({ id }) => id === deadline.linkId);
-    return requirement ? resolveDocumentTask(requirement, deadline) : null;
+    return requirement ? resolveDocumentTask(requirement) : null;
   },
   aid(deadline, { aidStatus, aidItems }) {
     if (!deadline.linkId) return { done: isAidDecided(aidStatus), link: 'aid' };
     const item = aidItems.find(({ id }) => id === deadline.linkId);
     if (!item) return null;
-    if (item.requirement) return resolveDocumentTask(item.requirement, deadline);
+    if (item.requirement) return resolveDocumentTask(item.requirement);
     return { done: item.done, link: 'aid', isManual: true };
   },
   enrollment: (_deadline, { admission: { enrollmentStatus, offeredAt } }) =>
@@ -61,7 +60,11 @@ const TASK_RESOLVERS = {
   course: ({ id, doneAt }) => ({ done: Boolean(doneAt), link: `deadlines/${id}`, isManual: true }),
 };
 
-/** A task that an offer or a rejection opened late still leaves the grace period. */
+/** True if a task that opens at `now` would leave less than the grace period. */
+export const needsGracePeriod = (deadline, now) =>
+  isOverdue(deadline, toEpochMs(now) + GRACE_PERIOD_MS);
+
+/** A task that opened late still leaves the grace period. */
 const calculateDueAt = ({ dueAt, extendedDueAt }, openedAt) =>
   Math.max(
     toEpochMs(dueAt),
@@ -77,7 +80,7 @@ export function resolveDeadline(deadline, progress) {
   if (progress.admission && getAdmissionOutcome(progress.admission)) return null;
   const task = TASK_RESOLVERS[deadline.linkType](deadline, progress);
   if (!task) return null;
-  const { done, link, isManual = false, openedAt } = task;
+  const { done, link, isManual = false, openedAt = deadline.reopenedAt } = task;
   return {
     dueAt: new Date(calculateDueAt(deadline, openedAt)).toISOString(),
     done,

@@ -1,7 +1,7 @@
+import { handleApplicantChange } from './applicantChanges.js';
 import { syncDeadlines } from './collegeFile.js';
 import { registerRoutes } from './routes.js';
 import { expireDraftSchedules, sweepDeadlineSchedules } from './schedules.js';
-import { handleApplicantChange } from './states.js';
 
 export const deadlinesFeature = {
   registerRoutes,

@@ -1,12 +1,10 @@
-import { eq } from 'drizzle-orm';
 import { runTransaction } from '../../platform/database/transaction.js';
 import { requireFound } from '../../platform/errors.js';
 import { lockUser } from '../accounts/users.js';
 import { recordApplicantChange } from '../activity/service.js';
 import { createNotManualError, setAidItemDone } from '../aid/items.js';
 import { loadResolvedDeadlines } from './facts.js';
-import { renewUserSchedule } from './schedules.js';
-import { deadlines, deadlineStates } from './tables.js';
+import { deadlineStates } from './tables.js';
 
 export const saveDeadlineState = ({ db }, userId, deadlineId, changes) =>
   db
@@ -42,24 +40,4 @@ export function setDeadlineDone(context, userId, deadlineId, done) {
       detail: { deadlineId, done },
     });
   });
-}
-
-async function reopenDocumentDeadlines(transaction, userId, requirementId) {
-  const userDeadlines = await loadResolvedDeadlines(transaction, userId);
-  for (const { id, link, done } of userDeadlines) {
-    if (done || link !== `documents/${requirementId}`) continue;
-    await saveDeadlineState(transaction, userId, id, { reopenedAt: transaction.clock.now() });
-  }
-}
-
-/** Personal deadlines belong to one application, so a new application starts without them. */
-const deletePersonalDeadlines = ({ db }, userId) =>
-  db.delete(deadlines).where(eq(deadlines.userId, userId));
-
-export async function handleApplicantChange(transaction, { userId, action, detail }) {
-  if (['document_rejected', 'document_reopened'].includes(action)) {
-    await reopenDocumentDeadlines(transaction, userId, detail.requirementId);
-  }
-  if (action === 'application_started') await deletePersonalDeadlines(transaction, userId);
-  await renewUserSchedule(transaction, userId);
 }

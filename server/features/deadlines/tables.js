@@ -65,6 +65,7 @@ export const deadlineStates = pgTable(
       .references(() => deadlines.id, { onDelete: 'cascade' }),
     extendedDueAt: defineInstantColumn(),
     extendedAt: defineInstantColumn(),
+    // When the task opened or reopened for the user with less than the grace period left.
     reopenedAt: defineInstantColumn(),
     doneAt: defineInstantColumn(),
   },

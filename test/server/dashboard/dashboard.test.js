@@ -14,16 +14,17 @@ const server = await startServerForFile({
       item: 'transcript',
       date: `2027-01-${day}`,
     });
-    college.deadlines = ['20', '05', '12', '18'].map(createDeadline);
+    college.deadlines = ['20', '12', '15', '18'].map(createDeadline);
   },
 });
 
 test('the dashboard lists the next three deadlines, overdue ones included', async () => {
   const { api } = await createApplicant(server, { stage: 'submitted' });
+  server.clock.setTime('2027-01-14T15:00:00Z');
   const { deadlines, overdueCount } = await api.get('/dashboard');
   assert.deepEqual(
     deadlines.map(({ title }) => title),
-    ['Day 05', 'Day 12', 'Day 18']
+    ['Day 12', 'Day 15', 'Day 18']
   );
   assert.equal(overdueCount, 1);
 });
@@ -37,6 +38,12 @@ test('the next action names the first missing document', async () => {
 test("a confirmed student's next session is orientation", async () => {
   const { api } = await createStudent(server);
   assert.equal((await api.get('/dashboard')).nextSession.kind, 'orientation');
+});
+
+test('after orientation, the next session is the first class', async () => {
+  const { api } = await createStudent(server);
+  server.clock.setTime('2027-01-29T00:00:00Z');
+  assert.equal((await api.get('/dashboard')).nextSession.startAt, '2027-02-02T19:00:00.000Z');
 });
 
 test('the first class step completes when that class has ended', async () => {

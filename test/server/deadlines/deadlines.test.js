@@ -76,6 +76,20 @@ test('a late rejection leaves three days', async () => {
   assert.equal(countDaysLeft(await findDeadline(applicant)), 3);
 });
 
+test('starting an application after a shared deadline leaves three days', async () => {
+  server.clock.setTime(LATER_DUE_AT);
+  assert.equal(countDaysLeft(await findDeadline(await createApplicant(server))), 3);
+});
+
+test('choosing a program after its deadline leaves three days', async () => {
+  const applicant = await createUser(server);
+  await applicant.api.patch('/application', { gradYear: 2015 });
+  server.clock.setTime(LATER_DUE_AT);
+  const [program] = (await applicant.api.get('/programs')).items;
+  await applicant.api.patch('/application', { programId: program.id });
+  assert.equal(countDaysLeft(await findDeadline(applicant)), 3);
+});
+
 test('there is no enrollment deadline before an offer', async () => {
   const applicant = await createApplicant(server, { stage: 'under_review' });
   assert.equal(await findDeadline(applicant, ENROLLMENT_TITLE), undefined);
@@ -239,6 +253,12 @@ test('each student marks a course deadline done for themselves', async () => {
   await student.api.patch(`/deadlines/${body.id}`, { done: true });
   assert.equal((await findDeadline(student, 'Essay 1')).done, true);
   assert.equal((await findDeadline(classmate, 'Essay 1')).done, false);
+});
+
+test('joining a course after its deadline leaves three days', async () => {
+  await requestCourseDeadline(instructor, await createStudent(server), 'Quiz 1');
+  server.clock.setTime('2027-01-28T12:00:00Z');
+  assert.equal(countDaysLeft(await findDeadline(await createStudent(server), 'Quiz 1')), 3);
 });
 
 test("an instructor cannot set or move another course's deadlines", async () => {
