@@ -5,11 +5,12 @@ import { localizeText } from '@larkway/domain/languages';
 import { findNextAction } from '@larkway/domain/nextAction';
 import { HOUR_MS } from '@larkway/domain/time';
 import { defineFactsQuery } from '../../platform/database/facts.js';
-import { eventFacts, serializeEvent, serializeEvents } from '../calendar/facts.js';
+import { eventFacts, serializeEvents } from '../calendar/facts.js';
 import { buildDeadlines, deadlineFacts } from '../deadlines/facts.js';
 import { journeyFacts, toJourneyInput } from '../journey/facts.js';
 import { messageFacts } from '../messaging/facts.js';
 import { noticeFacts } from '../notices/facts.js';
+import { nextSessionFacts, serializeNextSession } from './nextSession.js';
 
 const DEADLINE_COUNT = 3;
 // The longest local day. Events this close to now cover today in any zone; the app filters them.
@@ -19,6 +20,7 @@ const selectDashboardFacts = defineFactsQuery('dashboard', {
   ...journeyFacts,
   ...deadlineFacts,
   ...eventFacts,
+  ...nextSessionFacts,
   ...messageFacts,
   ...noticeFacts,
 });
@@ -53,6 +55,6 @@ export async function getDashboard(context, user) {
     unreadCount: facts.unreadCount,
     unreadNoticeCount: facts.unreadNoticeCount,
     events: serializeEvents(facts.events, user.language),
-    nextSession: facts.nextSession && serializeEvent(facts.nextSession, user.language),
+    nextSession: facts.nextSession && serializeNextSession(facts.nextSession, user.language),
   };
 }
