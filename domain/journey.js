@@ -4,8 +4,8 @@ import { getAdmissionOutcome, isEnrolled } from './enrollment.js';
 import { toEpochMs } from './time.js';
 
 // Journey facts: `applicationStatus`, `enrollmentStatus` and `aidStatus` (each null without a
-// record), `requiredDocuments` (each with its `status`; null without a program), and the earliest uncancelled
-// `orientationEndAt` and `firstClassEndAt` of the user's term (null if there is none).
+// record), `requiredDocuments` (each with its `status`; null without a program), and the earliest
+// uncancelled `orientationEndAt` and `firstClassEndAt` of the user's term (null if there is none).
 
 export const JOURNEY_STEPS = [
   'application',
@@ -24,8 +24,10 @@ const STEP_RULES = {
     facts.requiredDocuments?.every(({ status }) => status === 'accepted') ?? false,
   aid: (facts) => isAidDecided(facts.aidStatus),
   enrollment: (facts) => isEnrolled(facts.enrollmentStatus),
+  // In a term without an orientation, the step completes with the first class.
   orientation: (facts, now) =>
-    isEnrolled(facts.enrollmentStatus) && hasEnded(facts.orientationEndAt, now),
+    isEnrolled(facts.enrollmentStatus) &&
+    hasEnded(facts.orientationEndAt ?? facts.firstClassEndAt, now),
   first_class: (facts, now) =>
     isEnrolled(facts.enrollmentStatus) && hasEnded(facts.firstClassEndAt, now),
 };

@@ -6,7 +6,7 @@ export const isApplicantAction = (action) => Boolean(action) && !action.kind.sta
 
 /**
  * Returns `{ kind, requirement }`: the one thing the applicant should do now or, when it is the
- * college's move, `wait_<step>`. Null after the last step. `facts` also has `hasOpenAidItem`.
+ * college's move, a `wait_` kind. Null after the last step. `facts` also has `hasOpenAidItem`.
  */
 export function findNextAction(facts, now) {
   const { steps, currentStep, outcome } = evaluateJourney(facts, now);
@@ -24,5 +24,7 @@ export function findNextAction(facts, now) {
   if (facts.enrollmentStatus === 'offered' && isComplete('documents'))
     return { kind: 'confirm_enrollment' };
   if (facts.hasOpenAidItem && !isComplete('aid')) return { kind: 'complete_aid' };
+  if (currentStep === 'orientation' && !facts.orientationEndAt)
+    return { kind: 'wait_without_orientation' };
   return currentStep && { kind: `wait_${currentStep}` };
 }

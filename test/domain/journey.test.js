@@ -57,6 +57,14 @@ test('there is no current step after orientation and the first class have ended'
   );
 });
 
+test('without an orientation, that step completes with the first class', () => {
+  const isOrientationComplete = (firstClassEndAt) =>
+    listCompleteSteps({ ...ACTIVE, orientationEndAt: null, firstClassEndAt }).includes(
+      'orientation'
+    );
+  assert.deepEqual([FUTURE, PAST].map(isOrientationComplete), [false, true]);
+});
+
 for (const [expectedKind, facts] of [
   ['start_application', NEW_USER],
   ['continue_application', { ...NEW_USER, applicationStatus: 'draft' }],
@@ -71,6 +79,7 @@ for (const [expectedKind, facts] of [
   ['wait_enrollment', { ...SUBMITTED, aidStatus: 'awarded', hasOpenAidItem: true }],
   ['confirm_enrollment', { ...OFFERED, hasOpenAidItem: true }],
   ['wait_orientation', { ...ACTIVE, orientationEndAt: FUTURE }],
+  ['wait_without_orientation', { ...ACTIVE, orientationEndAt: null }],
   ['wait_first_class', { ...ACTIVE, orientationEndAt: PAST, firstClassEndAt: FUTURE }],
   ['apply_again', { ...SUBMITTED, applicationStatus: 'declined' }],
 ]) {
