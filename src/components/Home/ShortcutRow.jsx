@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useUnreadCount } from '../../store/messaging/index.js';
@@ -8,10 +9,12 @@ import { CountBadge } from '../Feedback/CountBadge.jsx';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
+/** Four shortcuts in a row, or two by two with large text. */
 export function ShortcutRow({ overdueCount }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openLink = useOpenLink();
+  const hasLargeText = useHasLargeText();
   const shortcuts = [
     { link: 'application', icon: 'text-box-check-outline' },
     { link: 'aid', icon: 'hand-coin-outline' },
@@ -20,7 +23,7 @@ export function ShortcutRow({ overdueCount }) {
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.grid]}>
       {shortcuts.map(({ link, icon, badgeCount }) => {
         const label = t(`screens.home.shortcuts.${link}`);
         return (
@@ -30,12 +33,16 @@ export function ShortcutRow({ overdueCount }) {
             testID={`shortcut-${link}`}
             aria-label={badgeCount ? t('tabs.withBadge', { label, badgeCount }) : label}
             onPress={() => openLink(link)}
-            style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.shortcut,
+              hasLargeText && styles.gridCell,
+              pressed && styles.pressed,
+            ]}
           >
             <View style={[styles.tile, { backgroundColor: colors.primaryTint }]}>
               <Icon name={icon} color="primary" />
             </View>
-            <Text variant="label" maxFontSizeMultiplier={1.4}>
+            <Text variant="label" maxFontSizeMultiplier={2}>
               {label}
             </Text>
             <CountBadge count={badgeCount} style={styles.badge} />
@@ -47,14 +54,10 @@ export function ShortcutRow({ overdueCount }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  shortcut: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    minWidth: '25%',
-    paddingHorizontal: 2,
-  },
+  row: { flexDirection: 'row' },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, minWidth: '22%' },
+  grid: { flexWrap: 'wrap', rowGap: SPACING.md },
+  gridCell: { width: '50%' },
   pressed: { opacity: 0.6 },
   tile: { padding: SPACING.md, borderRadius: RADIUS.card },
   badge: { position: 'absolute', top: -6, left: '50%', marginLeft: SPACING.md },
