@@ -10,13 +10,11 @@ import { useSubmitApplicationMutation } from '../../store/application.js';
 import { saveDraft, selectStepName, setStepName } from '../../store/applicationDraft.js';
 import { selectProfileEdits } from '../../store/profileDraft.js';
 import { ProfileFields } from '../Account/ProfileFields.jsx';
-import { Button } from '../Controls/Button.jsx';
-import { InlineError } from '../Feedback/InlineError.jsx';
-import { ButtonRow } from '../Layout/ButtonRow.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { Screen } from '../Layout/Screen.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
 import { Text } from '../Theme/Text.jsx';
+import { ApplicationFooter } from './ApplicationFooter.jsx';
 import { ApplicationSummary } from './ApplicationSummary.jsx';
 import { EducationStep } from './EducationStep.jsx';
 import { ProgramStep } from './ProgramStep.jsx';
@@ -58,12 +56,9 @@ export function ApplicationForm({ application }) {
   });
   useBackHandler(useIsFocused() && stepIndex > 0, goToPreviousStep);
 
-  const handleMainAction =
-    { personal: profileForm.submit, review: submission.run }[stepName] ?? goToNextStep;
-  // The footer names the invalid fields, because their own errors can be scrolled out of view.
-  const labels = Object.keys(draft.errorMessages)
-    .map((name) => t(`screens.application.${name}`))
-    .join(', ');
+  const invalidNames = Object.keys(draft.errorMessages).filter((name) =>
+    [STEP_NAMES_BY_FIELD[name], 'review'].includes(stepName)
+  );
 
   return (
     <Screen
@@ -71,20 +66,13 @@ export function ApplicationForm({ application }) {
       actions={<SaveIndicator />}
       subheader={<StepProgress stepIndex={stepIndex} stepCount={STEP_NAMES.length} />}
       footer={
-        <>
-          <InlineError message={labels && t('screens.application.fixErrors', { labels })} />
-          {stepName === 'review' && <InlineError error={submission.error} />}
-          <ButtonRow>
-            {stepIndex > 0 && (
-              <Button variant="outlined" label={t('actions.back')} onPress={goToPreviousStep} />
-            )}
-            <Button
-              label={t(`screens.application.${stepName}Action`)}
-              isPending={submission.isPending}
-              onPress={handleMainAction}
-            />
-          </ButtonRow>
-        </>
+        <ApplicationFooter
+          stepName={stepName}
+          invalidCount={invalidNames.length}
+          submission={submission}
+          onBack={stepIndex > 0 && goToPreviousStep}
+          onNext={stepName === 'personal' ? profileForm.submit : goToNextStep}
+        />
       }
     >
       <ScrollContent key={stepName}>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { TermRow } from '../Enrollment/TermRow.jsx';
@@ -17,7 +19,7 @@ export function ProgramStep({ draft }) {
     <QueryView query={programsQuery}>
       {({ items }) => (
         <>
-          <Card isPadded>
+          <Card style={styles.options}>
             <RadioGroup
               label={t('screens.application.program')}
               options={items.map(({ id, name, degree, description }) => ({
@@ -56,3 +58,5 @@ export function ProgramStep({ draft }) {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ options: { padding: SPACING.sm } });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectHasUnsavedEdits } from '../../store/applicationDraft.js';
 import { Icon } from '../Theme/Icon.jsx';
@@ -9,6 +10,8 @@ import { Text } from '../Theme/Text.jsx';
 export function SaveIndicator() {
   const { t } = useTranslation();
   const isLocalOnly = useSelector(selectHasUnsavedEdits);
+  const hasLargeText = useHasLargeText();
+  const label = t(isLocalOnly ? 'screens.application.savedOnPhone' : 'screens.application.saved');
   return (
     <View style={styles.indicator}>
       <Icon
@@ -17,7 +20,7 @@ export function SaveIndicator() {
         color="muted"
       />
       <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} style={styles.label}>
-        {t(isLocalOnly ? 'screens.application.savedOnPhone' : 'screens.application.saved')}
+        {hasLargeText ? t('screens.application.saved') : label}
       </Text>
     </View>
   );
