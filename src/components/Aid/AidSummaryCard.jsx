@@ -2,6 +2,7 @@ import { isAidDecided } from '@larkway/domain/aid';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { FractionBar } from '../Deadlines/FractionBar.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
@@ -15,12 +16,13 @@ const MAX_LARGE_AMOUNT_LENGTH = 6;
 export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, outOfPocket } }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const isEstimate = aidAmount !== null && !isAidDecided(status);
   const heading = t(isEstimate ? 'screens.aid.estimatedOutOfPocket' : 'screens.aid.outOfPocket');
 
   return (
     <GradientCard style={styles.card}>
-      <View style={styles.header}>
+      <View style={hasLargeText ? styles.stackedHeader : styles.header}>
         <Text color="onGradientMuted" style={styles.heading}>
           {term ? `${heading}, ${term}` : heading}
         </Text>
@@ -62,7 +64,13 @@ export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, ou
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  heading: { flexGrow: 1, flexBasis: '55%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  stackedHeader: { flexDirection: 'column-reverse', alignItems: 'flex-start', gap: SPACING.sm },
+  heading: { flexShrink: 1 },
   largeAmount: { fontSize: 54, lineHeight: 58 },
 });

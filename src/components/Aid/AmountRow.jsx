@@ -11,7 +11,7 @@ export function AmountRow({ label, dollars, ...textProps }) {
   return (
     <View accessible style={styles.row}>
       <Text {...textProps}>{label}</Text>
-      <Text {...textProps}>
+      <Text {...textProps} align="right" style={styles.amount}>
         {dollars === null ? t('screens.aid.notWorkedOut') : formatMoney(dollars)}
       </Text>
     </View>
@@ -26,4 +26,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingVertical: 2,
   },
+  amount: { flexGrow: 1 },
 });

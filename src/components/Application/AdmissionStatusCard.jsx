@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Pip } from '../Brand/Pip.jsx';
@@ -22,21 +23,27 @@ const MOODS = {
 export function AdmissionStatusCard({ status, children }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const hasLargeText = useHasLargeText();
   const isOffer = status === 'offered';
+  const title = (
+    <Text role="heading" variant="title" color="onGradient">
+      {t(`admissionTitles.${status}`)}
+    </Text>
+  );
+
   return (
     <GradientCard>
       {isOffer && <Confetti />}
       <View style={styles.row}>
         <View style={styles.texts}>
           <AdmissionStatusChip status={status} />
-          <Text role="heading" variant="title" color="onGradient">
-            {t(`admissionTitles.${status}`)}
-          </Text>
+          {!hasLargeText && title}
         </View>
         <EntranceView animation={isOffer ? 'tada' : undefined} duration={1200}>
-          <Pip mood={MOODS[status] ?? 'glad'} size={isOffer ? 104 : 76} />
+          <Pip mood={MOODS[status] ?? 'glad'} size={isOffer && !hasLargeText ? 104 : 76} />
         </EntranceView>
       </View>
+      {hasLargeText && title}
       <Text color="onGradientMuted">{t(`admissionMessages.${status}`)}</Text>
       {['declined', 'withdrawn'].includes(status) && <ApplyAgainButton />}
       {status === 'declined' && (

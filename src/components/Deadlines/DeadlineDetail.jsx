@@ -60,7 +60,7 @@ export function DeadlineDetail({ deadline }) {
         {isLearner(user) && !deadline.done && (
           <ListRow
             hasDivider
-            icon="hand-heart-outline"
+            icon="message-text-clock-outline"
             title={t('screens.deadlines.askForTime')}
             subtitle={isOverdue(deadline, now) && t('screens.deadlines.overdueHelp')}
             onPress={() => openLink('messages/advisor')}

@@ -1,4 +1,5 @@
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -14,6 +15,7 @@ export function DeadlineRow({ deadline, isDetailed = false, ...rowProps }) {
   const { formatDateTime } = useFormatter();
   const openLink = useOpenLink();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const { title, dueAt, linkType, link, courseCode, isExtended } = deadline;
   const overdueColor = useIsOverdue(deadline, now) ? 'danger' : undefined;
   const details = [
@@ -24,7 +26,7 @@ export function DeadlineRow({ deadline, isDetailed = false, ...rowProps }) {
 
   return (
     <ListRow
-      icon={isDetailed && TASK_ICONS[linkType]}
+      icon={isDetailed && !hasLargeText && TASK_ICONS[linkType]}
       iconColor={overdueColor}
       title={title}
       titleColor={overdueColor}
