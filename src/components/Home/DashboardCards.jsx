@@ -60,7 +60,10 @@ export const DashboardCards = memo(function DashboardCards({ dashboard, refetch 
       <LeadCard dashboard={dashboard} />
       <ShortcutRow overdueCount={overdueCount} />
       {nextSession && !hasSessionEnded && <NextSessionCard event={nextSession} now={now} />}
-      <NextDeadlinesCard deadlines={dashboard.deadlines} />
+      <NextDeadlinesCard
+        deadlines={dashboard.deadlines}
+        hasApplication={dashboard.nextAction?.kind !== 'start_application'}
+      />
       <TodayCard events={dashboard.events.filter(isToday)} today={today} />
     </>
   );

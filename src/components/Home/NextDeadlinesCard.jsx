@@ -3,14 +3,17 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { DeadlineRow } from '../Deadlines/DeadlineRow.jsx';
 import { Card } from '../Layout/Card.jsx';
 
-export function NextDeadlinesCard({ deadlines }) {
+export function NextDeadlinesCard({ deadlines, hasApplication }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const emptyText = t(
+    hasApplication ? 'screens.home.noDeadlines' : 'screens.deadlines.noApplicationTitle'
+  );
   return (
     <Card
       icon="timer-sand"
       title={t('screens.home.nextDeadlines')}
-      subtitle={deadlines.length === 0 && t('screens.home.noDeadlines')}
+      subtitle={deadlines.length === 0 && emptyText}
       onPress={() => openLink('deadlines')}
     >
       {deadlines.map((deadline) => (

@@ -1,12 +1,12 @@
 import { getAdmissionOutcome, isEnrolled } from '@larkway/domain/enrollment';
 import { AdmissionStatusCard } from '../../components/Application/AdmissionStatusCard.jsx';
+import { ApplyFirstState } from '../../components/Application/ApplyFirstState.jsx';
 import { WithdrawApplicationButton } from '../../components/Application/WithdrawApplicationButton.jsx';
 import { Button } from '../../components/Controls/Button.jsx';
 import { ConfirmButton } from '../../components/Dialogs/ConfirmButton.jsx';
 import { BlockingDocumentsCard } from '../../components/Enrollment/BlockingDocumentsCard.jsx';
 import { CoursesCard } from '../../components/Enrollment/CoursesCard.jsx';
 import { TermRow } from '../../components/Enrollment/TermRow.jsx';
-import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Card } from '../../components/Layout/Card.jsx';
@@ -90,11 +90,9 @@ export function EnrollmentScreen({ navigation }) {
             {enrollment ? (
               renderEnrollment(enrollment)
             ) : (
-              <EmptyState
+              <ApplyFirstState
                 title={t('screens.enrollment.emptyTitle')}
                 message={t('screens.enrollment.emptyMessage')}
-                actionLabel={t('screens.enrollment.emptyAction')}
-                onAction={() => navigation.navigate('application')}
               />
             )}
           </ScrollContent>

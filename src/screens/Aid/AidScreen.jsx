@@ -1,7 +1,7 @@
 import { AidChecklistCard } from '../../components/Aid/AidChecklistCard.jsx';
 import { AidSummaryCard } from '../../components/Aid/AidSummaryCard.jsx';
+import { ApplyFirstState } from '../../components/Application/ApplyFirstState.jsx';
 import { Banner } from '../../components/Feedback/Banner.jsx';
-import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
@@ -34,12 +34,7 @@ export function AidScreen() {
   );
 
   const renderEmptyState = () => (
-    <EmptyState
-      title={t('screens.aid.emptyTitle')}
-      message={t('screens.aid.emptyMessage')}
-      actionLabel={t('screens.aid.openApplication')}
-      onAction={() => openLink('application')}
-    />
+    <ApplyFirstState title={t('screens.aid.emptyTitle')} message={t('screens.aid.emptyMessage')} />
   );
 
   return (

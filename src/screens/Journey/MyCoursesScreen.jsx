@@ -1,4 +1,5 @@
 import { isEnrolled } from '@larkway/domain/enrollment';
+import { ApplyFirstState } from '../../components/Application/ApplyFirstState.jsx';
 import { IconButton } from '../../components/Controls/IconButton.jsx';
 import { Avatar } from '../../components/Feedback/Avatar.jsx';
 import { Banner } from '../../components/Feedback/Banner.jsx';
@@ -64,11 +65,9 @@ export function MyCoursesScreen() {
         onAction={() => openLink('messages/advisor')}
       />
     ) : (
-      <EmptyState
+      <ApplyFirstState
         title={t('screens.myCourses.emptyTitle')}
         message={t('screens.enrollment.emptyMessage')}
-        actionLabel={t('screens.enrollment.emptyAction')}
-        onAction={() => openLink('application')}
       />
     );
 
