@@ -6,7 +6,7 @@ import {
   PNG_TYPE,
   sumSizeBytes,
 } from '@larkway/domain/documentFiles';
-import { enqueueDecode } from './decoding/decodeQueue.js';
+import { enqueuePhotoTask } from './decoding/decodeQueue.js';
 import { bindPhotos, inspectPdf } from './decoding/pdfs.js';
 import { assessPhoto, convertPhoto, encodePage, scalePhoto } from './decoding/photos.js';
 import { DOCUMENT_FILE_NAME, getPageFileName, THUMBNAIL_FILE_NAME } from './storedFiles.js';
@@ -15,7 +15,7 @@ const THUMBNAIL_EDGE_PIXELS = 240;
 // Leaves room for the PDF structure around the photos.
 const MAX_PHOTO_BYTES = MAX_DOCUMENT_BYTES - 32 * 1024;
 
-async function assemblePdf(files, fileKey, [{ path }]) {
+async function assemblePdf(files, fileKey, { path }) {
   const { pageCount, thumbnail } = await inspectPdf(path, THUMBNAIL_EDGE_PIXELS);
   await rename(path, files.getPath(fileKey, DOCUMENT_FILE_NAME));
   return { mimeType: PDF_TYPE, pageCount, photos: null, thumbnail };
@@ -64,10 +64,10 @@ async function assemblePhotos(files, fileKey, sources) {
  * previews in the directory `fileKey`. Returns `{ mimeType, sizeBytes, pageCount, photos }`.
  */
 export async function assembleDocument({ files }, fileKey, sources) {
-  const assemble = sources[0].mimeType === PDF_TYPE ? assemblePdf : assemblePhotos;
-  const { thumbnail, ...fileColumns } = await enqueueDecode(() =>
-    assemble(files, fileKey, sources)
-  );
+  const { thumbnail, ...fileColumns } =
+    sources[0].mimeType === PDF_TYPE
+      ? await assemblePdf(files, fileKey, sources[0])
+      : await enqueuePhotoTask(() => assemblePhotos(files, fileKey, sources));
   await files.writeFile(fileKey, THUMBNAIL_FILE_NAME, thumbnail);
 
   // The uploaded photos still hold location data.

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { createNotFoundError, requireFound } from '../../platform/errors.js';
 import { recordActivity } from '../activity/service.js';
 import { activity } from '../activity/tables.js';
-import { enqueueDecode } from './decoding/decodeQueue.js';
+import { enqueuePhotoTask } from './decoding/decodeQueue.js';
 import { renderPdfPage } from './decoding/pdfs.js';
 import { scalePhoto } from './decoding/photos.js';
 import { downloadLimit } from './limits.js';
@@ -71,8 +71,8 @@ export async function sendPage(context, req, res) {
     return;
   }
   const edgePixels = PAGE_EDGE_PIXELS[req.query.size];
-  const jpeg = await enqueueDecode(() =>
-    photos ? scalePhoto(path, edgePixels) : renderPdfPage(path, pageNumber, edgePixels)
-  );
+  const jpeg = photos
+    ? await enqueuePhotoTask(() => scalePhoto(path, edgePixels))
+    : await renderPdfPage(path, pageNumber, edgePixels);
   res.type(JPEG_TYPE).send(jpeg);
 }

@@ -1,5 +1,5 @@
 import { createDocumentError } from '../errors.js';
-import { DECODE_CONCURRENCY, MAX_DECODE_QUEUE_LENGTH } from '../limits.js';
+import { MAX_DECODE_QUEUE_LENGTH, PHOTO_DECODE_CONCURRENCY } from '../limits.js';
 
 /** Returns `enqueue(task)`, which runs `task()` when one of `concurrency` slots is free. */
 export function createTaskQueue(concurrency) {
@@ -20,5 +20,5 @@ export function createTaskQueue(concurrency) {
   };
 }
 
-/** All decoding passes through this queue, which bounds the process's memory. */
-export const enqueueDecode = createTaskQueue(DECODE_CONCURRENCY);
+/** All photo decoding passes through this queue, which bounds its memory. */
+export const enqueuePhotoTask = createTaskQueue(PHOTO_DECODE_CONCURRENCY);
