@@ -35,3 +35,5 @@ export const findPartner = (conversation, userId) =>
   conversation.type === 'direct'
     ? conversation.members.find((member) => member.id !== userId)
     : undefined;
+
+export const isPartnerDeleted = ({ type, members }) => type === 'direct' && members.length === 1;

@@ -1,4 +1,4 @@
-import { findPartner } from '@larkway/domain/conversations';
+import { findPartner, isPartnerDeleted } from '@larkway/domain/conversations';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useIsBlocked } from '../../store/messaging/endpoints.js';
 import { useServices } from '../../store/services.js';
@@ -13,7 +13,7 @@ export function ChatFooter({ conversation }) {
   const partner = findPartner(conversation, useServices().userId);
   const isBlocked = useIsBlocked(partner?.id);
 
-  if (conversation.type === 'direct' && !partner) {
+  if (isPartnerDeleted(conversation)) {
     return (
       <Text color="muted" align="center">
         {t('screens.chat.partnerDeleted')}

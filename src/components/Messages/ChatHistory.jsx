@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { hasUnloadedUnread } from '../../store/messaging/chat.js';
 import { selectTimeline } from '../../store/messaging/outbox.js';
+import { useServices } from '../../store/services.js';
 import { EmptyState } from '../Feedback/EmptyState.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
 import { getMessageKey, MessageList } from './MessageList.jsx';
@@ -9,6 +11,7 @@ import { MessageSheet } from './MessageSheet.jsx';
 
 export function ChatHistory({ chat }) {
   const { t } = useTranslation();
+  const { userId } = useServices();
   const messages = useSelector((state) => selectTimeline(state, chat.conversation.id));
   const [pressedMessage, setPressedMessage] = useState(null);
   // The message can be acknowledged or deleted while its sheet is open.
@@ -29,7 +32,13 @@ export function ChatHistory({ chat }) {
   }
   return (
     <>
-      <MessageList chat={chat} messages={messages} onMessagePress={setPressedMessage} />
+      {/* The key reopens the list at the first unread message once that has loaded. */}
+      <MessageList
+        key={hasUnloadedUnread(chat, userId) ? 'partial' : 'complete'}
+        chat={chat}
+        messages={messages}
+        onMessagePress={setPressedMessage}
+      />
       {selectedMessage && !selectedMessage.deletedAt && (
         <MessageSheet message={selectedMessage} onClose={() => setPressedMessage(null)} />
       )}

@@ -15,6 +15,7 @@ import { EmptyState } from '../Feedback/EmptyState.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
 import { ConversationRow } from './ConversationRow.jsx';
+import { OrphanedMessagesCard } from './OrphanedMessagesCard.jsx';
 import { PagingStatus } from './PagingStatus.jsx';
 import { ReportsRow } from './ReportsRow.jsx';
 
@@ -28,11 +29,17 @@ export function ConversationList({ rows, onRefresh }) {
   const refreshControl = useRefreshControl(onRefresh);
   const paging = useAsyncAction(() => dispatch(fetchMoreConversations()));
   const openNewChat = () => openLink('messages/new');
+  const header = (
+    <>
+      <OrphanedMessagesCard style={styles.headerCard} />
+      {isAdvisor && <ReportsRow style={styles.headerCard} />}
+    </>
+  );
 
   if (rows.length === 0 && !hasMore) {
     return (
       <ScrollContent onRefresh={onRefresh}>
-        {isAdvisor && <ReportsRow />}
+        {header}
         <EmptyState
           mood="wink"
           title={t('screens.messages.emptyTitle')}
@@ -52,7 +59,7 @@ export function ConversationList({ rows, onRefresh }) {
         renderItem={({ item }) => <ConversationRow {...item} now={now} />}
         // A conversation that moves to the top must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={isAdvisor ? <ReportsRow /> : null}
+        ListHeaderComponent={header}
         ListFooterComponent={hasMore ? <PagingStatus paging={paging} /> : null}
         onEndReached={hasMore ? paging.run : undefined}
         refreshControl={refreshControl}
@@ -71,6 +78,7 @@ export function ConversationList({ rows, onRefresh }) {
 const styles = StyleSheet.create({
   // The bottom padding clears the floating button.
   content: { padding: SPACING.md, paddingBottom: 96 },
+  headerCard: { marginBottom: SPACING.md },
   newChatButton: {
     position: 'absolute',
     right: SPACING.lg,

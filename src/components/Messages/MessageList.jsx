@@ -1,12 +1,11 @@
 import { findMember } from '@larkway/domain/conversations';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { countsAsUnread, getReadSequence, getUnreadCount } from '../../store/messaging/chat.js';
+import { getUnreadCount } from '../../store/messaging/chat.js';
 import { useGetBlockedPeopleQuery } from '../../store/messaging/endpoints.js';
 import { fetchOlderMessages } from '../../store/messaging/fetching.js';
 import { useServices } from '../../store/services.js';
@@ -36,17 +35,8 @@ export function MessageList({ chat, messages, onMessagePress }) {
   const { userId } = useServices();
   const { data: blockedPeople = [] } = useGetBlockedPeopleQuery();
   const paging = useAsyncAction(() => dispatch(fetchOlderMessages(conversation.id)));
-  const unreadCount = getUnreadCount(chat, userId);
-  // Fixed on opening, so that the separator stays where it is while the messages become read.
-  const [readSequence] = useState(unreadCount > 0 ? getReadSequence(chat, userId) : Infinity);
-  const firstUnreadIndex = messages.findIndex(
-    (message) => message.sequence > readSequence && countsAsUnread(message, userId)
-  );
-  const { isAtNewest, canJump, scrollToNewest, scrollProps } = useChatScroll(
-    firstUnreadIndex,
-    messages.at(-1)
-  );
-  const viewabilityProps = useSeenMessages(chat, isAtNewest);
+  const { separatorIndex, canJump, scrollToNewest, scrollProps } = useChatScroll(chat, messages);
+  const viewabilityProps = useSeenMessages(chat);
 
   const isGroup = conversation.type === 'group';
   const lastOwnMessage = messages.findLast(
@@ -58,7 +48,7 @@ export function MessageList({ chat, messages, onMessagePress }) {
     const isOwn = senderId === userId;
     return (
       <>
-        {index === firstUnreadIndex && <UnreadSeparator />}
+        {index === separatorIndex && <UnreadSeparator />}
         <MessageRow
           message={message}
           previousMessage={messages[index - 1]}
@@ -101,7 +91,7 @@ export function MessageList({ chat, messages, onMessagePress }) {
           label={t('screens.chat.jumpToNewest')}
           color="primary"
           background="surface"
-          badgeCount={unreadCount}
+          badgeCount={getUnreadCount(chat, userId)}
           onPress={scrollToNewest}
           style={styles.jumpButton}
         />

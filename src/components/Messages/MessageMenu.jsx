@@ -4,8 +4,8 @@ import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { dequeueMessage, setMessageError } from '../../store/messaging/outbox.js';
 import { useServices } from '../../store/services.js';
-import { useToast } from '../Feedback/ToastProvider.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
+import { useCopyText } from './useCopyText.js';
 
 const MenuRow = ({ color, ...rowProps }) => (
   <ListRow hasChevron={false} iconColor={color} titleColor={color} {...rowProps} />
@@ -14,14 +14,13 @@ const MenuRow = ({ color, ...rowProps }) => (
 export function MessageMenu({ message, onStepChange, onDone }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const showToast = useToast();
-  const { device, userId } = useServices();
+  const copyText = useCopyText();
+  const { userId } = useServices();
   const { id, clientId, error } = message;
   const isOwn = message.senderId === userId;
 
-  function copyText() {
-    device.clipboard.writeText(message.body);
-    showToast({ message: t('screens.chat.copied') });
+  function copyMessage() {
+    copyText(message.body);
     onDone();
   }
 
@@ -41,7 +40,7 @@ export function MessageMenu({ message, onStepChange, onDone }) {
         <MenuRow icon="refresh" title={t('screens.chat.sendAgain')} onPress={retrySending} />
       )}
       {message.kind === 'text' && (
-        <MenuRow icon="content-copy" title={t('screens.chat.copy')} onPress={copyText} />
+        <MenuRow icon="content-copy" title={t('screens.chat.copy')} onPress={copyMessage} />
       )}
       {error && (
         <MenuRow

@@ -1,12 +1,10 @@
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetReportsQuery } from '../../store/messaging/endpoints.js';
 import { Card } from '../Layout/Card.jsx';
 
 /** An advisor's way to the reported messages. */
-export function ReportsRow() {
+export function ReportsRow({ style }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { data } = useGetReportsQuery();
@@ -19,9 +17,7 @@ export function ReportsRow() {
       title={t('screens.reports.title')}
       subtitle={data && t(`screens.reports.${countKey}`, { count })}
       onPress={() => openLink('reports')}
-      style={styles.card}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({ card: { marginBottom: SPACING.md } });

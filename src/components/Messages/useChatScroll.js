@@ -1,56 +1,89 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { countsAsUnread, getReadSequence, getUnreadCount } from '../../store/messaging/chat.js';
+import { useServices } from '../../store/services.js';
 
 const END_TOLERANCE = 40;
 
+/** True if the rows from `index` to the end of `list` fit on the screen together. */
+const fitsOnScreen = (list, index) =>
+  list.getChildContainerDimensions().height - list.getLayout(index).y <=
+  list.getWindowSize().height;
+
 /**
- * Opens a message list at `firstUnreadIndex`, or at its end if that is -1. At its end, the list
- * follows new messages until the user scrolls up. `scrollProps` go to the list.
+ * Opens the list of `messages` at the first unread one, or else at its end. There it follows new
+ * messages, until the user scrolls up or an unread one would leave the screen.
+ * `scrollProps` go to the list.
  */
-export function useChatScroll(firstUnreadIndex, lastMessage) {
+export function useChatScroll(chat, messages) {
+  const { userId } = useServices();
   const listRef = useRef(null);
   const offsetRef = useRef(0);
-  const hasUnread = firstUnreadIndex !== -1;
-  const [isAtNewest, setIsAtNewest] = useState(!hasUnread);
-
-  const scrollToNewest = useCallback(() => {
-    setIsAtNewest(true);
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, []);
-
+  const { sequence } = chat.conversation;
+  const readSequence = getReadSequence(chat, userId);
+  const hasUnread = getUnreadCount(chat, userId) > 0;
   const [isLoaded, setIsLoaded] = useState(false);
+  // Kept in state, so that the separator stays where it is while the messages become read.
+  const [separatorSequence, setSeparatorSequence] = useState(hasUnread ? readSequence : Infinity);
+  // The conversation's sequence when the list reached its end, or null while it is not there.
+  const [endSequence, setEndSequence] = useState(hasUnread ? null : sequence);
+  const isAtEnd = endSequence !== null;
+
+  const findReceivedIndex = (afterSequence) =>
+    messages.findIndex((item) => item.sequence > afterSequence && countsAsUnread(item, userId));
+  const separatorIndex = findReceivedIndex(separatorSequence);
+
+  const scrollToEnd = () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+
+  function scrollToNewest() {
+    setEndSequence(sequence);
+    scrollToEnd();
+  }
+
   function handleLoad() {
     setIsLoaded(true);
-    if (!hasUnread) return;
-    const list = listRef.current;
-    const unreadHeight =
-      list.getChildContainerDimensions().height - list.getLayout(firstUnreadIndex).y;
-    if (unreadHeight <= list.getWindowSize().height) scrollToNewest();
+    if (separatorIndex === -1) followNewMessages();
+    else if (fitsOnScreen(listRef.current, separatorIndex)) scrollToNewest();
   }
 
   // A new message or the keyboard also moves the end away, so only scrolling up counts as leaving it.
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (endDistance <= END_TOLERANCE) setIsAtNewest(true);
-    else if (contentOffset.y < offsetRef.current) setIsAtNewest(false);
+    if (endDistance <= END_TOLERANCE) setEndSequence(endSequence ?? sequence);
+    else if (contentOffset.y < offsetRef.current) setEndSequence(null);
     offsetRef.current = contentOffset.y;
   }
 
-  function handleResize() {
-    if (isAtNewest) scrollToNewest();
+  function followNewMessages() {
+    if (!isAtEnd) return;
+    const passedSequence = Math.max(endSequence, readSequence);
+    const unreadIndex = findReceivedIndex(passedSequence);
+    if (unreadIndex === -1 || fitsOnScreen(listRef.current, unreadIndex)) {
+      scrollToEnd();
+    } else {
+      setEndSequence(null);
+      setSeparatorSequence(passedSequence);
+      listRef.current.scrollToIndex({ index: unreadIndex, animated: false });
+    }
   }
 
+  function handleResize() {
+    if (isLoaded) followNewMessages();
+  }
+
+  const lastMessage = messages.at(-1);
   const unsentClientId = lastMessage.id || lastMessage.error ? null : lastMessage.clientId;
+  const handleSend = useEffectEvent(scrollToNewest);
   useEffect(() => {
-    if (unsentClientId) scrollToNewest();
-  }, [unsentClientId, scrollToNewest]);
+    if (unsentClientId) handleSend();
+  }, [unsentClientId]);
 
   return {
-    isAtNewest,
-    canJump: isLoaded && !isAtNewest,
+    separatorIndex,
+    canJump: isLoaded && !isAtEnd,
     scrollToNewest,
     scrollProps: {
       ref: listRef,
-      initialScrollIndex: hasUnread ? firstUnreadIndex : undefined,
+      initialScrollIndex: separatorIndex === -1 ? undefined : separatorIndex,
       onLoad: handleLoad,
       onScroll: handleScroll,
       onContentSizeChange: handleResize,

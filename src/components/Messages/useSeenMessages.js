@@ -4,19 +4,22 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectIsForeground } from '../../store/connection.js';
 import { markSeen } from '../../store/messaging/chats.js';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 75 };
+const VIEWABILITY_CONFIGS = [
+  { itemVisiblePercentThreshold: 75 },
+  // For a message that is taller than the screen.
+  { viewAreaCoveragePercentThreshold: 75 },
+];
 
 /**
  * Marks the messages that are on screen, with the app in front, as seen.
  * Returns props for the list.
  */
-export function useSeenMessages({ conversation, messages }, isAtNewest) {
+export function useSeenMessages({ conversation, messages }) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const isForeground = useSelector(selectIsForeground);
-  const [viewedSequence, setViewedSequence] = useState(0);
+  const [sequence, setSequence] = useState(0);
 
-  const sequence = isAtNewest ? messages?.[0]?.sequence : viewedSequence;
   const isVisible = isFocused && isForeground && Boolean(messages);
   useEffect(() => {
     if (isVisible && sequence) dispatch(markSeen({ conversationId: conversation.id, sequence }));
@@ -24,8 +27,13 @@ export function useSeenMessages({ conversation, messages }, isAtNewest) {
 
   function onViewableItemsChanged({ viewableItems }) {
     const sequences = viewableItems.map(({ item }) => item?.sequence ?? 0);
-    setViewedSequence(Math.max(viewedSequence, ...sequences));
+    setSequence((previousSequence) => Math.max(previousSequence, ...sequences));
   }
 
-  return { viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged };
+  return {
+    viewabilityConfigCallbackPairs: VIEWABILITY_CONFIGS.map((viewabilityConfig) => ({
+      viewabilityConfig,
+      onViewableItemsChanged,
+    })),
+  };
 }

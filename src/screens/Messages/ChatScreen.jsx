@@ -7,15 +7,15 @@ import { Screen } from '../../components/Layout/Screen.jsx';
 import { ChatFooter } from '../../components/Messages/ChatFooter.jsx';
 import { ChatHistory } from '../../components/Messages/ChatHistory.jsx';
 import { ConversationAvatar } from '../../components/Messages/ConversationAvatar.jsx';
+import { InaccessibleChatState } from '../../components/Messages/InaccessibleChatState.jsx';
 import { getConversationSubtitle, getConversationTitle } from '../../components/Messages/labels.js';
 import { useThunkQuery } from '../../components/Messages/useThunkQuery.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { hasUnloadedUnread } from '../../store/messaging/chat.js';
 import { closeChat, openChat, setChatFocus } from '../../store/messaging/chats.js';
-import { fetchChanges } from '../../store/messaging/fetching.js';
-import { selectChat } from '../../store/messaging/selectors.js';
+import { fetchOpenChat } from '../../store/messaging/fetching.js';
+import { selectChat, selectInaccessibleChatIds } from '../../store/messaging/selectors.js';
 import { useServices } from '../../store/services.js';
-
-const NOT_FOUND_ERROR = { code: 'not_found' };
 
 function useChatPresence(conversationId) {
   const dispatch = useDispatch();
@@ -33,10 +33,11 @@ function useChatPresence(conversationId) {
 
 function useChatQuery(conversationId) {
   const chat = useSelector((state) => selectChat(state, conversationId));
-  const query = useThunkQuery(fetchChanges, conversationId);
-  if (!chat?.conversation) return { ...query, error: query.error ?? NOT_FOUND_ERROR };
-  // If the messages cannot be loaded, the list's last message is shown, and writing still works.
-  const isLoading = !chat.messages && query.isFetching;
+  const { userId } = useServices();
+  const query = useThunkQuery(fetchOpenChat, conversationId);
+  if (!chat?.conversation) return query;
+  // If loading fails, the messages that the phone has are shown, and writing still works.
+  const isLoading = query.isFetching && (!chat.messages || hasUnloadedUnread(chat, userId));
   return { ...query, conversation: chat.conversation, data: isLoading ? undefined : chat };
 }
 
@@ -45,6 +46,7 @@ export function ChatScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { userId } = useServices();
   const { conversation, ...query } = useChatQuery(conversationId);
+  const inaccessibleIds = useSelector(selectInaccessibleChatIds);
   useChatPresence(conversationId);
 
   const conversationProps = conversation && {
@@ -63,7 +65,11 @@ export function ChatScreen({ navigation, route }) {
 
   return (
     <Screen title={t('tabs.messages')} {...conversationProps}>
-      <QueryView query={query}>{(chat) => <ChatHistory chat={chat} />}</QueryView>
+      {!conversation && inaccessibleIds.includes(conversationId) ? (
+        <InaccessibleChatState />
+      ) : (
+        <QueryView query={query}>{(chat) => <ChatHistory chat={chat} />}</QueryView>
+      )}
     </Screen>
   );
 }

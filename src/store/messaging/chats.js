@@ -1,5 +1,5 @@
 import { createSlice, current } from '@reduxjs/toolkit';
-import { applyPendingChanges, createChat, getNewestPage } from './chat.js';
+import { applyPendingChanges, createChat, getNewestPage, hasUnloadedUnread } from './chat.js';
 
 /** Returns the chat, created if necessary, after noting that the server has reached `sequence`. */
 function trackChat(state, conversationId, sequence) {
@@ -36,6 +36,8 @@ export const chatsSlice = createSlice({
     isListFetched: false,
     listCursor: null,
     listError: null,
+    // Conversations that the server no longer lets the user open.
+    inaccessibleIds: [],
     openIds: [],
     focusedId: null,
   },
@@ -87,15 +89,20 @@ export const chatsSlice = createSlice({
 
     removeChat(state, { payload: conversationId }) {
       delete state.byId[conversationId];
+      if (!state.inaccessibleIds.includes(conversationId))
+        state.inaccessibleIds.push(conversationId);
     },
 
     resetChat(state, { payload: conversationId }) {
       state.byId[conversationId] = createChat();
     },
 
+    /** A receipt covers all earlier messages, so none is marked while unread ones are not loaded. */
     markSeen(state, { payload: { conversationId, sequence } }) {
       const chat = state.byId[conversationId];
-      if (sequence > chat?.seenSequence) chat.seenSequence = sequence;
+      if (sequence > chat?.seenSequence && !hasUnloadedUnread(current(chat), state.userId)) {
+        chat.seenSequence = sequence;
+      }
     },
 
     /** An open chat has a mounted screen, so it is kept even if the list does not contain it. */

@@ -1,5 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { removeChat } from './chats.js';
 
 /** The text in each conversation's composer, by conversation id. */
 export const draftsSlice = createSlice({
@@ -10,11 +9,6 @@ export const draftsSlice = createSlice({
       if (text) drafts[conversationId] = text;
       else delete drafts[conversationId];
     },
-  },
-  extraReducers(builder) {
-    builder.addCase(removeChat, (drafts, { payload: conversationId }) => {
-      delete drafts[conversationId];
-    });
   },
 });
 

@@ -1,3 +1,4 @@
+import { hasUnloadedUnread } from './chat.js';
 import {
   receiveCatchUp,
   receiveList,
@@ -49,6 +50,20 @@ export const fetchOlderMessages =
     else await dispatch(fetchOlderMessages(conversationId));
   };
 
+/** Brings an open chat up to date, and loads its history back to the first unread message. */
+export const fetchOpenChat =
+  (conversationId) =>
+  async (dispatch, getState, { userId }) => {
+    function needsOlderMessages() {
+      const chat = selectChat(getState(), conversationId);
+      const isOpen = selectOpenChatIds(getState()).includes(conversationId);
+      return isOpen && chat && hasUnloadedUnread(chat, userId);
+    }
+
+    await dispatch(fetchChanges(conversationId));
+    while (needsOlderMessages()) await dispatch(fetchOlderMessages(conversationId));
+  };
+
 const requestList = (http, params) => http.request({ url: '/conversations', params });
 
 async function requestUnreadConversations(http, cursor) {
@@ -62,10 +77,11 @@ async function requestCurrentList(http) {
   return { items: next ? [...items, ...(await requestUnreadConversations(http))] : items, next };
 }
 
-const isChatInUse = (state, conversationId) =>
-  selectOpenChatIds(state).includes(conversationId) ||
-  conversationId in selectDrafts(state) ||
-  selectOutbox(state).some((entry) => entry.conversationId === conversationId);
+const listUsedChatIds = (state) => [
+  ...selectOpenChatIds(state),
+  ...Object.keys(selectDrafts(state)),
+  ...selectOutbox(state).map((entry) => entry.conversationId),
+];
 
 /** Reloads the list. A stored chat that it omits may hold deleted text, so it is fetched or removed. */
 export const refreshList =
@@ -79,10 +95,12 @@ export const refreshList =
 
     const chats = selectChatsById(getState());
     const wasRemovedMeanwhile = (id) => id in previousChats && !(id in chats);
-    const isRetained = (id) => chats[id] !== previousChats[id] || isChatInUse(getState(), id);
+    const usedIds = listUsedChatIds(getState());
+    const isRetained = (id) => chats[id] !== previousChats[id] || usedIds.includes(id);
     const items = list.items.filter(({ id }) => !wasRemovedMeanwhile(id));
     const listedIds = new Set(items.map(({ id }) => id));
-    const omittedIds = Object.keys(chats).filter((id) => !listedIds.has(id));
+    const knownIds = new Set([...Object.keys(chats), ...usedIds]);
+    const omittedIds = [...knownIds].filter((id) => !listedIds.has(id));
 
     const rolledBackIds = items
       .filter((item) => isRolledBack(item, previousChats[item.id]))

@@ -1,5 +1,4 @@
 import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
-import { removeChat } from './chats.js';
 import { selectChat } from './selectors.js';
 
 export const MAX_OUTBOX_SIZE = 100;
@@ -19,11 +18,6 @@ export const outboxSlice = createSlice({
     /** A null `error` queues a refused message again. */
     setMessageError: (entries, { payload: { clientId, error } }) =>
       entries.map((entry) => (entry.clientId === clientId ? { ...entry, error } : entry)),
-  },
-  extraReducers(builder) {
-    builder.addCase(removeChat, (entries, { payload: conversationId }) =>
-      entries.filter((entry) => entry.conversationId !== conversationId)
-    );
   },
 });
 

@@ -6,6 +6,7 @@ export const selectChatsById = (state) => state.chats.byId;
 export const selectChat = (state, conversationId) => state.chats.byId[conversationId];
 export const selectConversation = (state, conversationId) =>
   selectChat(state, conversationId)?.conversation;
+export const selectInaccessibleChatIds = (state) => state.chats.inaccessibleIds;
 export const selectIsListFetched = (state) => state.chats.isListFetched;
 export const selectListError = (state) => state.chats.listError;
 export const selectListCursor = (state) => state.chats.listCursor;

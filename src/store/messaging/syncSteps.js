@@ -1,5 +1,6 @@
+import { findMember } from '@larkway/domain/conversations';
 import { isTransientError } from '../../network/errors.js';
-import { getUnreadCount, hasUndeliveredMessages, isChatBehind } from './chat.js';
+import { getUnreadCount, hasUndeliveredMessages, hasUnloadedUnread, isChatBehind } from './chat.js';
 import { receiveChange } from './chats.js';
 import { fetchChanges } from './fetching.js';
 import { dequeueMessage, selectOutbox, setMessageError } from './outbox.js';
@@ -70,7 +71,9 @@ function getDueReceipt(chat, userId) {
   if (getUnreadCount(chat, userId) < conversation.unreadCount) {
     return { eventName: 'receipt:read', conversationId, sequence: seenSequence };
   }
-  if (hasUndeliveredMessages(chat, userId)) {
+  const { deliveredSequence } = findMember(conversation, userId);
+  const hasGap = messages.at(-1).sequence > deliveredSequence && hasUnloadedUnread(chat, userId);
+  if (hasUndeliveredMessages(chat, userId) && !hasGap) {
     return { eventName: 'receipt:delivered', conversationId, sequence: messages[0].sequence };
   }
   return null;

@@ -187,6 +187,13 @@ describe('a message', () => {
 
 describe('groups', () => {
   const conversation = createConversation({ others: [DANA, OMAR] });
+  const leaveRoutes = { [`POST /conversations/${CONVERSATION_ID}/leave`]: null };
+
+  async function leaveGroup() {
+    await pressButton('Group details');
+    await pressButton('Leave group');
+    await pressButton('Leave');
+  }
 
   it('are created from several people and a title', async () => {
     const routes = { 'GET /people': createList([DANA, OMAR]), 'POST /conversations': conversation };
@@ -203,14 +210,32 @@ describe('groups', () => {
   });
 
   it('leave the list when the user leaves them', async () => {
-    await renderWithChat({
-      conversation,
-      routes: { [`POST /conversations/${CONVERSATION_ID}/leave`]: null },
-    });
-    await pressButton('Group details');
-    await pressButton('Leave group');
-    await pressButton('Leave');
+    await renderWithChat({ conversation, routes: leaveRoutes });
+    await leaveGroup();
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  });
+
+  describe('that are left with a draft', () => {
+    async function leaveWithDraft() {
+      const app = await renderWithChat({ conversation, routes: leaveRoutes });
+      await typeMessage('Unfinished');
+      await leaveGroup();
+      await screen.findByText('No conversations yet');
+      return app;
+    }
+
+    it('offer its text to be copied', async () => {
+      const { device } = await leaveWithDraft();
+      await pressButton('Copy');
+      expect(device.clipboard.writeText).toHaveBeenCalledWith('Unfinished');
+    });
+
+    it('drop its text when the user discards it', async () => {
+      await leaveWithDraft();
+      await pressButton('Discard');
+      await act(async () => fireEvent.press(screen.getAllByText('Discard').at(-1)));
+      expect(screen.queryByText('Unfinished')).toBeNull();
+    });
   });
 });
 

@@ -143,7 +143,7 @@ test('a chat opens at its first unread message, and only those on screen become 
 }) => {
   const { page, getReceipt } = await openAdvisorChat(
     { server, openPhone },
-    listNumberedBodies(60),
+    listNumberedBodies(100),
     30
   );
 
@@ -153,7 +153,7 @@ test('a chat opens at its first unread message, and only those on screen become 
   await expect(getChatText(page, 'New messages')).toBeInViewport();
   await expect(getChatText(page, 'Message 31')).toBeInViewport();
   await expect(getChatText(page, `Message ${readSequence}`)).toBeInViewport();
-  expect(readSequence).toBeLessThan(60);
+  expect(readSequence).toBeLessThan(100);
 });
 
 test('an open chat shows Deleted user when its partner deletes their account', async ({

@@ -1,17 +1,22 @@
 import assert from 'node:assert/strict';
-import { afterEach, it } from 'node:test';
+import { randomUUID } from 'node:crypto';
+import { afterEach, describe, it } from 'node:test';
 import { findPartner } from '@larkway/domain/conversations';
 import { TOKEN_LIFETIMES_MS } from '../../../server/features/accounts/tokens.js';
-import { markSeen } from '../../../src/store/messaging/chats.js';
+import { sendMessage } from '../../../server/features/messaging/send.js';
+import { markSeen, openChat } from '../../../src/store/messaging/chats.js';
 import { setDraft } from '../../../src/store/messaging/drafts.js';
-import { refreshList } from '../../../src/store/messaging/fetching.js';
+import { fetchChanges, fetchOpenChat, refreshList } from '../../../src/store/messaging/fetching.js';
 import { selectListRows } from '../../../src/store/messaging/listRows.js';
+import { selectOrphanedMessages } from '../../../src/store/messaging/orphanedMessages.js';
 import { selectOutbox } from '../../../src/store/messaging/outbox.js';
 import { selectConversation, selectUnreadCount } from '../../../src/store/messaging/selectors.js';
+import { sendNextReceipt } from '../../../src/store/messaging/syncSteps.js';
 import { waitUntil } from '../../support/assertions.js';
 import { startChatClient } from '../../support/chatClient.js';
 import { startServerForFile } from '../../support/fileServer.js';
 import {
+  buildMessage,
   emitAs,
   listAllMessages,
   listBodies,
@@ -37,6 +42,11 @@ async function startClientWithChat() {
 const expireAccessTokens = () => server.clock.advance(TOKEN_LIFETIMES_MS.access + 1000);
 const waitForUnreadCount = (client, count) =>
   waitUntil(() => selectUnreadCount(client.getState()) === count);
+
+async function waitForOrphanedBodies(client) {
+  await waitUntil(() => selectOrphanedMessages(client.getState()).length > 0);
+  return listBodies(selectOrphanedMessages(client.getState()));
+}
 
 it('stores one message when the acknowledgement is lost and the message is resent', async () => {
   const { partner, chat, client } = await startClientWithChat();
@@ -94,6 +104,39 @@ it('counts messages read offline as read, and the server agrees on reconnecting'
   client.socket.start();
   await waitUntil(() => selectConversation(client.getState(), chat.id).unreadCount === 1);
   assert.equal((await user.api.get('/dashboard')).unreadCount, 1);
+});
+
+describe('with more unread messages than one page', () => {
+  const MESSAGE_COUNT = 85;
+
+  /** The client has loaded only the newest page. */
+  async function startClientWithBacklog() {
+    const { partner, chat, client } = await startClientWithChat();
+    client.socket.stop();
+    for (let index = 0; index < MESSAGE_COUNT; index += 1) {
+      await sendMessage(server.context, partner.id, buildMessage(chat, 'Unread'));
+    }
+    await client.dispatch(fetchChanges(chat.id));
+    return { chat, client };
+  }
+
+  it('marks none as read while only the newest page is loaded', async () => {
+    const { chat, client } = await startClientWithBacklog();
+    client.dispatch(markSeen({ conversationId: chat.id, sequence: MESSAGE_COUNT }));
+    assert.equal(selectUnreadCount(client.getState()), MESSAGE_COUNT);
+  });
+
+  it('marks none as delivered while only the newest page is loaded', async () => {
+    const { client } = await startClientWithBacklog();
+    assert.equal(await client.dispatch(sendNextReceipt()), false);
+  });
+
+  it('loads back to the first unread message on opening the chat', async () => {
+    const { chat, client } = await startClientWithBacklog();
+    client.dispatch(openChat(chat.id));
+    await client.dispatch(fetchOpenChat(chat.id));
+    assert.equal(client.getTimeline(chat).length, MESSAGE_COUNT);
+  });
 });
 
 /** Moves the earlier conversations of `user` off the first page of the list. */
@@ -175,16 +218,53 @@ it("removes a deleted account's name and text from a connected phone", async () 
   assert.doesNotMatch(JSON.stringify(client.getState()), /Private/);
 });
 
-it('removes a group that the user left on another phone', async () => {
-  const { user, partner, client } = await startClientWithChat();
-  const group = await startChat(partner, [user, await createUser(server)], 'Group');
-  await sendText(server, partner, group, 'Welcome');
-  await waitForUnreadCount(client, 1);
+it('keeps a draft for a partner who deletes their account', async () => {
+  const { partner, chat, client } = await startClientWithChat();
+  client.dispatch(setDraft({ conversationId: chat.id, text: 'Unfinished' }));
 
-  await user.api.post(`/conversations/${group.id}/leave`);
+  await partner.api.delete('/me', { password: partner.password });
 
-  await waitUntil(() => !selectConversation(client.getState(), group.id));
-  assert.equal(selectUnreadCount(client.getState()), 0);
+  assert.deepEqual(await waitForOrphanedBodies(client), ['Unfinished']);
+});
+
+describe('a group that the user leaves on another phone', () => {
+  async function startClientWithGroup() {
+    const { user, partner, client } = await startClientWithChat();
+    const group = await startChat(partner, [user, await createUser(server)], 'Group');
+    await sendText(server, partner, group, 'Welcome');
+    await waitForUnreadCount(client, 1);
+    return { group, client, leaveGroup: () => user.api.post(`/conversations/${group.id}/leave`) };
+  }
+
+  it('is removed with its unread count', async () => {
+    const { group, client, leaveGroup } = await startClientWithGroup();
+
+    await leaveGroup();
+
+    await waitUntil(() => !selectConversation(client.getState(), group.id));
+    assert.equal(selectUnreadCount(client.getState()), 0);
+  });
+
+  it('leaves its unsent message and its draft on the phone', async () => {
+    const { group, client, leaveGroup } = await startClientWithGroup();
+    client.socket.stop();
+    client.sendText(group, 'Queued');
+    client.dispatch(setDraft({ conversationId: group.id, text: 'Unfinished' }));
+    await leaveGroup();
+
+    client.socket.start();
+
+    assert.deepEqual(await waitForOrphanedBodies(client), ['Queued', 'Unfinished']);
+  });
+});
+
+it('keeps a draft whose chat is neither stored nor on the server, as after a sign-out', async () => {
+  const { client } = await startClientWithChat();
+  client.dispatch(setDraft({ conversationId: randomUUID(), text: 'Unfinished' }));
+
+  await client.dispatch(refreshList());
+
+  assert.deepEqual(await waitForOrphanedBodies(client), ['Unfinished']);
 });
 
 it('follows the server after its database is restored from a backup', async () => {
