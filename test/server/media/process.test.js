@@ -7,9 +7,9 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { cleanup } from 'node-datachannel';
 import { createSupervisor } from '../../../server/media/supervisor.js';
 import { waitUntil } from '../../support/assertions.js';
-import { findFreeUdpPort } from '../../support/environment.js';
 import { findMediaProcess } from '../../support/media/mediaProcesses.js';
 import { createSyntheticClient } from '../../support/media/syntheticClient.js';
+import { findFreeUdpPort } from '../../support/ports.js';
 
 after(cleanup);
 
