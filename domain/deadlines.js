@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { isAidDecided } from './aid.js';
 import { isSubmitted } from './application.js';
 import { needsUpload } from './documents.js';
 import { getAdmissionOutcome, isEnrolled } from './enrollment.js';
@@ -46,8 +45,7 @@ const TASK_RESOLVERS = {
     const requirement = requirements.find(({ id }) => id === deadline.linkId);
     return requirement ? resolveDocumentTask(requirement) : null;
   },
-  aid(deadline, { aidStatus, aidItems }) {
-    if (!deadline.linkId) return { done: isAidDecided(aidStatus), link: 'aid' };
+  aid(deadline, { aidItems }) {
     const item = aidItems.find(({ id }) => id === deadline.linkId);
     if (!item) return null;
     if (item.requirement) return resolveDocumentTask(item.requirement);
@@ -74,7 +72,7 @@ const calculateDueAt = ({ dueAt, extendedDueAt }, openedAt) =>
 
 /**
  * Returns one user's `{ dueAt, done, link, isManual }` for a stored deadline, or null if it does not
- * apply to them. `progress` is `{ admission, requirements, aidStatus, aidItems }`.
+ * apply to them. `progress` is `{ admission, requirements, aidItems }`.
  */
 export function resolveDeadline(deadline, progress) {
   if (progress.admission && getAdmissionOutcome(progress.admission)) return null;

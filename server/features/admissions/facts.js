@@ -9,6 +9,10 @@ export const isCurrentApplication = and(
   applications.isCurrent
 );
 
+/** Selects one `column` of the current application of the `userId` parameter, as a scalar. */
+export const selectApplicationColumn = (db, column) =>
+  sql`${db.select({ value: column }).from(applications).where(isCurrentApplication)}`;
+
 export const admissionFacts = {
   admission: (db) =>
     db

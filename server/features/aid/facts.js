@@ -1,16 +1,10 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { selectJsonList } from '../../platform/database/facts.js';
-import { isCurrentApplication } from '../admissions/facts.js';
+import { selectApplicationColumn } from '../admissions/facts.js';
 import { applications } from '../admissions/tables.js';
-import { journeyFacts } from '../journey/facts.js';
 import { aidItemCompletions, aidItems } from './tables.js';
 
-/** Selects one `column` of the current application of the `userId` parameter, as a scalar. */
-export const selectApplicationColumn = (db, column) =>
-  sql`${db.select({ value: column }).from(applications).where(isCurrentApplication)}`;
-
 export const aidFacts = {
-  aidStatus: journeyFacts.aidStatus,
   aidItems: (db) =>
     db
       .select(

@@ -13,7 +13,7 @@ const SOURCE_TABLES = ['deadlines', 'aid_items', 'document_requirements', 'cours
 function findLinkId({ task, item, term }, programKey, ids) {
   if (task === 'document') return ids.requirementIds.get(getRequirementKey(programKey, item));
   if (task === 'course') return ids.courseIds.get(getCourseKey(programKey, term, item));
-  return task === 'aid' && item ? ids.aidItemIds.get(item) : null;
+  return task === 'aid' ? ids.aidItemIds.get(item) : null;
 }
 
 /** An entry without `program` becomes one row per program, so that each can be moved alone. */

@@ -8,9 +8,9 @@ import {
   selectJsonList,
   selectReferencedColumn,
 } from '../../platform/database/facts.js';
-import { admissionFacts } from '../admissions/facts.js';
+import { admissionFacts, selectApplicationColumn } from '../admissions/facts.js';
 import { applications } from '../admissions/tables.js';
-import { aidFacts, selectApplicationColumn } from '../aid/facts.js';
+import { aidFacts } from '../aid/facts.js';
 import { courseMembers, courses } from '../college/tables.js';
 import { documentFacts } from '../documents/facts.js';
 import { deadlines, deadlineStates } from './tables.js';
@@ -77,10 +77,9 @@ export const deadlineFacts = {
 export const selectDeadlineFacts = defineFactsQuery('deadlines', deadlineFacts);
 
 /** Converts the values of `deadlineFacts` to the `progress` argument of `resolveDeadline`. */
-export const buildProgress = ({ admission, requirements, aidStatus, aidItems }) => ({
+export const buildProgress = ({ admission, requirements, aidItems }) => ({
   admission,
   requirements,
-  aidStatus,
   aidItems: resolveAidItems(aidItems, requirements),
 });
 
