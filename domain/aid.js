@@ -45,12 +45,13 @@ export const aidUpdateSchema = z
   })
   .partial();
 
-function parseTypedDollars(text) {
+/** Returns null for blank `text`, and NaN if it is not an amount such as "$4,500.50". */
+export function parseTypedDollars(text) {
   if (text.trim() === '') return null;
   return TYPED_DOLLARS_PATTERN.test(text.trim()) ? Number(text.replace(/[$,\s]/g, '')) : NaN;
 }
 
-/** The advisor's form, whose amounts are text such as "$4,500.50". */
+/** The advisor's form, whose amounts are text. */
 export const aidFormSchema = aidUpdateSchema.extend({
   tuitionCost: z.preprocess(parseTypedDollars, aidUpdateSchema.shape.tuitionCost),
   aidAmount: z.preprocess(parseTypedDollars, aidUpdateSchema.shape.aidAmount),

@@ -1,3 +1,4 @@
+import { END_OF_DAY_MINUTE } from '@larkway/domain/deadlines';
 import { z } from 'zod';
 import {
   addressSchema,
@@ -12,8 +13,6 @@ import {
   urlSchema,
   weekdaySchema,
 } from './values.js';
-
-const LAST_MINUTE_OF_DAY = 23 * 60 + 59;
 
 /** A field that is written without a value counts as absent. */
 function createRecordSchema(shape) {
@@ -121,6 +120,6 @@ export const collegeFileSchema = createRecordSchema({
     // The document type, aid checklist key or course code, according to `task`.
     item: textSchema.optional(),
     date: dateSchema,
-    time: timeSchema.default(LAST_MINUTE_OF_DAY),
+    time: timeSchema.default(END_OF_DAY_MINUTE),
   }).default([]),
 });

@@ -1,4 +1,5 @@
 import { emailSchema } from '@larkway/domain/accounts';
+import { parseTypedDollars } from '@larkway/domain/aid';
 import { dollarsSchema } from '@larkway/domain/money';
 import { isValidTimeZone } from '@larkway/domain/time';
 import { createRequiredTextSchema, dayKeySchema } from '@larkway/domain/validation';
@@ -21,7 +22,6 @@ const DATE_PATTERNS = [
 ];
 const TIME_24_HOUR_PATTERN = /^([01]?\d|2[0-3]):([0-5]\d)(?::00)?$/;
 const TIME_12_HOUR_PATTERN = /^(0?[1-9]|1[0-2])(?::([0-5]\d)(?::00)?)?\s*([ap])\.?\s?m\.?$/i;
-const DOLLARS_PATTERN = /^\$?\s?(\d+|\d{1,3}(,\d{3})+)(\.\d\d?)?$/;
 
 /** `parseValue(text)` returns undefined for text that does not match `description`. */
 const defineScalar = (description, parseValue) =>
@@ -52,11 +52,6 @@ function parseTime(text) {
   const periodOffset = period?.toLowerCase() === 'p' ? 12 : 0;
   const hourOfDay = period ? (Number(hour) % 12) + periodOffset : Number(hour);
   return hourOfDay * 60 + Number(minute);
-}
-
-function parseDollars(text) {
-  if (!DOLLARS_PATTERN.test(text)) return undefined;
-  return dollarsSchema.safeParse(Number(text.replace(/[$,]/g, ''))).data;
 }
 
 // Intl also accepts abbreviations such as EST, which ignore daylight saving.
@@ -112,7 +107,7 @@ export const weekdaySchema = defineScalar('a weekday like mon or Monday', (text)
 
 export const tuitionSchema = defineScalar(
   'dollars up to 1,000,000, like 4000 or $4,000.50',
-  parseDollars
+  (text) => dollarsSchema.safeParse(parseTypedDollars(text)).data
 );
 
 export const timeZoneSchema = defineScalar('an IANA time zone like America/Chicago', parseTimeZone);
