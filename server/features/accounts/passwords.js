@@ -43,7 +43,10 @@ const storePasswordHash = ({ db }, userId, passwordHash) =>
   db.update(users).set({ passwordHash }).where(eq(users.id, userId));
 
 export async function changePassword(context, user, sessionId, { password, newPassword }) {
-  await assertPassword(context, user, password);
+  if (!(await verifyCredentials(context, user.email, password))) {
+    // A retry after a lost response finds newPassword already stored. This counts as an attempt too.
+    await assertPassword(context, user, newPassword);
+  }
   const passwordHash = await hashPassword(newPassword);
   await runTransaction(context, async (transaction) => {
     await storePasswordHash(transaction, user.id, passwordHash);

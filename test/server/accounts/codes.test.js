@@ -178,6 +178,19 @@ test('changing the password ends the other sessions only', async () => {
   assert.equal((await user.api.get('/me')).id, user.id);
 });
 
+test('a password change whose response was lost succeeds on the retry', async () => {
+  const user = await createUser(server);
+  const change = { password: user.password, newPassword: NEW_PASSWORD };
+  await user.api.post('/me/password', change);
+  assert.equal((await user.api.request('POST', '/me/password', change)).status, 204);
+});
+
+test('a password change with a wrong current password is refused', async () => {
+  const user = await createUser(server);
+  const change = { password: 'not the password', newPassword: NEW_PASSWORD };
+  assertRefusal(await user.api.request('POST', '/me/password', change), 403, 'wrong_password');
+});
+
 test('an invitation code creates an account with the invited role', async () => {
   const response = await acceptNewInvitation(createEmail(), 'instructor');
   assert.equal(response.body.user.role, 'instructor');
