@@ -9,7 +9,7 @@ const CLOCK_TOLERANCE_MS = 5000;
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isOnline: true, isForeground: true, socketStatus: 'closed', clockOffsetMs: 0 },
+  initialState: { isOnline: true, isForeground: true, socketStatus: 'closed' },
   reducers: {
     setOnline(state, { payload }) {
       state.isOnline = payload;
@@ -20,24 +20,29 @@ export const connectionSlice = createSlice({
     setSocketStatus(state, { payload }) {
       state.socketStatus = payload;
     },
-    updateClockOffset(state, { payload: offsetMs }) {
-      if (Math.abs(offsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
-        state.clockOffsetMs = offsetMs;
-      }
-    },
   },
   selectors: {
     selectIsOnline: (state) => state.isOnline,
     selectIsForeground: (state) => state.isForeground,
     selectSocketStatus: (state) => state.socketStatus,
-    selectClockOffsetMs: (state) => state.clockOffsetMs,
+  },
+});
+
+/** The server's time minus the phone's. It is stored, so it also corrects a start without a connection. */
+export const clockOffsetSlice = createSlice({
+  name: 'clockOffsetMs',
+  initialState: 0,
+  reducers: {
+    updateClockOffset: (offsetMs, { payload: measuredMs }) =>
+      Math.abs(measuredMs - offsetMs) > CLOCK_TOLERANCE_MS ? measuredMs : offsetMs,
   },
 });
 
 const { setOnline, setForeground } = connectionSlice.actions;
-export const { setSocketStatus, updateClockOffset } = connectionSlice.actions;
-export const { selectIsOnline, selectIsForeground, selectSocketStatus, selectClockOffsetMs } =
-  connectionSlice.selectors;
+export const { setSocketStatus } = connectionSlice.actions;
+export const { selectIsOnline, selectIsForeground, selectSocketStatus } = connectionSlice.selectors;
+export const { updateClockOffset } = clockOffsetSlice.actions;
+export const selectClockOffsetMs = clockOffsetSlice.selectSlice;
 
 /** Tracks connectivity and app state, keeps the socket open when signed in, and refetches stale data. */
 export function watchConnection({ dispatch, getState }, { device, socket, userId }) {

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { connectionSlice } from './connection.js';
+import { clockOffsetSlice, connectionSlice } from './connection.js';
 import { chosenLanguageSlice, localeSlice, preferencesSlice } from './preferences.js';
 
 const tipsSlice = createSlice({
@@ -35,7 +35,7 @@ export const selectPendingLinkPath = (state) => state.links.pendingPath;
 export const shellModule = {
   slices: {
     memory: [connectionSlice, localeSlice, linksSlice],
-    device: [preferencesSlice],
+    device: [preferencesSlice, clockOffsetSlice],
     draft: [tipsSlice, chosenLanguageSlice],
   },
 };

@@ -22,22 +22,17 @@ const { getReminderSessions } = api.injectEndpoints({
         const sessions = data.items.filter((event) =>
           ['upcoming', 'open'].includes(getJoinState(event, now))
         );
-        return {
-          data: {
-            sessions: sessions.map(({ startAt, liveRoomId }) => ({ startAt, liveRoomId })),
-            clockOffsetMs: selectClockOffsetMs(getState()),
-          },
-        };
+        return { data: sessions.map(({ startAt, liveRoomId }) => ({ startAt, liveRoomId })) };
       },
       providesTags: ['Calendar'],
     }),
   }),
 }).endpoints;
 
-/** Stored on the phone, so that starting offline neither cancels nor shifts the reminders. */
+/** Stored on the phone, so that starting offline does not cancel the reminders. */
 export const reminderSourcesSlice = createSlice({
   name: 'reminderSources',
-  initialState: { deadlines: [], sessions: [], clockOffsetMs: 0 },
+  initialState: { deadlines: [], sessions: [] },
   reducers: {},
   extraReducers(builder) {
     builder
@@ -45,7 +40,7 @@ export const reminderSourcesSlice = createSlice({
         state.deadlines = payload.items;
       })
       .addMatcher(getReminderSessions.matchFulfilled, (state, { payload }) => {
-        Object.assign(state, payload);
+        state.sessions = payload;
       });
   },
 });

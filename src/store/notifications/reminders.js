@@ -6,6 +6,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { createFormatter } from '../../utils/format.js';
 import { createTranslator } from '../../utils/translate.js';
 import { selectUser } from '../account.js';
+import { selectClockOffsetMs } from '../connection.js';
 import { selectLanguage, selectLocale } from '../preferences.js';
 import { watchState } from '../watchState.js';
 import { attachChannel } from './display.js';
@@ -40,8 +41,15 @@ const buildSessionReminder = (session, { t, formatTime }) => ({
 
 /** Selects every enabled reminder, past ones included, with `showAt` on the phone's own clock. */
 const selectReminders = createSelector(
-  [reminderSourcesSlice.selectSlice, selectIsGranted, selectUser, selectLanguage, selectLocale],
-  ({ deadlines, sessions, clockOffsetMs }, isGranted, user, language, locale) => {
+  [
+    reminderSourcesSlice.selectSlice,
+    selectClockOffsetMs,
+    selectIsGranted,
+    selectUser,
+    selectLanguage,
+    selectLocale,
+  ],
+  ({ deadlines, sessions }, clockOffsetMs, isGranted, user, language, locale) => {
     if (!isGranted) return [];
     const text = { ...createTranslator(language), ...createFormatter(language, locale) };
     const deadlineReminders = isLearner(user) ? listDeadlineReminders(deadlines, 0) : [];

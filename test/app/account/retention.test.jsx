@@ -1,5 +1,10 @@
+import { DAY_MS } from '@larkway/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { selectClockOffsetMs } from '../../../src/store/connection.js';
+import { createAccountStore } from '../../../src/store/createAccountStore.js';
+import { createTestDevice } from '../support/device/index.jsx';
 import { Refusal } from '../support/fakeApi.js';
+import { createFakeSocket } from '../support/fakeSocket.js';
 import { USER } from '../support/records.js';
 import { renderApp } from '../support/renderApp.jsx';
 
@@ -72,4 +77,21 @@ test('an account deleted from another phone is erased from this one', async () =
   });
   await screen.findByText('Your account has been deleted.');
   expect(await listAccountKeys(device)).toEqual([]);
+});
+
+test("the offset from the server's clock is known after a restart, before any response", async () => {
+  const headers = { date: new Date(Date.now() + DAY_MS).toUTCString() };
+  const device = {
+    ...createTestDevice(),
+    httpAdapter: async () => ({ status: 200, headers }),
+    createSocket: () => createFakeSocket(),
+  };
+  const options = { device, session: { getCredentials: () => null }, userId: null };
+  const account = await createAccountStore(options);
+  await account.services.http.request({ url: '/college' });
+  await account.stop();
+
+  const { store } = await createAccountStore(options);
+
+  expect(selectClockOffsetMs(store.getState())).toBe(DAY_MS);
 });
