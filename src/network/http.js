@@ -6,9 +6,16 @@ const END_REASONS_BY_ERROR_CODE = { unauthorized: 'expired', account_deleted: 'd
 
 /**
  * Returns the HTTP client of the account `userId`, or of a signed-out app if it is null.
- * `onServerTime(epochMs)` receives the Date header of each response.
+ * `getHeaders()` adds to each request, and `onServerTime(epochMs)` receives each response's Date.
  */
-export function createHttpClient({ serverUrl, session, userId, adapter, onServerTime }) {
+export function createHttpClient({
+  serverUrl,
+  session,
+  userId,
+  adapter,
+  getHeaders,
+  onServerTime,
+}) {
   const client = axios.create({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
   let pendingRefresh = null;
 
@@ -19,7 +26,11 @@ export function createHttpClient({ serverUrl, session, userId, adapter, onServer
   }
 
   async function sendRequest(config, accessToken) {
-    const headers = { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` };
+    const headers = {
+      ...getHeaders?.(),
+      ...config.headers,
+      Authorization: accessToken && `Bearer ${accessToken}`,
+    };
     try {
       const response = await client.request({ ...config, headers });
       if (response.headers.date) onServerTime(Date.parse(response.headers.date));

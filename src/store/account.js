@@ -98,29 +98,22 @@ export const deleteAccount =
     await session.end('deleted');
   };
 
-const selectServerLanguage = (state) => selectUser(state).language;
-
-/** Keeps the user fresh, and the server's language for mail and college texts equal to the app's. */
+/** Keeps the user fresh, the college's texts in the app's language, and mail in that language too. */
 function startAccountSync(store, { socket }) {
-  const isLanguageSynced = (state) => selectLanguage(state) === selectServerLanguage(state);
-
-  function syncLanguage() {
+  function syncMailLanguage() {
     const state = store.getState();
-    if (isLanguageSynced(state) || !selectIsOnline(state)) return;
-    store.dispatch(updateMe.initiate({ language: selectLanguage(state) }));
+    const language = selectLanguage(state);
+    if (language === selectUser(state).language || !selectIsOnline(state)) return;
+    store.dispatch(updateMe.initiate({ language }));
   }
 
-  function refetchCollegeTexts() {
-    if (isLanguageSynced(store.getState())) store.dispatch(api.util.invalidateTags(CACHE_TAGS));
-  }
-
-  syncLanguage();
+  syncMailLanguage();
   return combineCleanups([
     store.dispatch(getMe.initiate()).unsubscribe,
-    watchState(store, selectServerLanguage, refetchCollegeTexts),
-    watchState(store, selectLanguage, syncLanguage),
-    watchState(store, selectIsOnline, syncLanguage),
-    socket.subscribe('connect', syncLanguage),
+    watchState(store, selectLanguage, () => store.dispatch(api.util.invalidateTags(CACHE_TAGS))),
+    watchState(store, selectLanguage, syncMailLanguage),
+    watchState(store, selectIsOnline, syncMailLanguage),
+    socket.subscribe('connect', syncMailLanguage),
   ]);
 }
 

@@ -13,7 +13,7 @@ import { STORE_MODULES } from './modules.js';
 import { persistQueries, readOfflineResults } from './persistence/queries.js';
 import { persistSlices, readSlices } from './persistence/slices.js';
 import { createStorageWriter } from './persistence/writer.js';
-import { updateLocale } from './preferences.js';
+import { selectLanguage, updateLocale } from './preferences.js';
 import { watchState } from './watchState.js';
 
 const slices = STORE_MODULES.flatMap((storeModule) =>
@@ -36,6 +36,7 @@ export async function createAccountStore({ device, serverUrl, session, userId })
     session,
     userId,
     adapter: device.httpAdapter,
+    getHeaders: () => ({ 'Accept-Language': selectLanguage(store.getState()) }),
     onServerTime: (epochMs) => store.dispatch(updateClockOffset(epochMs - Date.now())),
   });
   const socket = createSocketClient({

@@ -14,6 +14,7 @@ import {
   resendConfirmationCode,
 } from './registration.js';
 import { refreshSession, revokeSession } from './sessions.js';
+import { findUser } from './users.js';
 
 function registerAuthRoutes(router, context) {
   const limitAddress = async (req, res, next) => {
@@ -58,7 +59,10 @@ function registerAuthRoutes(router, context) {
 function registerUserRoutes(router, context) {
   const acceptUserUpdate = acceptBodyForToday(context, createUserUpdateSchema);
 
-  router.get('/me', allowSignedIn(), (req, res) => res.json(req.user));
+  // `req.user` holds the request's language, and the app needs the stored one.
+  router.get('/me', allowSignedIn(), async (req, res) =>
+    res.json(await findUser(context, req.user.id))
+  );
   router.patch('/me', allowSignedIn(), acceptUserUpdate, async (req, res) =>
     res.json(await updateUser(context, req.user, req.user.id, req.body))
   );

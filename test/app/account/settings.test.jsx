@@ -33,3 +33,11 @@ test('a notification toggle is saved on the server', async () => {
     { notifyDeadlines: false },
   ]);
 });
+
+test("choosing a language refetches the college's texts in it", async () => {
+  const { api } = await renderApp({ link: 'settings' });
+  fireEvent.press(await screen.findByText('Language'));
+  fireEvent.press(await screen.findByText('Español'));
+  await screen.findByText('Ajustes');
+  expect(api.listRequests('GET /dashboard').at(-1).headers['Accept-Language']).toBe('es');
+});
