@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 /**
- * Wraps an async `action` as `{ run, isPending, error, clearError }`.
+ * Wraps an async `action` as `{ run, isPending, error }`.
  * `run` ignores calls while one is pending, and resolves with whether the action succeeded.
  */
 export function useAsyncAction(action) {
@@ -24,6 +24,5 @@ export function useAsyncAction(action) {
     }
   }
 
-  const clearError = () => setState((current) => ({ ...current, error: null }));
-  return { ...state, run, clearError };
+  return { ...state, run };
 }

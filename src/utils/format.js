@@ -82,7 +82,7 @@ export function createFormatter(language, { timeZone, uses24HourClock }) {
       `${formatRelativeDay(instant, now)}, ${formatTime(instant)}`,
     formatBytes: (byteCount) =>
       byteCount < BYTES_PER_MB
-        ? `${Math.ceil(byteCount / BYTES_PER_KB)} KB`
-        : `${(byteCount / BYTES_PER_MB).toFixed(1)} MB`,
+        ? `${Math.ceil(byteCount / BYTES_PER_KB)}${NO_BREAK_SPACE}KB`
+        : `${(byteCount / BYTES_PER_MB).toFixed(1)}${NO_BREAK_SPACE}MB`,
   };
 }

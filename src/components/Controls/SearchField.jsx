@@ -6,6 +6,8 @@ import { Icon } from '../Theme/Icon.jsx';
 import { IconButton } from './IconButton.jsx';
 
 const MAX_QUERY_LENGTH = 100;
+// The limit of Paper's inputs, at which the one-line placeholder still fits.
+const MAX_FONT_SCALE = 1.5;
 
 export function SearchField({ label, value, onChangeText, style, ...inputProps }) {
   const { colors } = useTheme();
@@ -21,6 +23,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         enterKeyHint="search"
         style={[styles.input, { color: colors.text }]}
