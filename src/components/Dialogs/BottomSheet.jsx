@@ -63,7 +63,7 @@ export function BottomSheet({
           <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
               <View style={styles.header}>
-                <Text role="heading" variant="heading" style={contentStyles.fill}>
+                <Text role="heading" variant="heading" style={styles.title}>
                   {heading}
                 </Text>
                 <IconButton
@@ -92,4 +92,5 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.md,
     marginBottom: -SPACING.sm,
   },
+  title: { flex: 1, paddingVertical: SPACING.xs },
 });

@@ -1,7 +1,11 @@
 import { createContext, use, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { contentStyles } from '../Layout/contentStyles.js';
+import { Text } from '../Theme/Text.jsx';
 import { useIosAnnouncement } from './useIosAnnouncement.js';
 
 const DEFAULT_DURATION_MS = 5000;
@@ -24,6 +28,7 @@ export function ToastProvider({ children }) {
   );
   const dismissToast = () => setToast((current) => (current === toast ? null : current));
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const hasLargeText = useHasLargeText();
   useIosAnnouncement(toast?.message);
 
   return (
@@ -37,10 +42,23 @@ export function ToastProvider({ children }) {
           onDismiss={dismissToast}
           action={toast.actionLabel && { label: toast.actionLabel, onPress: toast.onAction }}
           wrapperStyle={[contentStyles.column, { bottom: keyboardHeight + BOTTOM_OFFSET }]}
+          style={styles.toast}
+          contentStyle={hasLargeText && styles.wideMessage}
         >
-          {toast.message}
+          <Text color="surface">{toast.message}</Text>
         </Snackbar>
       )}
     </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({
+  toast: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginHorizontal: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  // The action wraps below it.
+  wideMessage: { flexBasis: '80%' },
+});
