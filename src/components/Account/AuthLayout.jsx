@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { SPACING } from '../../constants/theme.js';
+import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Pip } from '../Brand/Pip.jsx';
 import { IconButton } from '../Controls/IconButton.jsx';
@@ -25,14 +26,15 @@ export function AuthLayout({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <GradientView style={contentStyles.fill}>
       <FocusedStatusBar isOnDark />
       <KeyboardAvoidingView behavior="padding" style={contentStyles.fill}>
         <SafeAreaView style={contentStyles.fill}>
-          <OfflineBanner />
+          <OfflineBanner hasDetail={false} />
           <ScrollContent contentStyle={styles.content}>
-            <View style={styles.backButton}>
+            <View style={styles.topBar}>
               {hasBackButton && (
                 <IconButton
                   icon="arrow-left"
@@ -41,7 +43,13 @@ export function AuthLayout({
                   onPress={navigation.goBack}
                 />
               )}
+              {hasLargeText && (
+                <View style={styles.smallMascot}>
+                  <Pip mood={mood} size={MIN_TARGET_SIZE} />
+                </View>
+              )}
             </View>
+            <View style={styles.topSpace} />
             <View style={styles.heading}>
               <View style={styles.titles}>
                 <Text role="heading" variant="title" color="onGradient">
@@ -49,10 +57,10 @@ export function AuthLayout({
                 </Text>
                 <Text color="onGradientMuted">{message}</Text>
               </View>
-              <Pip mood={mood} size={84} />
+              {!hasLargeText && <Pip mood={mood} size={84} />}
             </View>
             <Card isPadded>{children}</Card>
-            <View>{footer}</View>
+            <View style={styles.footer}>{footer}</View>
           </ScrollContent>
         </SafeAreaView>
       </KeyboardAvoidingView>
@@ -62,7 +70,11 @@ export function AuthLayout({
 
 const styles = StyleSheet.create({
   content: { maxWidth: 480, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  backButton: { alignSelf: 'flex-start', minHeight: SPACING.lg, marginLeft: -SPACING.md },
+  topBar: { flexDirection: 'row', minHeight: SPACING.lg, marginLeft: -SPACING.md },
+  smallMascot: { marginLeft: 'auto' },
+  // Spare height is split 1:3 above and below the form.
+  topSpace: { flexGrow: 1, marginTop: -SPACING.md },
+  footer: { flexGrow: 3 },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

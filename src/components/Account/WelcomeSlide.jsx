@@ -1,46 +1,61 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Pip } from '../Brand/Pip.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
 import { EntranceView } from '../Layout/EntranceView.jsx';
 import { Text } from '../Theme/Text.jsx';
 
-const MAX_CIRCLE_SIZE = 262;
+const MIN_CIRCLE_SIZE = 64;
+const MAX_CIRCLE_SIZE = 380;
 const COMPACT_HEIGHT = 420;
+const LARGE_TEXT_HEIGHT = 400;
+
+function getCircleSize(height, hasLargeText) {
+  if (hasLargeText) return Math.min(height - LARGE_TEXT_HEIGHT, height * 0.3);
+  return Math.min(MAX_CIRCLE_SIZE, height * (height < COMPACT_HEIGHT ? 0.4 : 0.47));
+}
 
 export function WelcomeSlide({ slide, height }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isCompact = height < COMPACT_HEIGHT;
-  const circleSize = Math.min(MAX_CIRCLE_SIZE, height * (isCompact ? 0.36 : 0.47));
+  const circleSize = getCircleSize(height, hasLargeText);
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[contentStyles.column, styles.slide]}>
       <View style={styles.artwork}>
-        <View
-          style={[
-            styles.circle,
-            { padding: circleSize / 12, backgroundColor: colors.gradientOverlay },
-          ]}
-        >
+        {circleSize >= MIN_CIRCLE_SIZE && (
           <View
             style={[
               styles.circle,
-              { padding: circleSize / 7, backgroundColor: colors.onGradientMuted },
+              { padding: circleSize / 12, backgroundColor: colors.gradientOverlay },
             ]}
           >
-            <EntranceView animation="bounceIn" duration={700}>
-              <Pip mood={slide.mood} size={(circleSize * 5) / 7} />
-            </EntranceView>
+            <View
+              style={[
+                styles.circle,
+                { padding: circleSize / 7, backgroundColor: colors.onGradientMuted },
+              ]}
+            >
+              <EntranceView animation="bounceIn" duration={700}>
+                <Pip mood={slide.mood} size={(circleSize * 5) / 7} />
+              </EntranceView>
+            </View>
           </View>
-        </View>
+        )}
       </View>
-      <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onGradient">
+      <Text
+        role="heading"
+        variant={isCompact || hasLargeText ? 'title' : 'display'}
+        color="onGradient"
+      >
         {t(`screens.welcome.${slide.key}Title`)}
       </Text>
-      <Text variant="lead" color="onGradientMuted">
+      <Text variant={hasLargeText ? 'body' : 'lead'} color="onGradientMuted">
         {t(`screens.welcome.${slide.key}Message`)}
       </Text>
     </ScrollView>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { StatusChip } from '../Feedback/StatusChip.jsx';
@@ -33,6 +34,7 @@ export function NoticeRow({ notice, isNew }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const openLink = useOpenLink();
+  const hasLargeText = useHasLargeText();
   const kind = notice.kind in APPEARANCES ? notice.kind : 'unknown';
   const { icon, tone } = APPEARANCES[kind];
   const { title, name, dueAt, startAt } = notice.params;
@@ -42,9 +44,11 @@ export function NoticeRow({ notice, isNew }) {
   return (
     <ListRow
       leading={
-        <View style={[styles.icon, { backgroundColor: colors[`${tone}Tint`] }]}>
-          <Icon name={icon} size={22} color={tone} />
-        </View>
+        !hasLargeText && (
+          <View style={[styles.icon, { backgroundColor: colors[`${tone}Tint`] }]}>
+            <Icon name={icon} size={22} color={tone} />
+          </View>
+        )
       }
       title={t(`screens.notices.kinds.${kind}`, { title, name })}
       titleVariant={isNew ? 'bodyStrong' : 'body'}

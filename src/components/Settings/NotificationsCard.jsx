@@ -1,9 +1,10 @@
+import { isLearner } from '@larkway/domain/roles';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectUser, useUpdateMeMutation } from '../../store/account.js';
+import { SwitchRow } from '../Controls/SwitchRow.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { Card } from '../Layout/Card.jsx';
-import { SwitchRow } from '../Controls/SwitchRow.jsx';
 
 const TOGGLE_ICONS = {
   notifyDeadlines: 'timer-sand',
@@ -15,7 +16,11 @@ export function NotificationsCard() {
   const { t, translateError } = useTranslation();
   const showToast = useToast();
   const [updateMe, { isLoading, originalArgs }] = useUpdateMeMutation();
-  const values = { ...useSelector(selectUser), ...(isLoading && originalArgs) };
+  const user = { ...useSelector(selectUser), ...(isLoading && originalArgs) };
+  // Staff get no deadline reminders.
+  const toggles = Object.entries(TOGGLE_ICONS).filter(
+    ([name]) => name !== 'notifyDeadlines' || isLearner(user)
+  );
 
   async function saveToggle(name, isOn) {
     const { error } = await updateMe({ [name]: isOn });
@@ -24,7 +29,7 @@ export function NotificationsCard() {
 
   return (
     <Card icon="bell-outline" title={t('screens.settings.notifications')}>
-      {Object.entries(TOGGLE_ICONS).map(([name, icon]) => (
+      {toggles.map(([name, icon]) => (
         <SwitchRow
           key={name}
           hasDivider
@@ -32,7 +37,7 @@ export function NotificationsCard() {
           iconColor="muted"
           title={t(`screens.settings.${name}`)}
           subtitle={t(`screens.settings.${name}Hint`)}
-          isOn={values[name]}
+          isOn={user[name]}
           onChange={(isOn) => saveToggle(name, isOn)}
         />
       ))}

@@ -1,6 +1,7 @@
 import { emailConfirmationSchema } from '@larkway/domain/accounts';
 import { useSelector } from 'react-redux';
 import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
+import { CodeRecipient } from '../../components/Account/CodeRecipient.jsx';
 import { ResendCodeButton } from '../../components/Account/ResendCodeButton.jsx';
 import { Button } from '../../components/Controls/Button.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
@@ -33,7 +34,7 @@ export function ConfirmEmailScreen({ navigation }) {
   return (
     <AuthLayout
       title={t('screens.confirmEmail.title')}
-      message={t('screens.confirmEmail.message', { email })}
+      message={t('screens.confirmEmail.message')}
       footer={
         <>
           <ResendCodeButton mutation={resendMutation} />
@@ -45,6 +46,7 @@ export function ConfirmEmailScreen({ navigation }) {
         </>
       }
     >
+      <CodeRecipient email={email} />
       <CodeField form={form} />
       <InlineError error={form.error} />
       <Button

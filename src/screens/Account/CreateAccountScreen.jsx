@@ -3,16 +3,16 @@ import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
 import { useSignInFallback } from '../../components/Account/useSignInFallback.js';
 import { Button } from '../../components/Controls/Button.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
+import { useOpenUrl } from '../../components/Feedback/useOpenUrl.js';
 import { EmailField } from '../../components/Forms/EmailField.jsx';
 import { PasswordField } from '../../components/Forms/PasswordField.jsx';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetCollegeQuery, useRegisterMutation } from '../../store/account.js';
-import { useDevice } from '../../store/services.js';
 
 export function CreateAccountScreen() {
   const { t, language } = useTranslation();
-  const { links } = useDevice();
+  const openUrl = useOpenUrl();
   const { data: college } = useGetCollegeQuery();
   const [register] = useRegisterMutation();
   const submitRegistration = useSignInFallback(register);
@@ -34,7 +34,7 @@ export function CreateAccountScreen() {
             role="link"
             icon="shield-lock-outline"
             label={t('screens.createAccount.privacy')}
-            onPress={() => links.openUrl(college.privacyUrl)}
+            onPress={() => openUrl(college.privacyUrl)}
           />
         )
       }

@@ -2,6 +2,7 @@ import { passwordResetSchema } from '@larkway/domain/accounts';
 import { useState } from 'react';
 import { AuthLayout } from '../../components/Account/AuthLayout.jsx';
 import { BirthDateField } from '../../components/Account/BirthDateField.jsx';
+import { CodeRecipient } from '../../components/Account/CodeRecipient.jsx';
 import { ResendCodeButton } from '../../components/Account/ResendCodeButton.jsx';
 import { useSignInFallback } from '../../components/Account/useSignInFallback.js';
 import { Button } from '../../components/Controls/Button.jsx';
@@ -37,7 +38,7 @@ export function ResetPasswordScreen({ navigation, route }) {
   return (
     <AuthLayout
       title={t('screens.resetPassword.title')}
-      message={t('screens.resetPassword.message', { email })}
+      message={t('screens.resetPassword.message')}
       footer={
         <>
           <ResendCodeButton mutation={resendMutation} body={{ email }} />
@@ -49,6 +50,7 @@ export function ResetPasswordScreen({ navigation, route }) {
         </>
       }
     >
+      <CodeRecipient email={email} />
       <CodeField form={form} nextName="password" />
       <PasswordField form={form} isNew testID="new-password" label={t('fields.newPassword')} />
       {isDobRequired && <BirthDateField form={form} />}

@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }) {
       <SafeAreaView style={contentStyles.fill}>
         <View style={[contentStyles.column, styles.header]}>
           <BrandMark size={34} color={colors.gold} />
-          <Text variant="title" color="onGradient" style={styles.appName}>
+          <Text variant="title" color="onGradient" allowFontScaling={false} style={styles.appName}>
             {t('appName')}
           </Text>
           <Button

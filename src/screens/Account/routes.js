@@ -1,5 +1,5 @@
 import { ROLES } from '@larkway/domain/roles';
-import { SupportScreen } from '../Settings/SupportScreen.jsx';
+import { AboutScreen } from '../Settings/AboutScreen.jsx';
 import { AcceptInvitationScreen } from './AcceptInvitationScreen.jsx';
 import { ConfirmEmailScreen } from './ConfirmEmailScreen.jsx';
 import { CreateAccountScreen } from './CreateAccountScreen.jsx';
@@ -16,7 +16,7 @@ export const signedOutRoutes = [
   { name: 'forgot-password', component: ForgotPasswordScreen },
   { name: 'reset-password', component: ResetPasswordScreen },
   { name: 'accept-invitation', component: AcceptInvitationScreen },
-  { name: 'about', component: SupportScreen },
+  { name: 'about', component: AboutScreen },
 ];
 
 export const profileSetupRoute = { name: 'profile-setup', component: ProfileSetupScreen };

@@ -6,11 +6,13 @@ import { Card } from '../../components/Layout/Card.jsx';
 import { ListRow } from '../../components/Layout/ListRow.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
+import { NotificationsBanner } from '../../components/Notices/NotificationsBanner.jsx';
 import { DeleteAccountButton } from '../../components/Settings/DeleteAccountButton.jsx';
 import { DisplayCard } from '../../components/Settings/DisplayCard.jsx';
 import { NotificationsCard } from '../../components/Settings/NotificationsCard.jsx';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { selectUser, signOut } from '../../store/account.js';
+import { formatEmail } from '../../utils/format.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ export function SettingsScreen({ navigation }) {
             icon="email-outline"
             iconColor="muted"
             title={t('screens.changeEmail.title')}
-            subtitle={user.email}
+            subtitle={formatEmail(user.email)}
             onPress={() => navigation.navigate('change-email')}
           />
           <ListRow
@@ -49,6 +51,7 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('change-password')}
           />
         </Card>
+        <NotificationsBanner />
         <NotificationsCard />
         <DisplayCard />
         <Card

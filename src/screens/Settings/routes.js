@@ -1,9 +1,9 @@
 import { ROLES } from '@larkway/domain/roles';
+import { AboutScreen } from './AboutScreen.jsx';
 import { ChangeEmailScreen } from './ChangeEmailScreen.jsx';
 import { ChangePasswordScreen } from './ChangePasswordScreen.jsx';
 import { ProfileScreen } from './ProfileScreen.jsx';
 import { SettingsScreen } from './SettingsScreen.jsx';
-import { SupportScreen } from './SupportScreen.jsx';
 
 export const settingsRoutes = [
   { name: 'settings', component: SettingsScreen, roles: ROLES, path: 'settings' },
@@ -15,5 +15,5 @@ export const settingsRoutes = [
     roles: ROLES,
     path: 'settings/password',
   },
-  { name: 'about', component: SupportScreen, roles: ROLES, path: 'about' },
+  { name: 'about', component: AboutScreen, roles: ROLES, path: 'about' },
 ];

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { BrandMark } from '../../components/Brand/BrandMark.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
-import { useToast } from '../../components/Feedback/ToastProvider.jsx';
+import { useOpenUrl } from '../../components/Feedback/useOpenUrl.js';
 import { Card } from '../../components/Layout/Card.jsx';
 import { GradientCard } from '../../components/Layout/GradientCard.jsx';
 import { ListRow } from '../../components/Layout/ListRow.jsx';
@@ -12,16 +12,13 @@ import { Text } from '../../components/Theme/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetCollegeQuery } from '../../store/account.js';
-import { useDevice } from '../../store/services.js';
+import { formatEmail } from '../../utils/format.js';
 
-export function SupportScreen() {
+export function AboutScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { links } = useDevice();
-  const showToast = useToast();
   const query = useGetCollegeQuery();
-  const openUrl = (url) =>
-    links.openUrl(url).catch(() => showToast({ message: t('screens.about.cannotOpen') }));
+  const openUrl = useOpenUrl();
 
   return (
     <Screen title={t('screens.about.title')}>
@@ -48,7 +45,7 @@ export function SupportScreen() {
                 icon="email-outline"
                 iconColor="muted"
                 title={t('screens.about.writeToUs')}
-                subtitle={supportEmail}
+                subtitle={formatEmail(supportEmail)}
                 onPress={() => openUrl(`mailto:${supportEmail}`)}
               />
               {supportPhone && (
