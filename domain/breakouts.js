@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isConnected, participantCommandSchema, roomCommandSchema } from './liveRooms.js';
+import { isConnected, roomCommandSchema } from './liveRooms.js';
 import { MAX_MEDIA_PEERS } from './media.js';
 import { MINUTE_MS, toEpochMs } from './time.js';
 import { idSchema } from './validation.js';
@@ -45,8 +45,9 @@ export const createBreakoutsSchema = roomCommandSchema
     error: 'unknown_breakout_room',
   });
 
-export const assignBreakoutSchema = participantCommandSchema.extend({ breakoutRoomId: idSchema });
-
+// A null `breakoutRoomId` is the main room.
 export const visitBreakoutSchema = roomCommandSchema.extend({
   breakoutRoomId: idSchema.nullable(),
 });
+
+export const assignBreakoutSchema = visitBreakoutSchema.extend({ userId: idSchema });

@@ -8,7 +8,7 @@ export const ROOM_MESSAGE_HISTORY_SIZE = 200;
 export const RECONNECTION_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_CLIENT_ID_LENGTH = 64;
 
-/** 'disconnected' is a dropped connection, whereas 'left' is the participant's choice. */
+/** A 'disconnected' participant resumes where they were, whereas one who has 'left' arrives anew. */
 export const PARTICIPANT_STATUSES = ['connected', 'disconnected', 'left', 'removed'];
 
 const ROOM_STATUS_BY_JOIN_STATE = {

@@ -26,6 +26,9 @@ export async function createBreakouts(transaction, room, input) {
     const members = assignments.filter(({ roomNumber }) => roomNumber === number);
     await updateParticipants(transaction, room, members, { breakoutRoomId: id });
   }
+  // Whoever is offline now was not assigned automatically, so they return as a late arrival.
+  const offlineParticipants = room.participants.filter(({ status }) => status === 'disconnected');
+  await updateParticipants(transaction, room, offlineParticipants, { status: 'left' });
   await updateRoom(transaction, room.id, { breakoutMode: input.mode });
   await publishRoom(transaction, room.id);
 }
@@ -46,8 +49,9 @@ export async function moveParticipant(transaction, room, { userId, breakoutRoomI
 
 /** Returns the breakout room that `userId` enters on joining, or null for the main room. */
 export function getArrivalRoomId(room, userId) {
-  const assignedRoomId = findParticipant(room, userId)?.breakoutRoomId;
-  if (assignedRoomId) return assignedRoomId;
-  if (room.breakoutMode !== 'auto' || userId === room.event.hostId) return null;
+  const participant = findParticipant(room, userId);
+  if (participant?.breakoutRoomId) return participant.breakoutRoomId;
+  const isLateArrival = !participant || participant.status === 'left';
+  if (!isLateArrival || room.breakoutMode !== 'auto' || userId === room.event.hostId) return null;
   return findSmallestRoom(room.breakoutRooms, listAttendees(room)).id;
 }

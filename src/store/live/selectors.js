@@ -26,6 +26,12 @@ export function selectOwnBreakoutRoomId(state) {
   return (room && findParticipant(room, selectUserId(state))?.breakoutRoomId) ?? null;
 }
 
+/** Selects null, for the main room, and then the id of each breakout room. */
+export const selectRoomIds = createSelector([selectRoom], (room) => [
+  null,
+  ...(room?.breakoutRooms.map(({ id }) => id) ?? []),
+]);
+
 /** Returns the position of a hand in the queue, from 1, or 0 if it is down. */
 export const selectHandPosition = (state, userId = selectUserId(state)) =>
   (selectRoom(state)?.handQueue.indexOf(userId) ?? -1) + 1;

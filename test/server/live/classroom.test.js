@@ -160,6 +160,31 @@ test('a student who reconnects during breakouts is in the same room, once', asyn
   assert.equal(room.participants.length, 3);
 });
 
+test('the host moves one student back to the main room', async () => {
+  const { host } = await startClass(2);
+  await host.send('breakout:create', { roomCount: 2 });
+  await host.send('breakout:assign', { userId: students[0].id, breakoutRoomId: null });
+  const roomNumbers = students.slice(0, 2).map(({ id }) => getRoomNumber(host.room, id));
+  assert.deepEqual(roomNumbers, [null, 2]);
+});
+
+test('a student who was moved to the main room is still there after a reconnection', async () => {
+  const { host, attendees, join } = await startClass(1);
+  await host.send('breakout:create', { roomCount: 2 });
+  await host.send('breakout:assign', { userId: students[0].id, breakoutRoomId: null });
+  await dropConnection(attendees[0], host);
+  const { room } = await join(students[0], { resumeVersion: attendees[0].room.version });
+  assert.equal(getRoomNumber(room, students[0].id), null);
+});
+
+test('someone who is offline when automatic breakouts open joins the smallest room', async () => {
+  const { host, attendees, join } = await startClass(2);
+  await dropConnection(attendees[0], host);
+  await host.send('breakout:create', { roomCount: 2 });
+  const { room } = await join(students[0], { resumeVersion: attendees[0].room.version });
+  assert.equal(getRoomNumber(room, students[0].id), 2);
+});
+
 test('someone who is offline when breakouts close returns to the main room', async () => {
   const { host, attendees, join } = await startClass(1);
   await host.send('breakout:create', { roomCount: 2 });

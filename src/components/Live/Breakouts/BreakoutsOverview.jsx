@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { selectRoom, selectRoomMessages } from '../../../store/live/selectors.js';
+import { selectRoomIds, selectRoomMessages } from '../../../store/live/selectors.js';
 import { RoomComposer } from '../Chat/RoomComposer.jsx';
 import { CommandButton } from '../CommandButton.jsx';
 import { PanelContent } from '../PanelContent.jsx';
@@ -12,7 +12,7 @@ import { MovePersonSheet } from './MovePersonSheet.jsx';
 
 export function BreakoutsOverview() {
   const { t } = useTranslation();
-  const { breakoutRooms } = useSelector(selectRoom);
+  const roomIds = useSelector(selectRoomIds);
   const announcements = useSelector(selectRoomMessages).filter((one) => one.isAnnouncement);
   const lastBody = announcements.at(-1)?.body;
   const [personToMove, setPersonToMove] = useState(null);
@@ -30,7 +30,7 @@ export function BreakoutsOverview() {
           hint={lastBody && t('screens.liveRoom.breakouts.lastSent', { body: lastBody })}
         />
       </View>
-      {[null, ...breakoutRooms.map(({ id }) => id)].map((id) => (
+      {roomIds.map((id) => (
         <BreakoutRoomSection
           key={id ?? 'main'}
           breakoutRoomId={id}

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { selectRoom } from '../../../store/live/selectors.js';
+import { selectRoomIds } from '../../../store/live/selectors.js';
 import { BottomSheet } from '../../Dialogs/BottomSheet.jsx';
 import { RadioGroup } from '../../Forms/RadioGroup.jsx';
 import { useRoomSession } from '../RoomSessionContext.js';
@@ -10,7 +10,7 @@ export function MovePersonSheet({ person, onClose }) {
   const { t } = useTranslation();
   const { sendCommand } = useRoomSession();
   const { getRoomName } = useRoomLabels();
-  const { breakoutRooms } = useSelector(selectRoom);
+  const roomIds = useSelector(selectRoomIds);
   const title = t('screens.liveRoom.breakouts.movePerson', { name: person.name });
 
   function movePerson(breakoutRoomId) {
@@ -22,7 +22,7 @@ export function MovePersonSheet({ person, onClose }) {
     <BottomSheet title={title} onClose={onClose}>
       <RadioGroup
         label={title}
-        options={breakoutRooms.map(({ id }) => ({ value: id, label: getRoomName(id) }))}
+        options={roomIds.map((id) => ({ value: id, label: getRoomName(id) }))}
         value={person.breakoutRoomId}
         onChange={movePerson}
       />

@@ -1,7 +1,11 @@
 import { listOccupants } from '@larkway/domain/breakouts';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { selectOwnBreakoutRoomId, selectRoom } from '../../../store/live/selectors.js';
+import {
+  selectOwnBreakoutRoomId,
+  selectRoom,
+  selectRoomIds,
+} from '../../../store/live/selectors.js';
 import { CommandButton } from '../CommandButton.jsx';
 import { PanelContent } from '../PanelContent.jsx';
 import { useRoomLabels } from '../useRoomLabels.js';
@@ -13,9 +17,9 @@ import { PersonRow } from './PersonRow.jsx';
 export function PeoplePanel() {
   const { t } = useTranslation();
   const { getRoomName } = useRoomLabels();
-  const { participants, breakoutRooms, removedPeople } = useSelector(selectRoom);
+  const { participants, removedPeople } = useSelector(selectRoom);
   const ownRoomId = useSelector(selectOwnBreakoutRoomId);
-  const roomIds = [...new Set([ownRoomId, null, ...breakoutRooms.map(({ id }) => id)])];
+  const roomIds = [...new Set([ownRoomId, ...useSelector(selectRoomIds)])];
 
   return (
     <PanelContent isPadded={false}>
