@@ -25,6 +25,7 @@ export function AdmissionStatusCard({ status, children }) {
   const openLink = useOpenLink();
   const hasLargeText = useHasLargeText();
   const isOffer = status === 'offered';
+  const pipSize = isOffer ? 104 : 76;
   const title = (
     <Text role="heading" variant="title" color="onGradient">
       {t(`admissionTitles.${status}`)}
@@ -33,14 +34,14 @@ export function AdmissionStatusCard({ status, children }) {
 
   return (
     <GradientCard>
-      {isOffer && <Confetti />}
+      {isOffer && !hasLargeText && <Confetti />}
       <View style={styles.row}>
         <View style={styles.texts}>
           <AdmissionStatusChip status={status} />
           {!hasLargeText && title}
         </View>
         <EntranceView animation={isOffer ? 'tada' : undefined} duration={1200}>
-          <Pip mood={MOODS[status] ?? 'glad'} size={isOffer && !hasLargeText ? 104 : 76} />
+          <Pip mood={MOODS[status] ?? 'glad'} size={hasLargeText ? 56 : pipSize} />
         </EntranceView>
       </View>
       {hasLargeText && title}

@@ -1,9 +1,8 @@
-import { View } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
+import { LeadCardHeader } from '../Home/LeadCardHeader.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
-import { Text } from '../Theme/Text.jsx';
 import { FractionBar } from './FractionBar.jsx';
 import { TASK_ICONS } from './taskIcons.js';
 
@@ -14,14 +13,10 @@ export function DeadlineSummaryCard({ urgency, deadlines, doneCount, totalCount 
   const [{ title, link, linkType }] = deadlines;
   return (
     <GradientCard>
-      <View>
-        <Text variant="caption" color="onGradientMuted">
-          {t('deadlines.progress', { doneCount, totalCount })}
-        </Text>
-        <Text role="heading" variant="heading" color="onGradient">
-          {t(`screens.deadlines.summaries.${urgency}`, { count: deadlines.length })}
-        </Text>
-      </View>
+      <LeadCardHeader
+        caption={t('deadlines.progress', { doneCount, totalCount })}
+        title={t(`screens.deadlines.summaries.${urgency}`, { count: deadlines.length })}
+      />
       <FractionBar fraction={doneCount / totalCount} />
       <Button
         variant="gold"

@@ -8,11 +8,11 @@ import { memo, useEffect, useRef } from 'react';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useGetEnrollmentQuery, usePreloadApplication } from '../../store/application.js';
-import { CoursesCard } from '../Enrollment/CoursesCard.jsx';
 import { JourneyCard } from '../Journey/JourneyCard.jsx';
 import { NextDeadlinesCard } from './NextDeadlinesCard.jsx';
 import { NextSessionCard } from './NextSessionCard.jsx';
 import { ShortcutRow } from './ShortcutRow.jsx';
+import { StudentCoursesCard } from './StudentCoursesCard.jsx';
 import { TodayCard } from './TodayCard.jsx';
 
 /** The server sends no event when time alone changes the dashboard. */
@@ -33,7 +33,7 @@ function LeadCard({ dashboard }) {
   usePreloadApplication(journey.currentStep === 'application');
 
   return showsCourses && enrollment ? (
-    <CoursesCard courses={enrollment.courses} onPress={() => navigation.navigate('my-courses')} />
+    <StudentCoursesCard enrollment={enrollment} onPress={() => navigation.navigate('my-courses')} />
   ) : (
     <JourneyCard dashboard={dashboard} onPress={() => navigation.navigate('journey')} />
   );

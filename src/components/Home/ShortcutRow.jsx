@@ -1,9 +1,11 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { selectUser } from '../../store/account.js';
 import { useUnreadCount } from '../../store/messaging/index.js';
 import { CountBadge } from '../Feedback/CountBadge.jsx';
 import { Icon } from '../Theme/Icon.jsx';
@@ -15,8 +17,11 @@ export function ShortcutRow({ overdueCount }) {
   const { colors } = useTheme();
   const openLink = useOpenLink();
   const hasLargeText = useHasLargeText();
+  const isStudent = useSelector(selectUser).role === 'student';
   const shortcuts = [
-    { link: 'application', icon: 'text-box-check-outline' },
+    isStudent
+      ? { link: 'enrollment', icon: 'school-outline' }
+      : { link: 'application', icon: 'text-box-check-outline' },
     { link: 'aid', icon: 'hand-coin-outline' },
     { link: 'deadlines', icon: 'timer-sand', badgeCount: overdueCount },
     { link: 'messages', icon: 'message-text-outline', badgeCount: useUnreadCount() },
@@ -54,8 +59,8 @@ export function ShortcutRow({ overdueCount }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, minWidth: '22%' },
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
+  shortcut: { alignItems: 'center', gap: SPACING.xs, minWidth: '22%' },
   grid: { flexWrap: 'wrap', rowGap: SPACING.md },
   gridCell: { width: '50%' },
   pressed: { opacity: 0.6 },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
@@ -22,6 +23,7 @@ export function NextAction({ action: { kind, requirementId, label } }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openLink = useOpenLink();
+  const hasLargeText = useHasLargeText();
   const text = t(`nextActions.${kind}`, { label });
 
   if (kind in ACTIONS) {
@@ -37,7 +39,7 @@ export function NextAction({ action: { kind, requirementId, label } }) {
   }
   return (
     <View style={[styles.waiting, { backgroundColor: colors.gradientOverlay }]}>
-      <Icon name="clock-outline" size={22} color="gold" />
+      {!hasLargeText && <Icon name="clock-outline" size={22} color="gold" />}
       <Text color="onGradient" style={contentStyles.fill}>
         {text}
       </Text>

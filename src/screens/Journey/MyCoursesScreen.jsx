@@ -1,12 +1,9 @@
 import { isEnrolled } from '@larkway/domain/enrollment';
 import { ApplyFirstState } from '../../components/Application/ApplyFirstState.jsx';
-import { IconButton } from '../../components/Controls/IconButton.jsx';
-import { Avatar } from '../../components/Feedback/Avatar.jsx';
+import { CourseCard } from '../../components/Enrollment/CourseCard.jsx';
 import { Banner } from '../../components/Feedback/Banner.jsx';
 import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
-import { Card } from '../../components/Layout/Card.jsx';
-import { ListRow } from '../../components/Layout/ListRow.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
@@ -27,31 +24,8 @@ export function MyCoursesScreen() {
           message={t('screens.myCourses.notConfirmed')}
         />
       )}
-      {courses.map(({ id, code, title, term, instructorId, instructorName }) => (
-        <Card
-          key={id}
-          icon="book-open-variant-outline"
-          title={title}
-          subtitle={`${code} · ${term}`}
-        >
-          <ListRow
-            hasDivider
-            leading={<Avatar name={instructorName} />}
-            title={instructorName ?? t('screens.myCourses.noInstructor')}
-            subtitle={t('roles.instructor')}
-            action={
-              instructorName && (
-                <IconButton
-                  icon="message-text-outline"
-                  color="primary"
-                  background="primaryTint"
-                  label={t('screens.myCourses.message', { name: instructorName })}
-                  onPress={() => openLink(`messages/with/${instructorId}`)}
-                />
-              )
-            }
-          />
-        </Card>
+      {courses.map((course) => (
+        <CourseCard key={course.id} course={course} />
       ))}
     </>
   );

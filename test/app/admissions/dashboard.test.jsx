@@ -1,7 +1,7 @@
 import { JOURNEY_STEPS } from '@larkway/domain/journey';
 import { screen } from '@testing-library/react-native';
 import { DEADLINE } from '../deadlines/records.js';
-import { createDefaultRoutes, USER } from '../support/records.js';
+import { createDefaultRoutes, PROGRAM, USER } from '../support/records.js';
 import { renderApp } from '../support/renderApp.jsx';
 
 const DASHBOARD = createDefaultRoutes(USER)['GET /dashboard'];
@@ -15,7 +15,10 @@ test('courses replace the stepper after the first class, even with aid undecided
         journey: { steps, currentStep: 'aid', outcome: null },
         nextAction: { kind: 'wait_aid' },
       },
-      'GET /enrollment': { courses: [{ id: 'course-1', code: 'MAT 110', title: 'Algebra' }] },
+      'GET /enrollment': {
+        program: PROGRAM,
+        courses: [{ id: 'course-1', code: 'MAT 110', title: 'Algebra' }],
+      },
     },
   });
   expect(await screen.findByText('Algebra')).toBeOnTheScreen();
