@@ -1,8 +1,8 @@
-import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
 import { AddSessionForm } from '../../components/Teaching/AddSessionForm.jsx';
+import { NoCoursesState } from '../../components/Teaching/NoCoursesState.jsx';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetTeachingOverviewQuery } from '../../store/teaching.js';
 
@@ -20,10 +20,7 @@ export function AddSessionScreen({ route }) {
       <QueryView query={query}>
         {() => (
           <ScrollContent>
-            <EmptyState
-              title={t('screens.courses.emptyTitle')}
-              message={t('screens.courses.emptyMessage')}
-            />
+            <NoCoursesState />
           </ScrollContent>
         )}
       </QueryView>

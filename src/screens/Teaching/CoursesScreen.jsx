@@ -1,9 +1,9 @@
-import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Card } from '../../components/Layout/Card.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
 import { CourseRow } from '../../components/Teaching/CourseRow.jsx';
+import { NoCoursesState } from '../../components/Teaching/NoCoursesState.jsx';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetTeachingOverviewQuery } from '../../store/teaching.js';
@@ -40,12 +40,7 @@ export function CoursesScreen() {
         {({ courses }) => (
           <ScrollContent onRefresh={query.refetch}>
             {groupByTerm(courses).map(renderTerm)}
-            {courses.length === 0 && (
-              <EmptyState
-                title={t('screens.courses.emptyTitle')}
-                message={t('screens.courses.emptyMessage')}
-              />
-            )}
+            {courses.length === 0 && <NoCoursesState />}
           </ScrollContent>
         )}
       </QueryView>
