@@ -5,7 +5,6 @@ import { useServices } from '../../store/services.js';
 import { Text } from '../Theme/Text.jsx';
 import { BlockButton } from './BlockButton.jsx';
 import { Composer } from './Composer.jsx';
-import { getPersonName } from './labels.js';
 
 /** The composer, or the reason why the chat has none. */
 export function ChatFooter({ conversation }) {
@@ -24,7 +23,7 @@ export function ChatFooter({ conversation }) {
     return (
       <>
         <Text color="muted" align="center">
-          {t('screens.chat.partnerBlocked', { name: getPersonName(t, partner) })}
+          {t('screens.chat.partnerBlocked')}
         </Text>
         <BlockButton person={partner} />
       </>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useIsBlocked } from '../../store/messaging/endpoints.js';
@@ -42,6 +43,7 @@ export const ConversationRow = memo(function ConversationRow({ now, ...row }) {
   const { formatTime, formatRelativeDay, timeZone } = useFormatter();
   const { userId } = useServices();
   const openLink = useOpenLink();
+  const hasLargeText = useHasLargeText();
   const isSenderBlocked = useIsBlocked(lastMessage?.senderId);
 
   const isToday = getDayKey(instant, timeZone) === getDayKey(now, timeZone);
@@ -50,6 +52,7 @@ export const ConversationRow = memo(function ConversationRow({ now, ...row }) {
   const preview = getPreview(t, row, userId, isSenderBlocked).replace(/\s+/g, ' ');
   const isUnread = unreadCount > 0;
   const readColor = lastMessage?.error ? 'danger' : 'muted';
+  const lineCount = hasLargeText ? 2 : 1;
 
   return (
     <TouchableRipple
@@ -59,10 +62,14 @@ export const ConversationRow = memo(function ConversationRow({ now, ...row }) {
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <View style={styles.content}>
-        <ConversationAvatar conversation={conversation} size={48} />
+        {!hasLargeText && <ConversationAvatar conversation={conversation} size={48} />}
         <View style={contentStyles.fill}>
-          <View style={styles.titleLine}>
-            <Text variant="subheading" numberOfLines={1} style={styles.title}>
+          <View style={!hasLargeText && styles.line}>
+            <Text
+              variant="subheading"
+              numberOfLines={lineCount}
+              style={!hasLargeText && contentStyles.fill}
+            >
               {title}
             </Text>
             <Text
@@ -72,11 +79,11 @@ export const ConversationRow = memo(function ConversationRow({ now, ...row }) {
               {time}
             </Text>
           </View>
-          <View style={styles.previewLine}>
+          <View style={styles.line}>
             <Text
               variant={isUnread ? 'bodyStrong' : 'body'}
               color={isUnread ? 'text' : readColor}
-              numberOfLines={1}
+              numberOfLines={lineCount}
               style={contentStyles.fill}
             >
               {preview}
@@ -99,12 +106,5 @@ export const ConversationRow = memo(function ConversationRow({ now, ...row }) {
 const styles = StyleSheet.create({
   row: { marginBottom: SPACING.sm, borderRadius: RADIUS.card, boxShadow: SHADOWS.card },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-  },
-  title: { flexGrow: 1, flexBasis: '60%' },
-  previewLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 24 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 24 },
 });

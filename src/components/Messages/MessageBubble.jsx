@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Text } from '../Theme/Text.jsx';
 import { GifImage } from './GifImage.jsx';
@@ -14,11 +15,12 @@ export function MessageBubble({ message, senderName, isOwn, isBlocked, onPress }
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  const bubbleStyle = [styles.bubble, useHasLargeText() && styles.wide];
   const alignment = isOwn ? styles.own : styles.received;
 
   if (message.deletedAt || isBlocked) {
     return (
-      <View style={[styles.bubble, styles.placeholder, alignment, { borderColor: colors.divider }]}>
+      <View style={[bubbleStyle, styles.placeholder, alignment, { borderColor: colors.divider }]}>
         <Text variant="caption" color="muted">
           {t(message.deletedAt ? 'screens.chat.deleted' : 'screens.chat.blockedMessage')}
         </Text>
@@ -37,7 +39,7 @@ export function MessageBubble({ message, senderName, isOwn, isBlocked, onPress }
       onPress={handlePress}
       onLongPress={handlePress}
       style={({ pressed }) => [
-        isGif ? styles.gif : styles.bubble,
+        isGif ? styles.gif : bubbleStyle,
         alignment,
         { backgroundColor: isFilled ? colors.primary : colors.surface },
         message.error && { backgroundColor: colors.dangerTint },
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     borderRadius: BUBBLE_RADIUS,
   },
+  wide: { maxWidth: '92%' },
   placeholder: { borderWidth: 1 },
   gif: { width: 180, borderRadius: BUBBLE_RADIUS },
   own: { alignSelf: 'flex-end' },

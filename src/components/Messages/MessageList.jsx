@@ -2,15 +2,15 @@ import { findMember } from '@larkway/domain/conversations';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { getUnreadCount } from '../../store/messaging/chat.js';
+import { getUnreadCount, hasUnloadedUnread } from '../../store/messaging/chat.js';
 import { useGetBlockedPeopleQuery } from '../../store/messaging/endpoints.js';
 import { fetchOlderMessages } from '../../store/messaging/fetching.js';
 import { useServices } from '../../store/services.js';
-import { IconButton } from '../Controls/IconButton.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
+import { JumpButton } from './JumpButton.jsx';
 import { getPersonName } from './labels.js';
 import { MessageRow } from './MessageRow.jsx';
 import { PagingStatus } from './PagingStatus.jsx';
@@ -48,7 +48,7 @@ export function MessageList({ chat, messages, onMessagePress }) {
     const isOwn = senderId === userId;
     return (
       <>
-        {index === separatorIndex && <UnreadSeparator />}
+        {index === separatorIndex && !hasUnloadedUnread(chat, userId) && <UnreadSeparator />}
         <MessageRow
           message={message}
           previousMessage={messages[index - 1]}
@@ -86,27 +86,10 @@ export function MessageList({ chat, messages, onMessagePress }) {
         tabIndex={0}
       />
       {canJump && (
-        <IconButton
-          icon="chevron-double-down"
-          label={t('screens.chat.jumpToNewest')}
-          color="primary"
-          background="surface"
-          badgeCount={getUnreadCount(chat, userId)}
-          onPress={scrollToNewest}
-          style={styles.jumpButton}
-        />
+        <JumpButton unreadCount={getUnreadCount(chat, userId)} onPress={scrollToNewest} />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xs },
-  jumpButton: {
-    position: 'absolute',
-    right: SPACING.md,
-    bottom: SPACING.md,
-    borderRadius: RADIUS.round,
-    boxShadow: SHADOWS.raised,
-  },
-});
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.xs } });

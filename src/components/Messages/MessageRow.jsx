@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { Text } from '../Theme/Text.jsx';
@@ -19,6 +20,7 @@ export const MessageRow = memo(function MessageRow({ previousMessage, isGroup, .
   const { message, senderName, isOwn } = bubbleProps;
   const translator = useTranslation();
   const { timeZone } = useFormatter();
+  const hasLargeText = useHasLargeText();
 
   const previousInstant = previousMessage?.createdAt ?? 0;
   const startsDay = getDayKey(message.createdAt, timeZone) !== getDayKey(previousInstant, timeZone);
@@ -36,7 +38,7 @@ export const MessageRow = memo(function MessageRow({ previousMessage, isGroup, .
       )}
       <MessageBubble {...bubbleProps} />
       {message.error && (
-        <View style={styles.error}>
+        <View style={[styles.error, !hasLargeText && styles.indented]}>
           <InlineError message={describeRefusal(translator, message.error)} />
         </View>
       )}
@@ -47,5 +49,6 @@ export const MessageRow = memo(function MessageRow({ previousMessage, isGroup, .
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.md, paddingBottom: 6 },
   sender: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: 2 },
-  error: { alignSelf: 'flex-end', width: '78%', paddingVertical: SPACING.xs },
+  error: { paddingVertical: SPACING.xs },
+  indented: { marginLeft: '22%' },
 });

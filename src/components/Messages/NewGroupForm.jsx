@@ -12,12 +12,14 @@ import { createGroup } from '../../store/messaging/actions.js';
 import { Button } from '../Controls/Button.jsx';
 import { UnsavedChangesGuard } from '../Dialogs/UnsavedChangesGuard.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
+import { useToast } from '../Feedback/ToastProvider.jsx';
 import { TextField } from '../Forms/TextField.jsx';
 
 /** Creates a group of `members`, and replaces the screen with its chat. */
 export function NewGroupForm({ members }) {
   const { t, translateFieldError } = useTranslation();
   const dispatch = useDispatch();
+  const showToast = useToast();
   const navigation = useNavigation();
   const [conversationId, setConversationId] = useState(null);
   const [title, setTitle] = useState('');
@@ -30,7 +32,8 @@ export function NewGroupForm({ members }) {
 
   const { run, isPending, error } = useAsyncAction(async () => {
     const { data, fields } = validateInput(newConversationSchema, group);
-    if (fields) setTitleError(fields.title);
+    if (members.length < 2) showToast({ message: t('screens.newChat.groupHint') });
+    else if (fields) setTitleError(fields.title);
     else setConversationId((await dispatch(createGroup(data, idempotencyKey))).id);
   });
 
@@ -58,7 +61,6 @@ export function NewGroupForm({ members }) {
         </View>
         <Button
           label={t('screens.newChat.create')}
-          disabled={members.length < 2}
           isPending={isPending}
           onPress={run}
           style={styles.button}
@@ -75,9 +77,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  field: { flexGrow: 1, flexBasis: '62%' },
-  button: { marginTop: SPACING.xs },
+  field: { flexGrow: 100, flexBasis: '62%' },
+  // The button grows noticeably only after it has wrapped onto its own line.
+  button: { flexGrow: 1, marginTop: SPACING.sm },
 });

@@ -17,7 +17,7 @@ const fitsOnScreen = (list, index) =>
 export function useChatScroll(chat, messages) {
   const { userId } = useServices();
   const listRef = useRef(null);
-  const offsetRef = useRef(0);
+  const viewportRef = useRef({ offset: 0, height: 0 });
   const { sequence } = chat.conversation;
   const readSequence = getReadSequence(chat, userId);
   const hasUnread = getUnreadCount(chat, userId) > 0;
@@ -47,10 +47,14 @@ export function useChatScroll(chat, messages) {
 
   // A new message or the keyboard also moves the end away, so only scrolling up counts as leaving it.
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (endDistance <= END_TOLERANCE) setEndSequence(endSequence ?? sequence);
-    else if (contentOffset.y < offsetRef.current) setEndSequence(null);
-    offsetRef.current = contentOffset.y;
+    const previousViewport = viewportRef.current;
+    const { y: offset } = contentOffset;
+    const { height } = layoutMeasurement;
+    viewportRef.current = { offset, height };
+    const hasScrolledUp = offset < previousViewport.offset && height === previousViewport.height;
+    if (contentSize.height - height - offset <= END_TOLERANCE)
+      setEndSequence(endSequence ?? sequence);
+    else if (hasScrolledUp) setEndSequence(null);
   }
 
   function followNewMessages() {

@@ -43,7 +43,9 @@ export function ChatDetailsScreen({ route }) {
           <Text role="heading" variant="title" align="center">
             {getConversationTitle(t, conversation, userId)}
           </Text>
-          <Text color="muted">{getConversationSubtitle(t, conversation, userId)}</Text>
+          <Text color="muted" align="center">
+            {getConversationSubtitle(t, conversation, userId)}
+          </Text>
         </View>
         {conversation.type === 'group' && <MembersCard members={conversation.members} />}
         <Card>
