@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { Text } from '../Theme/Text.jsx';
 import { useGuardedPress } from './pressGuard.js';
-import { useHasLargeText } from './textFit.js';
 
 /** A row of a day: its times, a bar in `tone`, its texts, a passive `mark` and a separate `action`. */
 export function AgendaRow({
@@ -34,12 +34,16 @@ export function AgendaRow({
 
   return (
     <View style={[styles.row, hasDivider && styles.divided, { borderColor: colors.divider }]}>
-      <TouchableRipple role="button" onPress={handlePress} style={styles.main}>
+      <TouchableRipple
+        role="button"
+        onPress={handlePress}
+        style={[styles.main, hasLargeText && styles.wideMain]}
+      >
         <View style={styles.content}>
           {!hasLargeText && times}
           <View style={[styles.bar, { backgroundColor: colors[tone] }]} />
           <View style={styles.details}>
-            <View style={styles.texts}>
+            <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
               {hasLargeText && times}
               <Text variant="bodyStrong" numberOfLines={3} style={isStruck && styles.struck}>
                 {title}
@@ -61,6 +65,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   divided: { borderTopWidth: 1 },
   main: { flexGrow: 1, flexBasis: '68%' },
+  // An icon button still fits beside it, and a labelled one moves below.
+  wideMain: { flexBasis: '80%' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,5 +85,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   texts: { flexGrow: 1, flexBasis: '60%' },
+  wideTexts: { flexBasis: '100%' },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -23,10 +23,13 @@ function describeTiming(event, now, t) {
   return isUnderWay ? t('screens.calendar.happeningNow') : null;
 }
 
-/** Returns a subtitle such as "MAT 110 · in 8 min" or "Live · ENG 101". */
+/** Returns a subtitle such as "Live · MAT 110 · in 8 min", which wraps only between its phrases. */
 export function describeEvent(event, now, t) {
   const kindLabel = event.kind !== 'class' && t(`screens.calendar.kinds.${event.kind}`);
-  return [kindLabel, event.courseCode, describeTiming(event, now, t)].filter(Boolean).join(' · ');
+  return [kindLabel, event.courseCode, describeTiming(event, now, t)]
+    .filter(Boolean)
+    .map((phrase) => phrase.replaceAll(' ', '\u00a0'))
+    .join(' · ');
 }
 
 const REPEATED_DAY_PERIOD = /^([\d:]+)(\D+)( – [\d:]+\2)$/;

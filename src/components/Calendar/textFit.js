@@ -4,13 +4,6 @@ import { TEXT_VARIANTS } from '../../constants/theme.js';
 /** The limit for text in a space that cannot grow. The day's list repeats it at full scale. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
 const AVERAGE_CHARACTER_EMS = 0.56;
-const MIN_COLUMNS_WIDTH = 260;
-
-/** Returns whether the user's text is too large for columns side by side. */
-export function useHasLargeText() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_COLUMNS_WIDTH;
-}
 
 /** Returns a function that picks the first of `texts` that fits beside `reservedWidth`, or the last. */
 export function useTextChooser(variant) {

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../../hooks/useOpenLink.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectViewMode } from '../../../store/calendar/view.js';
@@ -19,7 +20,6 @@ import { capitalizeText } from '../../../utils/format.js';
 import { Button } from '../../Controls/Button.jsx';
 import { BottomSheet } from '../../Dialogs/BottomSheet.jsx';
 import { PeriodStepper } from '../PeriodStepper.jsx';
-import { useHasLargeText } from '../textFit.js';
 import { useDaySelection } from '../useDaySelection.js';
 
 /** Jumps to any month. In the week view it also steps by week, for those who cannot swipe. */
