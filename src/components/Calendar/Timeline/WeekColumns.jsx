@@ -1,20 +1,16 @@
 import { getMonthKey, listWeekDays } from '@larkway/domain/calendarGrid';
 import { layOutTimeline } from '@larkway/domain/calendarTimeline';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useOpenLink } from '../../../hooks/useOpenLink.js';
 import { selectLocale } from '../../../store/preferences.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
-import { Text } from '../../Theme/Text.jsx';
 import { DEADLINE_TONE, getEventTone, getShortTitle } from '../eventPresentation.js';
-import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
-import { useGuardedPress } from '../pressGuard.js';
 import { useCalendarMonth } from '../useCalendarMonth.js';
-import { getBlockStyle } from './blockStyle.js';
 import { NowLine } from './NowLine.jsx';
+import { WeekBlock } from './WeekBlock.jsx';
 
 const listEntries = ({ events, deadlines }) => [
   ...events.map((event) => ({
@@ -35,41 +31,9 @@ const listEntries = ({ events, deadlines }) => [
 /** The events and deadlines of the week of `dayKey`, in a column for each day. */
 export const WeekColumns = memo(function WeekColumns({ dayKey, today, hourHeight }) {
   const { colors } = useTheme();
-  const { timeZone, formatDate, formatTime } = useFormatter();
+  const { timeZone } = useFormatter();
   const { firstWeekday } = useSelector(selectLocale);
   const { getDay } = useCalendarMonth(getMonthKey(dayKey));
-  const openLink = useGuardedPress(useOpenLink());
-
-  function renderBlock(block) {
-    const { id, text, tone, link, startAt, cancelledAt } = block.entry;
-    return (
-      <Pressable
-        key={id}
-        role="button"
-        aria-label={`${text}, ${formatDate(startAt, 'weekday')}, ${formatTime(startAt)}`}
-        onPress={() => openLink(link)}
-        style={({ pressed }) => [
-          styles.block,
-          getBlockStyle(block, hourHeight),
-          {
-            backgroundColor: colors[`${tone}Tint`],
-            borderColor: pressed ? colors[tone] : colors.surface,
-          },
-        ]}
-      >
-        <Text
-          variant="label"
-          color={tone}
-          numberOfLines={block.columnCount > 1 ? 1 : 2}
-          ellipsizeMode="clip"
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          style={[styles.text, cancelledAt && styles.struck]}
-        >
-          {text}
-        </Text>
-      </Pressable>
-    );
-  }
 
   return (
     <View style={styles.week}>
@@ -80,7 +44,10 @@ export const WeekColumns = memo(function WeekColumns({ dayKey, today, hourHeight
             key={columnDayKey}
             style={[contentStyles.fill, !day && { backgroundColor: colors.mutedTint }]}
           >
-            {day && layOutTimeline(listEntries(day), columnDayKey, timeZone).map(renderBlock)}
+            {day &&
+              layOutTimeline(listEntries(day), columnDayKey, timeZone).map((block) => (
+                <WeekBlock key={block.entry.id} block={block} hourHeight={hourHeight} />
+              ))}
             {columnDayKey === today && <NowLine hourHeight={hourHeight} />}
           </View>
         );
@@ -89,9 +56,4 @@ export const WeekColumns = memo(function WeekColumns({ dayKey, today, hourHeight
   );
 });
 
-const styles = StyleSheet.create({
-  week: { flex: 1, flexDirection: 'row' },
-  block: { paddingLeft: 2, paddingTop: 2, borderWidth: 1, borderRadius: 6, overflow: 'hidden' },
-  text: { fontSize: 10, lineHeight: 12 },
-  struck: { textDecorationLine: 'line-through' },
-});
+const styles = StyleSheet.create({ week: { flex: 1, flexDirection: 'row' } });

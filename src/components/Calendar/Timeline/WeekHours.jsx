@@ -23,7 +23,8 @@ export function WeekHours({ selectedDayKey, hourHeight, coveredHeight, children 
   const [isLaidOut, setIsLaidOut] = useState(false);
 
   useEffect(() => {
-    if (isLaidOut) scrollRef.current.scrollTo({ y: firstTop, animated: !isMotionReduced });
+    if (isLaidOut)
+      scrollRef.current.scrollTo({ y: firstTop - SPACING.md, animated: !isMotionReduced });
   }, [isLaidOut, firstTop, isMotionReduced]);
 
   return (
@@ -31,6 +32,7 @@ export function WeekHours({ selectedDayKey, hourHeight, coveredHeight, children 
       ref={scrollRef}
       testID="week-grid"
       tabIndex={0}
+      style={[styles.line, { borderColor: colors.divider }]}
       onContentSizeChange={() => setIsLaidOut(true)}
       // A deadline at midnight is drawn below the last hour.
       contentContainerStyle={{ paddingBottom: coveredHeight + hourHeight }}
@@ -39,7 +41,7 @@ export function WeekHours({ selectedDayKey, hourHeight, coveredHeight, children 
         <View
           key={label}
           aria-hidden
-          style={[styles.hour, { height: hourHeight, borderColor: colors.divider }]}
+          style={[styles.line, { height: hourHeight, borderColor: colors.divider }]}
         >
           <Text
             variant="caption"
@@ -57,6 +59,6 @@ export function WeekHours({ selectedDayKey, hourHeight, coveredHeight, children 
 }
 
 const styles = StyleSheet.create({
-  hour: { borderTopWidth: StyleSheet.hairlineWidth },
+  line: { borderTopWidth: StyleSheet.hairlineWidth },
   label: { paddingLeft: SPACING.xs, fontSize: 11 },
 });
