@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
@@ -25,7 +25,7 @@ export const HourSlots = memo(function HourSlots({ dayKey, firstHour, hourHeight
       onPress={() => addEvent(firstHour + index)}
       style={({ pressed }) => [
         styles.slot,
-        { height: hourHeight },
+        { height: hourHeight, marginLeft: labelWidth, borderColor: colors.divider },
         pressed && { backgroundColor: colors.mutedTint },
       ]}
     >
@@ -34,17 +34,15 @@ export const HourSlots = memo(function HourSlots({ dayKey, firstHour, hourHeight
         color="muted"
         align="right"
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        style={[styles.label, { width: labelWidth }]}
+        style={[styles.label, { width: labelWidth, marginLeft: -labelWidth }]}
       >
         {label}
       </Text>
-      <View style={[styles.line, { backgroundColor: colors.divider }]} />
     </Pressable>
   ));
 });
 
 const styles = StyleSheet.create({
-  slot: { flexDirection: 'row' },
-  label: { marginTop: -9, paddingRight: SPACING.sm, fontSize: 12 },
-  line: { flex: 1, height: 1 },
+  slot: { borderTopWidth: 1 },
+  label: { marginTop: -10, paddingRight: SPACING.sm, fontSize: 12 },
 });

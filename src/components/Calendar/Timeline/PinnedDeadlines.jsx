@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
   texts: {
     flex: 1,
