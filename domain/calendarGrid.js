@@ -16,6 +16,9 @@ export const getYear = (key) => Number(key.slice(0, 4));
 export const getMonthIndex = (monthKey) =>
   getYear(monthKey) * MONTHS_PER_YEAR + Number(monthKey.slice(5));
 
+/** Returns a number that is one higher for each following day. */
+export const getDayIndex = (dayKey) => parseDayKey(dayKey) / DAY_MS;
+
 export const addWeeksToKey = (dayKey, weekCount) => addDaysToKey(dayKey, weekCount * DAYS_PER_WEEK);
 
 export function addMonthsToKey(monthKey, monthCount) {
@@ -33,7 +36,7 @@ export function listWeekDays(dayKey, firstWeekday) {
 
 /** Returns a number that is one higher for each following week. */
 export const getWeekIndex = (dayKey, firstWeekday) =>
-  Math.floor(parseDayKey(listWeekDays(dayKey, firstWeekday)[0]) / (DAYS_PER_WEEK * DAY_MS));
+  Math.floor(getDayIndex(listWeekDays(dayKey, firstWeekday)[0]) / DAYS_PER_WEEK);
 
 /** Lists the four to six weeks that cover a month. */
 export function listMonthWeeks(monthKey, firstWeekday) {

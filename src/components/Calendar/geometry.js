@@ -5,9 +5,10 @@ export const SNAP_NAMES = ['collapsed', 'half', 'expanded'];
 export const SNAP_FRACTIONS = [0.25, 0.5, 0.9];
 export const [COLLAPSED_FRACTION, HALF_FRACTION, EXPANDED_FRACTION] = SNAP_FRACTIONS;
 export const COLLAPSED_INDEX = 0;
+export const HALF_INDEX = 1;
 export const EXPANDED_INDEX = 2;
-/** What belongs to the collapsed height has faded out at this fraction. */
-export const LOW_FADE_FRACTION = 0.38;
+/** The FadingView range of what belongs to the collapsed height. */
+export const COLLAPSED_FADE = { hiddenAt: 0.38, shownAt: COLLAPSED_FRACTION };
 
 /** In area heights per second. */
 export const FLICK_VELOCITY = 0.6;
@@ -90,3 +91,4 @@ export function getRowTop({ fraction, areaHeight, rowCount, rowIndex, selectedRo
   const coveredHeight = selectedTop + rowHeight - (1 - fraction) * areaHeight;
   return rowIndex * rowHeight - clampValue(coveredHeight, foldShift, selectedTop);
 }
+export const LOW_FADE_FRACTION = COLLAPSED_FADE.hiddenAt;

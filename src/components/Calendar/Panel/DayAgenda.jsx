@@ -5,7 +5,8 @@ import { MIN_TARGET_SIZE, SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Pip } from '../../Brand/Pip.jsx';
 import { Card } from '../../Layout/Card.jsx';
-import { COLLAPSED_FRACTION, getProgress, HALF_FRACTION } from '../geometry.js';
+import { FadingView } from '../FadingView.jsx';
+import { COLLAPSED_FADE, COLLAPSED_FRACTION, getProgress, HALF_FRACTION } from '../geometry.js';
 import { MovingView } from '../MovingView.jsx';
 import { AgendaItem } from './AgendaItem.jsx';
 import { PanelScrollView } from './PanelScrollView.jsx';
@@ -21,12 +22,25 @@ function FreeDayCard({ isHoliday }) {
   );
 }
 
-/** The day's `items`. As the panel collapses, the list slides to the one at `nextIndex`. */
+const AgendaCard = memo(function AgendaCard({ item, dayKey }) {
+  return (
+    <Card style={styles.card}>
+      <AgendaItem item={item} dayKey={dayKey} />
+    </Card>
+  );
+});
+
+/**
+ * The day's `items`. As the panel collapses, the list slides to the one at `nextIndex`, which
+ * `fadesLaterItems` leaves alone on it.
+ */
 export const DayAgenda = memo(function DayAgenda({
   dayKey,
   items,
   nextIndex,
   isHoliday,
+  isCollapsed,
+  fadesLaterItems,
   motion,
   isLinked,
   hasOwnScrolling,
@@ -40,11 +54,8 @@ export const DayAgenda = memo(function DayAgenda({
     return { transform: [{ translateY: hasOwnScrolling ? 0 : distance * progress }] };
   });
 
-  const renderItem = (item) => (
-    <Card key={item.id} style={styles.card}>
-      <AgendaItem item={item} dayKey={dayKey} />
-    </Card>
-  );
+  const renderItem = (item) => <AgendaCard key={item.id} item={item} dayKey={dayKey} />;
+  const laterCards = items.slice(nextIndex + 1).map(renderItem);
 
   return (
     <PanelScrollView
@@ -57,8 +68,19 @@ export const DayAgenda = memo(function DayAgenda({
         <View onLayout={({ nativeEvent }) => pastItemsHeight.set(nativeEvent.layout.height)}>
           {items.slice(0, nextIndex).map(renderItem)}
         </View>
-        {items.slice(nextIndex).map(renderItem)}
-        {items.length === 0 && <FreeDayCard isHoliday={isHoliday} />}
+        {items.length > 0 ? renderItem(items[nextIndex]) : <FreeDayCard isHoliday={isHoliday} />}
+        {fadesLaterItems ? (
+          <FadingView
+            isInactive={isCollapsed}
+            fraction={fraction}
+            hiddenAt={COLLAPSED_FRACTION}
+            shownAt={COLLAPSED_FADE.hiddenAt}
+          >
+            {laterCards}
+          </FadingView>
+        ) : (
+          laterCards
+        )}
       </MovingView>
     </PanelScrollView>
   );

@@ -8,16 +8,12 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { RADIUS, SHADOWS } from '../../../constants/theme.js';
 import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
-import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectExpandedMode } from '../../../store/calendar/view.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
-import { listDayCounts } from '../eventPresentation.js';
 import { EXPANDED_FRACTION, MAX_OVERSHOOT } from '../geometry.js';
 import { MovingView } from '../MovingView.jsx';
-import { PagerPage } from '../Pager/PagerPage.jsx';
 import { usePager } from '../Pager/usePager.js';
 import { useCalendarMonth } from '../useCalendarMonth.js';
-import { MonthStatus } from './MonthStatus.jsx';
 import { PanelBody } from './PanelBody.jsx';
 import { PanelHeader } from './PanelHeader.jsx';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled.js';
@@ -26,12 +22,10 @@ import { usePanelWheel } from './usePanelWheel.js';
 
 export const DayPanel = memo(function DayPanel({ dayKey, today, motion, width, onSelectDay }) {
   const { colors } = useTheme();
-  const { t } = useTranslation();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const defaultMode = useHasLargeText() || isScreenReaderEnabled ? 'list' : 'timeline';
   const mode = useSelector(selectExpandedMode) ?? defaultMode;
-  const { query, getDay } = useCalendarMonth(getMonthKey(dayKey));
-  const day = getDay(dayKey);
+  const month = useCalendarMonth(getMonthKey(dayKey));
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const shiftDay = (dayCount) => onSelectDay(addDaysToKey(dayKey, dayCount));
@@ -59,32 +53,24 @@ export const DayPanel = memo(function DayPanel({ dayKey, today, motion, width, o
         <View collapsable={false} onWheel={handleWheel} style={contentStyles.fill}>
           <PanelHeader
             dayKey={dayKey}
+            day={month.getDay(dayKey)}
             isToday={dayKey === today}
-            summary={
-              !day && query.isFetching ? t('states.loading') : listDayCounts(day, t).join(' · ')
-            }
+            isFetching={month.query.isFetching}
             mode={mode}
+            areaHeight={areaHeight}
             onSnap={motion.snapToIndex}
             onShiftDay={shiftDay}
             onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
           />
-          <View style={styles.body}>
-            <PagerPage pager={pager} offset={0}>
-              <View style={[contentStyles.fill, contentStyles.column]}>
-                <MonthStatus query={query} />
-                {day && (
-                  <PanelBody
-                    dayKey={dayKey}
-                    day={day}
-                    mode={mode}
-                    motion={motion}
-                    headerHeight={headerHeight}
-                    isScreenReaderEnabled={isScreenReaderEnabled}
-                  />
-                )}
-              </View>
-            </PagerPage>
-          </View>
+          <PanelBody
+            dayKey={dayKey}
+            month={month}
+            pager={pager}
+            mode={mode}
+            motion={motion}
+            headerHeight={headerHeight}
+            isScreenReaderEnabled={isScreenReaderEnabled}
+          />
         </View>
       </GestureDetector>
     </MovingView>
@@ -102,5 +88,4 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.raised,
   },
   overshootFill: { position: 'absolute', top: '100%', left: 0, right: 0, marginTop: -1 },
-  body: { flex: 1, overflow: 'hidden' },
 });

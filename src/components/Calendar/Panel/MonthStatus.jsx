@@ -2,18 +2,28 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
+import { selectSnapIndex } from '../../../store/calendar/view.js';
 import { selectIsOnline } from '../../../store/connection.js';
 import { Banner } from '../../Feedback/Banner.jsx';
 import { Spinner } from '../../Feedback/Spinner.jsx';
+import { COLLAPSED_INDEX, HALF_INDEX } from '../geometry.js';
+import { CompactRow } from './CompactRow.jsx';
 
-/** The states of QueryView, small enough for the collapsed panel. */
-export function MonthStatus({ query }) {
+/** The states of QueryView, for the panel. A collapsed panel without room for a row gets one line. */
+export function MonthStatus({ query, hasRoomForRow, onSnap }) {
   const { t, translateError } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
+  const isCompact = useSelector(selectSnapIndex) === COLLAPSED_INDEX && !hasRoomForRow;
   const { data, error, isFetching, refetch } = query;
 
-  if (!isOnline) {
-    return data ? null : (
+  if (!isOnline && !data) {
+    return isCompact ? (
+      <CompactRow
+        tone="warning"
+        title={t('screens.calendar.goOnline')}
+        onPress={() => onSnap(HALF_INDEX)}
+      />
+    ) : (
       <Banner
         icon="cloud-off-outline"
         message={t('screens.calendar.monthNotStored')}
@@ -21,8 +31,15 @@ export function MonthStatus({ query }) {
       />
     );
   }
-  if (error && !isFetching) {
-    return (
+  if (isOnline && error && !isFetching) {
+    return isCompact ? (
+      <CompactRow
+        tone="warning"
+        icon="refresh"
+        title={`${t('states.failedTitle')} · ${t('actions.retry')}`}
+        onPress={refetch}
+      />
+    ) : (
       <Banner
         icon="cloud-alert-outline"
         message={data ? t('states.stale') : translateError(error)}
@@ -32,7 +49,7 @@ export function MonthStatus({ query }) {
       />
     );
   }
-  return data ? null : (
+  return data || isCompact ? null : (
     <View>
       <Spinner />
     </View>

@@ -12,6 +12,12 @@ import { useGuardedPress } from '../pressGuard.js';
 const MAX_TAP_DISTANCE = 8;
 const MAX_TAP_DURATION_MS = 2000;
 
+/** A component of its own, so that a change of tab does not render the handle and its gesture. */
+function BackButtonListener({ onBack }) {
+  useBackHandler(useIsFocused(), onBack);
+  return null;
+}
+
 /**
  * Fills its parent, and reaches every height without a drag: by a tap, the arrow keys, Android's
  * Back or a screen reader's adjust. It is not a Pressable, which would render as each drag begins.
@@ -40,7 +46,6 @@ export function PanelHandle({ onSnap, onShiftDay }) {
     ArrowLeft: () => onShiftDay(-1),
     ArrowRight: () => onShiftDay(1),
   };
-  useBackHandler(useIsFocused() && snapIndex > COLLAPSED_INDEX, actions.decrement);
   const tapGesture = useTapGesture({
     runOnJS: true,
     maxDistance: MAX_TAP_DISTANCE,
@@ -56,22 +61,25 @@ export function PanelHandle({ onSnap, onShiftDay }) {
   }
 
   return (
-    <GestureDetector gesture={tapGesture}>
-      <View
-        accessible
-        tabIndex={0}
-        accessibilityRole="adjustable"
-        aria-label={t('screens.calendar.panelHeight')}
-        aria-valuemin={COLLAPSED_INDEX}
-        aria-valuemax={EXPANDED_INDEX}
-        aria-valuenow={snapIndex}
-        aria-valuetext={describeHeight(snapIndex)}
-        accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
-        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]()}
-        onKeyDown={handleKeyDown}
-        style={[StyleSheet.absoluteFill, styles.handle]}
-      />
-    </GestureDetector>
+    <>
+      {snapIndex > COLLAPSED_INDEX && <BackButtonListener onBack={actions.decrement} />}
+      <GestureDetector gesture={tapGesture}>
+        <View
+          accessible
+          tabIndex={0}
+          accessibilityRole="adjustable"
+          aria-label={t('screens.calendar.panelHeight')}
+          aria-valuemin={COLLAPSED_INDEX}
+          aria-valuemax={EXPANDED_INDEX}
+          aria-valuenow={snapIndex}
+          aria-valuetext={describeHeight(snapIndex)}
+          accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
+          onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]()}
+          onKeyDown={handleKeyDown}
+          style={[StyleSheet.absoluteFill, styles.handle]}
+        />
+      </GestureDetector>
+    </>
   );
 }
 

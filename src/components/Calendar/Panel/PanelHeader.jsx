@@ -10,23 +10,37 @@ import { IconButton } from '../../Controls/IconButton.jsx';
 import { SheetHandle } from '../../Dialogs/SheetHandle.jsx';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { Text } from '../../Theme/Text.jsx';
-import { EXPANDED_INDEX } from '../geometry.js';
+import { listDayCounts } from '../eventPresentation.js';
+import { EXPANDED_INDEX, SNAP_FRACTIONS } from '../geometry.js';
 import { useGuardedPress } from '../pressGuard.js';
-import { MAX_FIXED_FONT_SCALE, useTextChooser } from '../textFit.js';
+import { MAX_FIXED_FONT_SCALE, useFixedFontScale, useTextChooser } from '../textFit.js';
 import { PanelHandle } from './PanelHandle.jsx';
 
-const MODE_ICONS = { list: 'format-list-bulleted', timeline: 'view-day-outline' };
+const MODE_ICONS = { list: 'format-list-bulleted', timeline: 'clock-outline' };
 const BUTTONS_WIDTH = 2 * (MIN_TARGET_SIZE + SPACING.lg);
+// The title, the summary and a CompactRow: their text, and their padding down to the Home button.
+const THREE_LINES_HEIGHT = 61;
+const THREE_LINES_PADDING = 42;
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE };
 
 /** The day's title, which is also the handle, and its buttons. Remaining props go to PanelHandle. */
-export function PanelHeader({ dayKey, isToday, summary, mode, onLayout, ...handleProps }) {
+export function PanelHeader({
+  dayKey,
+  day,
+  isToday,
+  isFetching,
+  mode,
+  areaHeight,
+  onLayout,
+  ...handleProps
+}) {
   const { t } = useTranslation();
   const { formatDayKey } = useFormatter();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const chooseText = useTextChooser('heading');
-  const isExpanded = useSelector(selectSnapIndex) === EXPANDED_INDEX;
+  const minSummaryPanelHeight = THREE_LINES_HEIGHT * useFixedFontScale() + THREE_LINES_PADDING;
+  const snapIndex = useSelector(selectSnapIndex);
   const otherMode = mode === 'list' ? 'timeline' : 'list';
   const addEvent = useGuardedPress(() => navigation.navigate('event-form', { dayKey }));
   const toggleMode = useGuardedPress(() => dispatch(setExpandedMode(otherMode)));
@@ -34,6 +48,11 @@ export function PanelHeader({ dayKey, isToday, summary, mode, onLayout, ...handl
   const titles = isToday
     ? ['monthDay', 'short'].map((style) => `${t('time.today')}, ${formatDayKey(dayKey, style)}`)
     : ['weekdayMonthDay', 'weekdayMonthDayShort'].map((style) => formatDayKey(dayKey, style));
+  const isLoading = !day && isFetching;
+  const summary = isLoading ? t('states.loading') : listDayCounts(day, t).join(' · ');
+  // On a very short panel, the summary gives way to the row below it, if there is one.
+  const hasRow = day ? day.events.length + day.deadlines.length > 0 : !isLoading;
+  const hasSummary = !hasRow || SNAP_FRACTIONS[snapIndex] * areaHeight >= minSummaryPanelHeight;
 
   return (
     <View onLayout={onLayout} style={[contentStyles.column, styles.header]}>
@@ -46,13 +65,15 @@ export function PanelHeader({ dayKey, isToday, summary, mode, onLayout, ...handl
           <Text role="heading" variant="heading" {...LINE_PROPS}>
             {capitalizeText(chooseText(titles, BUTTONS_WIDTH))}
           </Text>
-          <Text variant="caption" color="muted" {...LINE_PROPS}>
-            {capitalizeText(summary)}
-          </Text>
+          {hasSummary && (
+            <Text variant="caption" color="muted" {...LINE_PROPS}>
+              {capitalizeText(summary)}
+            </Text>
+          )}
         </View>
       </View>
       <View style={styles.buttons}>
-        {isExpanded && (
+        {snapIndex === EXPANDED_INDEX && (
           <IconButton
             icon={MODE_ICONS[otherMode]}
             color="muted"

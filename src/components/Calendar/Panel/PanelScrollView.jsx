@@ -10,7 +10,13 @@ import Animated, {
  * While `isLinked`, it follows the panel's scroll offset. Its own scrolling is off, because a native
  * scroll cannot take over from a pan, or hand back to it, within one touch.
  */
-export function PanelScrollView({ motion, isLinked, scrollEnabled = false, ...scrollProps }) {
+export function PanelScrollView({
+  motion,
+  isLinked,
+  testID,
+  scrollEnabled = false,
+  ...scrollProps
+}) {
   const { scrollOffset, maxScrollOffset, isMoving } = motion;
   const scrollRef = useAnimatedRef();
   const viewportHeight = useSharedValue(0);
@@ -43,6 +49,8 @@ export function PanelScrollView({ motion, isLinked, scrollEnabled = false, ...sc
   return (
     <Animated.ScrollView
       ref={scrollRef}
+      // Adjacent days have the same views, and an id must name one.
+      testID={isLinked ? testID : undefined}
       scrollEnabled={scrollEnabled}
       onScroll={handleScroll}
       onLayout={({ nativeEvent }) => viewportHeight.set(nativeEvent.layout.height)}

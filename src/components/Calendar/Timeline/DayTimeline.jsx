@@ -7,7 +7,7 @@ import {
 import { getWallClock } from '@larkway/domain/time';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../../constants/theme.js';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Button } from '../../Controls/Button.jsx';
@@ -24,16 +24,21 @@ import { TimelineEvent } from './TimelineEvent.jsx';
 
 const HOUR_HEIGHT = 60;
 const LABEL_WIDTH = 60;
-const MIN_WIDTH_WITH_JOIN = 160;
 
 /** Empty early hours are left out, so that raising the panel shows the day's events unscrolled. */
-export const DayTimeline = memo(function DayTimeline({ dayKey, day, motion, hasOwnScrolling }) {
+export const DayTimeline = memo(function DayTimeline({
+  dayKey,
+  day,
+  motion,
+  isLinked,
+  hasOwnScrolling,
+}) {
   const { t } = useTranslation();
   const { timeZone } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const hourHeight = HOUR_HEIGHT * Math.max(1, fontScale);
   const labelWidth = LABEL_WIDTH * Math.min(fontScale, MAX_FIXED_FONT_SCALE);
-  const maxColumnsWithJoin = (width - labelWidth) / (MIN_WIDTH_WITH_JOIN * fontScale);
+  const eventsWidth = Math.min(width, MAX_CONTENT_WIDTH) - labelWidth;
   const blocks = useMemo(
     () => layOutTimeline(day.events, dayKey, timeZone),
     [day, dayKey, timeZone]
@@ -58,7 +63,7 @@ export const DayTimeline = memo(function DayTimeline({ dayKey, day, motion, hasO
       <PinnedDeadlines deadlines={day.deadlines} />
       <PanelScrollView
         testID="panel-timeline"
-        isLinked
+        isLinked={isLinked}
         motion={motion}
         scrollEnabled={hasOwnScrolling}
       >
@@ -84,7 +89,7 @@ export const DayTimeline = memo(function DayTimeline({ dayKey, day, motion, hasO
                 key={block.entry.id}
                 block={block}
                 dayKey={dayKey}
-                hasRoomForJoin={block.columnCount <= maxColumnsWithJoin}
+                unscaledWidth={eventsWidth / block.columnCount / fontScale}
                 style={getBlockStyle(block, hourHeight, firstHour)}
               />
             ))}

@@ -9,9 +9,13 @@ import { formatPeriod, getEventTone } from '../eventPresentation.js';
 import { JoinButton } from '../JoinButton.jsx';
 import { useGuardedPress } from '../pressGuard.js';
 
-const MIN_WRAPPING_MINUTES = 90;
+const MIN_TALL_MINUTES = 90;
+// In a narrower block, wrapping would break a word in two.
+const MIN_TEXT_WIDTH = 120;
+const JOIN_WIDTH = 90;
 
-export function TimelineEvent({ block, dayKey, hasRoomForJoin, style }) {
+/** `unscaledWidth` is the block's width divided by the user's text scale. */
+export function TimelineEvent({ block, dayKey, unscaledWidth, style }) {
   const { entry: event, startMinute, endMinute } = block;
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -19,7 +23,9 @@ export function TimelineEvent({ block, dayKey, hasRoomForJoin, style }) {
   const openLink = useOpenLink();
   const openEvent = useGuardedPress(() => openLink(`events/${event.id}`));
   const tone = getEventTone(event);
-  const lineCount = endMinute - startMinute >= MIN_WRAPPING_MINUTES ? 2 : 1;
+  const isNarrow = unscaledWidth < MIN_TEXT_WIDTH + (event.liveRoomId ? JOIN_WIDTH : 0);
+  const isTall = endMinute - startMinute >= MIN_TALL_MINUTES;
+  const lineCount = isTall && !isNarrow ? 2 : 1;
   const details = [
     event.cancelledAt && t('screens.calendar.cancelled'),
     formatPeriod(event, dayKey, formatter),
@@ -48,7 +54,13 @@ export function TimelineEvent({ block, dayKey, hasRoomForJoin, style }) {
             </Text>
           </View>
         </TouchableRipple>
-        {event.liveRoomId && hasRoomForJoin && <JoinButton event={event} style={styles.join} />}
+        {event.liveRoomId && (
+          <JoinButton
+            event={event}
+            isCompact={isNarrow}
+            style={isNarrow && isTall ? styles.joinBelow : styles.joinBeside}
+          />
+        )}
       </View>
     </View>
   );
@@ -63,7 +75,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
     overflow: 'hidden',
   },
-  main: { flex: 1, paddingLeft: SPACING.sm, paddingRight: 2, paddingTop: 5 },
+  main: { flex: 1, paddingLeft: SPACING.sm, paddingRight: SPACING.xs, paddingTop: 5 },
   struck: { textDecorationLine: 'line-through' },
-  join: { alignSelf: 'center', marginRight: SPACING.sm },
+  joinBeside: { alignSelf: 'center', marginRight: SPACING.sm },
+  joinBelow: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
 });

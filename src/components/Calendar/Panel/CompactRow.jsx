@@ -7,7 +7,7 @@ import { useGuardedPress } from '../pressGuard.js';
 import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
 
 /** An AgendaRow in one line, for a collapsed panel that has no room for the row. */
-export function NextItemLine({ time, tone, title, isStruck, onPress }) {
+export function CompactRow({ time, tone, title, isStruck, icon = 'chevron-right', onPress }) {
   const { colors } = useTheme();
   return (
     <Pressable
@@ -23,9 +23,9 @@ export function NextItemLine({ time, tone, title, isStruck, onPress }) {
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={[styles.text, isStruck && styles.struck]}
         >
-          {`${time} · ${title}`}
+          {time ? `${time} · ${title}` : title}
         </Text>
-        <Icon name="chevron-right" size={18} color={tone} />
+        <Icon name={icon} size={18} color={tone} />
       </View>
     </Pressable>
   );
