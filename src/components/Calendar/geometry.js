@@ -91,4 +91,3 @@ export function getRowTop({ fraction, areaHeight, rowCount, rowIndex, selectedRo
   const coveredHeight = selectedTop + rowHeight - (1 - fraction) * areaHeight;
   return rowIndex * rowHeight - clampValue(coveredHeight, foldShift, selectedTop);
 }
-export const LOW_FADE_FRACTION = COLLAPSED_FADE.hiddenAt;

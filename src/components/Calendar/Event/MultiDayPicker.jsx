@@ -16,6 +16,7 @@ import { formatSpokenDate } from '../eventPresentation.js';
 import { DayNumber } from '../Grid/DayNumber.jsx';
 import { WeekdayRow } from '../Grid/WeekdayRow.jsx';
 import { PeriodStepper } from '../PeriodStepper.jsx';
+import { useFixedFontScale } from '../textFit.js';
 
 const NUMBER_SIZE = 38;
 
@@ -24,6 +25,7 @@ export function MultiDayPicker({ sourceDayKey, selectedDayKeys, onChange }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { firstWeekday } = useSelector(selectLocale);
+  const fontScale = useFixedFontScale();
   const [monthKey, setMonthKey] = useState(getMonthKey(sourceDayKey));
 
   function renderDay(dayKey) {
@@ -43,6 +45,7 @@ export function MultiDayPicker({ sourceDayKey, selectedDayKeys, onChange }) {
           <DayNumber
             dayKey={dayKey}
             size={NUMBER_SIZE}
+            fontScale={fontScale}
             isSelected={isSelected}
             isHighlighted={pressed || dayKey === sourceDayKey}
             isMuted={getMonthKey(dayKey) !== monthKey}

@@ -36,6 +36,7 @@ export const DayCell = memo(function DayCell({
   dayKey,
   day,
   numberSize,
+  fontScale,
   isSelected,
   isToday,
   isMuted,
@@ -65,6 +66,7 @@ export const DayCell = memo(function DayCell({
       <DayNumber
         dayKey={dayKey}
         size={numberSize}
+        fontScale={fontScale}
         isSelected={isSelected}
         isHighlighted={isToday}
         isMuted={isMuted || !day}

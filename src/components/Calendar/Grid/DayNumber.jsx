@@ -1,37 +1,37 @@
 import { getDayOfMonth } from '@larkway/domain/calendarGrid';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADIUS } from '../../../constants/theme.js';
+import { RADIUS, TEXT_VARIANTS } from '../../../constants/theme.js';
 import { Text } from '../../Theme/Text.jsx';
-import { MAX_FIXED_FONT_SCALE } from '../textFit.js';
 
 function getTokens({ isSelected, isHighlighted, isMuted }) {
   if (isSelected) return { background: 'primary', foreground: 'onPrimary' };
   if (isHighlighted) return { background: 'primaryTint', foreground: 'primary' };
-  return { background: 'surface', foreground: isMuted ? 'muted' : 'text' };
+  return { foreground: isMuted ? 'muted' : 'text' };
 }
 
-export function DayNumber({ dayKey, size, ...state }) {
+/**
+ * One view is both the number and its circle. The system's scaling would stretch the circle, so
+ * `fontScale` is applied to the font size alone.
+ */
+export function DayNumber({ dayKey, size, fontScale, ...state }) {
   const { colors } = useTheme();
   const { background, foreground } = getTokens(state);
   return (
-    <View
+    <Text
+      variant={state.isMuted ? 'body' : 'bodyStrong'}
+      color={foreground}
+      align="center"
+      allowFontScaling={false}
       style={[
         styles.circle,
-        { minWidth: size, minHeight: size, backgroundColor: colors[background] },
+        { fontSize: TEXT_VARIANTS.body.fontSize * fontScale, minWidth: size, lineHeight: size },
+        background && { backgroundColor: colors[background] },
       ]}
     >
-      <Text
-        variant={state.isMuted ? 'body' : 'bodyStrong'}
-        color={foreground}
-        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-      >
-        {getDayOfMonth(dayKey)}
-      </Text>
-    </View>
+      {getDayOfMonth(dayKey)}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
-});
+const styles = StyleSheet.create({ circle: { borderRadius: RADIUS.round } });

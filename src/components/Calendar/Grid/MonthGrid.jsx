@@ -10,7 +10,7 @@ import { MonthRow } from './MonthRow.jsx';
 export const MonthGrid = memo(function MonthGrid({
   selectedDayKey,
   motion: { fraction, targetFraction },
-  isCurrent,
+  isActive,
   isFolded,
   ...rowProps
 }) {
@@ -20,7 +20,7 @@ export const MonthGrid = memo(function MonthGrid({
   const weeks = useMemo(() => listMonthWeeks(monthKey, firstWeekday), [monthKey, firstWeekday]);
   const selectedRowIndex = weeks.findIndex((dayKeys) => dayKeys.includes(selectedDayKey));
   // An off-screen month skips the frames of a drag.
-  const rowFraction = useDerivedValue(() => (isCurrent ? fraction.get() : targetFraction.get()));
+  const rowFraction = useDerivedValue(() => (isActive ? fraction.get() : targetFraction.get()));
 
   return weeks.map((dayKeys, rowIndex) => (
     <MonthRow

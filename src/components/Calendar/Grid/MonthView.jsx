@@ -5,12 +5,13 @@ import {
   getMonthIndex,
   getMonthKey,
 } from '@larkway/domain/calendarGrid';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { selectSnapIndex } from '../../../store/calendar/view.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
-import { EXPANDED_INDEX } from '../geometry.js';
+import { COLLAPSED_INDEX, EXPANDED_INDEX } from '../geometry.js';
 import { PagerPage } from '../Pager/PagerPage.jsx';
 import { PagerPages } from '../Pager/PagerPages.jsx';
 import { usePager } from '../Pager/usePager.js';
@@ -22,8 +23,11 @@ const FOLDED_SPACING = 3;
 
 /** A swipe changes the month or, once the month has folded into a week, the week. */
 export function MonthView({ selectedDayKey, today, motion, width, onSelectDay }) {
-  const isFolded = useSelector((state) => selectSnapIndex(state) === EXPANDED_INDEX);
+  const snapIndex = useSelector(selectSnapIndex);
+  const isFolded = snapIndex === EXPANDED_INDEX;
   const monthKey = getMonthKey(selectedDayKey);
+  // Deferred, so that a turn paints without rendering the month that it reveals.
+  const activeMonthKey = useDeferredValue(monthKey);
   const shiftMonth = (monthCount) =>
     monthCount === 0
       ? selectedDayKey
@@ -45,8 +49,9 @@ export function MonthView({ selectedDayKey, today, motion, width, onSelectDay })
               {...cellProps}
               motion={motion}
               selectedDayKey={shiftMonth(offset)}
-              isCurrent={offset === 0}
+              isActive={addMonthsToKey(monthKey, offset) === activeMonthKey}
               isFolded={isFolded && offset === 0}
+              hasLabels={isSettled || snapIndex === COLLAPSED_INDEX}
               hasTestIds={isSettled}
             />
           )}

@@ -1,19 +1,19 @@
 import { getMonthKey, listWeekDays } from '@larkway/domain/calendarGrid';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MIN_TARGET_SIZE } from '../../../constants/theme.js';
 import { selectLocale } from '../../../store/preferences.js';
 import { useCalendarMonth } from '../useCalendarMonth.js';
-import { DayCellRow } from './DayCellRow.jsx';
+import { DayCells } from './DayCells.jsx';
 
 /** The week of `selectedDayKey`. */
 export const WeekStrip = memo(function WeekStrip({ selectedDayKey, ...cellProps }) {
   const { firstWeekday } = useSelector(selectLocale);
   const { getDay } = useCalendarMonth(getMonthKey(selectedDayKey));
   return (
-    <View style={{ height: MIN_TARGET_SIZE }}>
-      <DayCellRow
+    <View style={styles.strip}>
+      <DayCells
         dayKeys={listWeekDays(selectedDayKey, firstWeekday)}
         selectedDayKey={selectedDayKey}
         getDay={getDay}
@@ -22,3 +22,5 @@ export const WeekStrip = memo(function WeekStrip({ selectedDayKey, ...cellProps 
     </View>
   );
 });
+
+const styles = StyleSheet.create({ strip: { flexDirection: 'row', height: MIN_TARGET_SIZE } });
