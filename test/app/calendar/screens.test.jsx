@@ -1,88 +1,42 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState, BackHandler, Platform, StyleSheet } from 'react-native';
+import { MIN_ROW_HEIGHT } from '../../../src/components/Calendar/geometry.js';
+import { TEXT_VARIANTS } from '../../../src/constants/theme.js';
 import { createTestDevice } from '../support/device/index.jsx';
-import { createList, USER } from '../support/records.js';
+import { USER } from '../support/records.js';
 import { renderApp } from '../support/renderApp.jsx';
+import {
+  adjustHandle,
+  advanceTime,
+  createMonth,
+  failRequest,
+  getHandle,
+  MEETING,
+  openCalendar,
+  openLink,
+  pickDate,
+  pressButton,
+  pressElement,
+  pressText,
+  setLocale,
+  SHIFT,
+  SMALL_LAYOUT,
+} from './support.js';
 
-// The clock reads Friday 8 January, 10:00 in New York.
-const MEETING = {
-  id: 'meeting',
-  kind: 'class',
-  title: 'College Algebra',
-  courseId: 'course',
-  courseCode: 'MAT 110',
-  hostName: 'Astrid Lindqvist',
-  liveRoomId: 'room',
-  startAt: '2027-01-08T15:10:30.000Z',
-  endAt: '2027-01-08T16:30:00.000Z',
-};
-const SHIFT = {
-  id: 'shift',
-  kind: 'personal',
-  title: 'Shift',
-  note: null,
-  startAt: '2027-01-08T22:00:00.000Z',
-  endAt: '2027-01-08T23:00:00.000Z',
-};
-const DEADLINE = {
-  id: 'essay',
-  title: 'Essay',
-  dueAt: '2027-01-08T14:00:00.000Z',
-  done: false,
-  link: 'deadlines',
-};
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressButton = async (name) => pressElement(await screen.findByLabelText(name));
-const pressText = async (text) => pressElement(await screen.findByText(text));
-const failRequest = () => Promise.reject(new Error('Network Error'));
-const getHandle = () => screen.getByLabelText('Day panel height');
-const adjustHandle = (actionName) =>
-  fireEvent(getHandle(), 'accessibilityAction', { nativeEvent: { actionName } });
-
-async function pressElement(element) {
-  fireEvent.press(element);
-  await advanceTime(50);
-}
-
-function setLocale(device, changes) {
-  const locale = { ...device.locale.read(), ...changes };
-  device.locale.read = () => locale;
-  return device;
-}
-
-const openLink = (link, { routes, ...options } = {}) =>
-  renderApp({
-    link,
-    routes: {
-      'GET /calendar': { ...createList([MEETING, SHIFT]), deadlines: [DEADLINE], holidays: [] },
-      'GET /events/meeting': MEETING,
-      'GET /events/shift': SHIFT,
-      ...routes,
-    },
-    ...options,
-  });
-
-async function openCalendar(options) {
-  const app = await openLink('calendar', options);
-  fireEvent(await screen.findByTestId('calendar-area'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 660 } },
-  });
-  await advanceTime(50);
-  return app;
-}
-
-async function pickDate(utcDateTime) {
-  fireEvent(await screen.findByTestId('date-picker'), 'change', new Date(utcDateTime));
-  await pressText('Done');
-}
-
-test('a day is spoken with its counts, and its list has Join and overdue marks', async () => {
+test('a day is spoken with its counts', async () => {
   await openCalendar();
   expect(screen.getByTestId('day-2027-01-08')).toHaveAccessibleName(
     'Friday 8 January, 2 events, 1 deadline'
   );
+});
+
+test('the list marks an overdue deadline', async () => {
+  await openCalendar();
   expect(screen.getByText('Overdue')).toBeOnTheScreen();
+});
+
+test('Join appears in the list ten minutes before the start', async () => {
+  await openCalendar();
   expect(screen.queryByText('Join')).toBeNull();
   await advanceTime(30_000);
   expect(screen.getByText('Join')).toBeOnTheScreen();
@@ -174,9 +128,47 @@ test("Android's Back lowers the panel one height at a time", async () => {
 test('a month that failed to load does not look free, and Retry loads it', async () => {
   const { api } = await openCalendar({ routes: { 'GET /calendar': failRequest } });
   expect(screen.getByText('Not loaded yet')).toBeOnTheScreen();
-  api.routes['GET /calendar'] = { ...createList([]), deadlines: [], holidays: [] };
+  api.routes['GET /calendar'] = createMonth([]);
   await pressText('Retry');
   expect(await screen.findByText('This day is free')).toBeOnTheScreen();
+});
+
+test('a short collapsed panel offers Retry in one line', async () => {
+  const { api } = await openCalendar({
+    layout: SMALL_LAYOUT,
+    routes: { 'GET /calendar': failRequest },
+  });
+  adjustHandle('decrement');
+  api.routes['GET /calendar'] = createMonth([SHIFT]);
+  await pressText("That didn't load · Retry");
+  expect(await screen.findByText('5:00 PM · Shift')).toBeOnTheScreen();
+});
+
+test("the next day's events are drawn ahead of a swipe, hidden from screen readers", async () => {
+  await openCalendar();
+  await pressElement(screen.getByTestId('day-2027-01-07'));
+  await advanceTime(1000);
+  expect(screen.getByText('College Algebra', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('a timeline block that shares its hour with three others has Join', async () => {
+  const shifts = ['a', 'b', 'c'].map((id) => ({ ...SHIFT, id, startAt: MEETING.startAt }));
+  await openCalendar({ routes: { 'GET /calendar': createMonth([MEETING, ...shifts]) } });
+  adjustHandle('increment');
+  await advanceTime(31_000);
+  await pressElement(within(screen.getByTestId('panel-timeline')).getByLabelText('Join'));
+  expect(screen.getByTestId('screen-live-room')).toBeOnTheScreen();
+});
+
+// React Native's Jest preset reports a font scale of 2.
+test('at 200% text and 320 wide, a number fits its row in a six-row month', async () => {
+  await openCalendar({ layout: SMALL_LAYOUT });
+  const number = screen.getByText('20');
+  const { fontSize, lineHeight } = StyleSheet.flatten(number.props.style);
+  expect(number).toHaveProp('allowFontScaling', false);
+  expect(fontSize).toBeGreaterThan(TEXT_VARIANTS.bodyStrong.fontSize);
+  expect(fontSize).toBeLessThan(lineHeight);
+  expect(lineHeight).toBeLessThan(MIN_ROW_HEIGHT);
 });
 
 test('an event counts down to Join, and adds the college time in another zone', async () => {
@@ -206,7 +198,7 @@ test('each event returns to the calendar when overlapping deletions fail', async
   const failSlowly = () => new Promise((resolve) => setTimeout(resolve, 10_000)).then(failRequest);
   await openCalendar({
     routes: {
-      'GET /calendar': { ...createList([SHIFT, errand]), deadlines: [], holidays: [] },
+      'GET /calendar': createMonth([SHIFT, errand]),
       'GET /events/errand': errand,
       'DELETE /events/shift': failSlowly,
       'DELETE /events/errand': failSlowly,
