@@ -11,7 +11,7 @@ import { holidays } from './tables.js';
 
 const selectCalendarFacts = defineFactsQuery('calendar', {
   ...deadlineFacts,
-  events: eventFacts.events,
+  ...eventFacts,
   holidays: (db) =>
     db
       .select(

@@ -1,7 +1,7 @@
 import { compareEvents } from '@larkway/domain/events';
 import { localizeText } from '@larkway/domain/languages';
 import { getDisplayName } from '@larkway/domain/names';
-import { and, eq, gt, isNotNull, isNull, lt, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import {
   defineFactsQuery,
   selectJsonList,
@@ -41,7 +41,7 @@ const selectVisibleEvents = (db, selection, ...conditions) =>
     .leftJoin(users, eq(users.id, events.hostId))
     .where(and(matchVisibleEvents(db, sql.placeholder('userId')), ...conditions));
 
-/** Parameters: `userId`, and the Dates `from`, `to` and `now`. */
+/** Parameters: `userId`, and the Dates `from` and `to`. */
 export const eventFacts = {
   events: (db) =>
     selectVisibleEvents(
@@ -50,18 +50,6 @@ export const eventFacts = {
       gt(events.endAt, sql.placeholder('from')),
       lt(events.startAt, sql.placeholder('to'))
     ),
-  nextSession: (db) =>
-    selectVisibleEvents(
-      db,
-      selectJsonRecord(EVENT_FIELDS),
-      // Every other kind has a room. A test of `liveRoomId` would scan that column's whole index.
-      ne(events.kind, 'personal'),
-      isNull(events.cancelledAt),
-      isNull(events.endedAt),
-      or(gt(events.endAt, sql.placeholder('now')), isNotNull(events.openedAt))
-    )
-      .orderBy(events.startAt)
-      .limit(1),
 };
 
 const defineEventQuery = (name, column) =>
