@@ -33,7 +33,8 @@ export function AgendaRow({
   );
 
   return (
-    <View style={[styles.row, hasDivider && styles.divided, { borderColor: colors.divider }]}>
+    <View style={styles.row}>
+      {hasDivider && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
       <TouchableRipple
         role="button"
         onPress={handlePress}
@@ -63,15 +64,15 @@ export function AgendaRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  divided: { borderTopWidth: 1 },
+  divider: { position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg, height: 1 },
   main: { flexGrow: 1, flexBasis: '68%' },
   // An icon button still fits beside it, and a labelled one moves below.
   wideMain: { flexBasis: '80%' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    gap: 10,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: 14,
   },
   timesAbove: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },

@@ -48,4 +48,6 @@ export function EventRow({
   );
 }
 
-const styles = StyleSheet.create({ join: { marginVertical: SPACING.sm, marginRight: SPACING.md } });
+const styles = StyleSheet.create({
+  join: { marginVertical: SPACING.sm, marginLeft: -SPACING.sm, marginRight: SPACING.lg },
+});
