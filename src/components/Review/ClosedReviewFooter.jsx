@@ -19,7 +19,7 @@ export function ClosedReviewFooter({ review: { document, holder }, onOpenNext })
     if (document.isReceived) return t('documentStatuses.received');
     if (document.status === 'accepted') return t('documentStatuses.accepted');
     if (document.status === 'rejected') {
-      return `${t('documentStatuses.rejected')}: ${describeRejection(document)}`;
+      return `${t(`rejectTitles.${document.rejectCode}`)}\n${describeRejection(document)}`;
     }
     return t('screens.review.heldMessage', { name: holder.name });
   }
@@ -42,7 +42,7 @@ export function ClosedReviewFooter({ review: { document, holder }, onOpenNext })
                   ? 'screens.review.reopenReceivedMessage'
                   : 'screens.review.reopenMessage'
               ),
-              confirmLabel: t('screens.review.reopenConfirm'),
+              confirmLabel: t('screens.review.reopen'),
             }}
             onConfirm={() => reopenDocument(document.id).unwrap()}
           />
