@@ -4,3 +4,5 @@ export const PHOTO_QUALITY = 0.8;
 
 /** Below this, the screen around a page scrolls instead of shrinking the page. */
 export const MIN_VIEWER_HEIGHT = 220;
+
+export const PAGE_THUMBNAIL_SIZE = { width: 60, height: 78 };

@@ -9,7 +9,7 @@ import { Button } from '../Controls/Button.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { useDocumentTexts } from './useDocumentTexts.js';
 
-/** The lower part of a DocumentRow: what is wrong with the item, if anything, and the button that fixes it. */
+/** What is wrong with a checklist item, if anything, and the button that fixes it. */
 export function DocumentPrompt({ item: { requirement, status, document, upload }, onCorrect }) {
   const { t, translateError } = useTranslation();
   const dispatch = useDispatch();
@@ -32,7 +32,7 @@ export function DocumentPrompt({ item: { requirement, status, document, upload }
   if (upload?.status === 'failed') {
     return renderPrompt(
       isOnline
-        ? { headline: errorMessage, message: t('screens.documents.kept') }
+        ? { headline: t('screens.documents.kept'), message: errorMessage }
         : { headline: t('states.youAreOffline'), message: t('screens.documents.sendsWhenOnline') },
       {
         icon: 'refresh',

@@ -70,21 +70,26 @@ export function DocumentRow({ item, onPress, children }) {
           )
         }
         trailing={
-          <View style={styles.status}>
-            <Text variant="captionStrong" color={tone} style={styles.statusLabel}>
-              {isSending ? `${percent}%` : t(`documentStatuses.${displayStatus}`)}
-            </Text>
-            {icon && <Icon name={icon} size={20} color={tone} />}
-          </View>
+          !isSending && (
+            <View style={styles.status}>
+              <Text variant="captionStrong" color={tone} style={styles.statusLabel}>
+                {t(`documentStatuses.${displayStatus}`)}
+              </Text>
+              <Icon name={icon} size={20} color={tone} />
+            </View>
+          )
         }
         action={
           isSending && (
-            <IconButton
-              icon="close"
-              color={tone}
-              label={t('screens.documents.cancel')}
-              onPress={() => dispatch(cancelUpload(requirement.type))}
-            />
+            <View style={styles.transfer}>
+              <Text variant="captionStrong" color={tone}>{`${percent}%`}</Text>
+              <IconButton
+                icon="close"
+                color={tone}
+                label={t('screens.documents.cancel')}
+                onPress={() => dispatch(cancelUpload(requirement.type))}
+              />
+            </View>
           )
         }
         onPress={onPress}
@@ -100,4 +105,5 @@ const styles = StyleSheet.create({
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   status: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   statusLabel: { flexShrink: 1 },
+  transfer: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
 });

@@ -11,7 +11,7 @@ import { contentStyles } from '../Layout/contentStyles.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { STATUS_APPEARANCES } from './appearance.js';
-import { useDocumentTexts } from './useDocumentTexts.js';
+import { joinDetails, useDocumentTexts } from './useDocumentTexts.js';
 
 export function HistoryCard({ versions }) {
   const { colors } = useTheme();
@@ -27,7 +27,7 @@ export function HistoryCard({ versions }) {
       return `${time}\n${describeRejection(document)}`;
     if (kind !== 'uploaded') return time;
     const pages = t('pageCount', { count: document.pageCount });
-    return `${time} · ${pages} · ${formatBytes(document.sizeBytes)}\n${document.fileName}`;
+    return `${time}\n${joinDetails([document.fileName, pages, formatBytes(document.sizeBytes)])}`;
   }
 
   return (

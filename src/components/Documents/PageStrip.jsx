@@ -2,6 +2,7 @@ import { MAX_PHOTO_COUNT } from '@larkway/domain/documentFiles';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
+import { PAGE_THUMBNAIL_SIZE } from '../../constants/documents.js';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { getUnsentPageSource } from '../../store/documents/localFiles.js';
@@ -10,9 +11,8 @@ import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { Thumbnail } from './Thumbnail.jsx';
 
-const THUMBNAIL_SIZE = { width: 60, height: 78 };
 const SELECTION_WIDTH = 3;
-const TILE_STEP = THUMBNAIL_SIZE.width + 2 * SELECTION_WIDTH + SPACING.xs;
+const TILE_STEP = PAGE_THUMBNAIL_SIZE.width + 2 * SELECTION_WIDTH + SPACING.xs;
 
 export function PageStrip({ pages, selectedIndex, onSelect, onAdd }) {
   const { colors } = useTheme();
@@ -48,7 +48,7 @@ export function PageStrip({ pages, selectedIndex, onSelect, onAdd }) {
             <View>
               <Thumbnail
                 source={getUnsentPageSource(page, 'small')}
-                size={THUMBNAIL_SIZE}
+                size={PAGE_THUMBNAIL_SIZE}
                 rotation={page.rotation}
               />
               <View style={[styles.number, { backgroundColor: colors.scrim }]}>
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   addTile: {
-    minWidth: THUMBNAIL_SIZE.width,
+    minWidth: PAGE_THUMBNAIL_SIZE.width,
     maxWidth: 110,
     justifyContent: 'center',
     margin: SELECTION_WIDTH,

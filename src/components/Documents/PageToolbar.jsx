@@ -24,7 +24,7 @@ export function PageToolbar({ onRotate, onRetake, onMove, onRemove }) {
           <TouchableRipple key={name} role="button" onPress={onPress} style={contentStyles.fill}>
             <View style={styles.tool}>
               <Icon name={icon} />
-              <Text variant="label" align="center" maxFontSizeMultiplier={1.6}>
+              <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
                 {t(`screens.documentPages.${name}`)}
               </Text>
             </View>

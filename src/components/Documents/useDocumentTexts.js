@@ -58,7 +58,7 @@ export function useDocumentTexts() {
   const describeRejection = ({ rejectReason, rejectCode }) =>
     [rejectCode !== 'other' && t(`rejectMessages.${rejectCode}`), rejectReason]
       .filter(Boolean)
-      .join(' ');
+      .join('\n');
 
   const describeAdvice = (document) =>
     listPhotoAdvice(document)

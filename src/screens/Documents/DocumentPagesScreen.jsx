@@ -14,6 +14,7 @@ import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { getUnsentPageSource } from '../../store/documents/localFiles.js';
 import { queueUpload } from '../../store/documents/uploadActions.js';
@@ -22,6 +23,7 @@ import { removeUpload, selectUpload } from '../../store/documents/uploads.js';
 export function DocumentPagesScreen({ navigation, route }) {
   const { requirement, pageId } = route.params;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatBytes } = useFormatter();
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
@@ -90,12 +92,15 @@ export function DocumentPagesScreen({ navigation, route }) {
       }
     >
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Banner
-          tone="primary"
-          icon="lightbulb-on-outline"
-          message={requirement.guidance}
-          style={styles.guidance}
-        />
+        {/* The sheet has just shown the guidance, and large text would push the tools off screen. */}
+        {!hasLargeText && (
+          <Banner
+            tone="primary"
+            icon="lightbulb-on-outline"
+            message={requirement.guidance}
+            style={styles.guidance}
+          />
+        )}
         {isPdf ? (
           <>
             <PdfViewer

@@ -9,7 +9,8 @@ import { HistoryCard } from '../../components/Documents/HistoryCard.jsx';
 import { NewVersionSheet } from '../../components/Documents/NewVersionSheet.jsx';
 import { NewVersionButtons } from '../../components/Documents/NewVersionButtons.jsx';
 import { PageCarousel } from '../../components/Documents/PageCarousel.jsx';
-import { RejectionCard } from '../../components/Documents/RejectionCard.jsx';
+import { StatusCard } from '../../components/Documents/StatusCard.jsx';
+import { UnsentPhotos } from '../../components/Documents/UnsentPhotos.jsx';
 import { useChecklist } from '../../components/Documents/useChecklist.js';
 import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
@@ -45,17 +46,10 @@ export function DocumentScreen({ navigation, route }) {
 
   const renderDetails = () => (
     <>
-      {document?.fileKey && (
-        <PageCarousel
-          document={document}
-          onOpenPage={(pageNumber) =>
-            navigation.navigate('document-viewer', { document, pageNumber })
-          }
-        />
-      )}
-      {(upload || item.status !== 'rejected') && (
+      {upload && (
         <DocumentRow item={item}>
-          <DocumentPrompt item={item} onCorrect={() => openSheet(listCorrectionPages(document))} />
+          <UnsentPhotos pages={upload.pages} />
+          <DocumentPrompt item={item} />
         </DocumentRow>
       )}
       {upload?.status === 'failed' && (
@@ -65,7 +59,24 @@ export function DocumentScreen({ navigation, route }) {
           onPress={editUnsentPages}
         />
       )}
-      {item.status === 'rejected' && <RejectionCard item={item} />}
+      {document?.fileKey && (
+        <PageCarousel
+          document={document}
+          onOpenPage={(pageNumber) =>
+            navigation.navigate('document-viewer', { document, pageNumber })
+          }
+        />
+      )}
+      {(document || !upload) && (
+        <StatusCard item={item}>
+          {!upload && item.status !== 'rejected' && (
+            <DocumentPrompt
+              item={item}
+              onCorrect={() => openSheet(listCorrectionPages(document))}
+            />
+          )}
+        </StatusCard>
+      )}
       <Card isPadded icon="lightbulb-on-outline" title={t('screens.document.guidance')}>
         <Text>{requirement.guidance}</Text>
       </Card>

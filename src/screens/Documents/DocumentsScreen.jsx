@@ -80,7 +80,7 @@ export function DocumentsScreen({ navigation }) {
                 onAction={() => openLink('application')}
               />
             )}
-            {SECTIONS.flatMap(renderSection)}
+            {hasAdmissionEnded ? items.map(renderItem) : SECTIONS.flatMap(renderSection)}
           </ScrollContent>
         )}
       </QueryView>

@@ -25,7 +25,7 @@ async function sendPhoto() {
   await pressText(/^Send 1 page/);
 }
 
-test('after a decline, the tab counts no missing document', async () => {
+test('after a decline, no document is said to be needed', async () => {
   const dashboard = createDefaultRoutes(USER)['GET /dashboard'];
   const journey = { ...dashboard.journey, outcome: 'declined' };
   await openDocuments({
@@ -33,6 +33,7 @@ test('after a decline, the tab counts no missing document', async () => {
   });
   expect(await screen.findByText(/^Your application has ended/)).toBeOnTheScreen();
   expect(screen.getByTestId('tab-documents')).toHaveAccessibleName('Documents');
+  expect(screen.queryByText('Needs you')).toBeNull();
 });
 
 test('HEIC bytes named id.jpg are refused inline, with what to do instead', async () => {
@@ -68,6 +69,13 @@ test('a transfer without progress for 15 s offers Retry', async () => {
   expect(screen.getByText('Not sent yet')).toBeTruthy();
   await pressText('Retry');
   expect(await screen.findByText('Uploaded')).toBeTruthy();
+});
+
+test('while the last needed document is sent, the list asks to keep the app open', async () => {
+  const { handleUpload } = await openDocuments();
+  handleUpload.mockImplementationOnce(waitForAbort);
+  await sendPhoto();
+  expect(await screen.findByText('Sending. Keep the app open.')).toBeOnTheScreen();
 });
 
 test('cancelling aborts the request and keeps the page', async () => {
