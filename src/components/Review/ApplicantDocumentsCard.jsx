@@ -5,7 +5,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { useGetApplicantDocumentsQuery } from '../../store/documents/reviews.js';
 import { STATUS_APPEARANCES } from '../Documents/appearance.js';
 import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
-import { QueryView } from '../Feedback/QueryView.jsx';
+import { CardQueryView } from '../Feedback/CardQueryView.jsx';
 import { StatusChip } from '../Feedback/StatusChip.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
@@ -50,7 +50,7 @@ export function ApplicantDocumentsCard({ userId }) {
       title={t('tabs.documents')}
       subtitle={query.data?.items.length === 0 && t('screens.review.noProgram')}
     >
-      <QueryView query={query}>{({ items }) => items.map(renderItem)}</QueryView>
+      <CardQueryView query={query}>{({ items }) => items.map(renderItem)}</CardQueryView>
       {neededItems.length > 0 && (
         <ListRow
           hasDivider

@@ -4,32 +4,31 @@ import { useReopenDocumentMutation } from '../../store/documents/reviews.js';
 import { Button } from '../Controls/Button.jsx';
 import { ConfirmButton } from '../Dialogs/ConfirmButton.jsx';
 import { STATUS_APPEARANCES } from '../Documents/appearance.js';
-import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
 import { Banner } from '../Feedback/Banner.jsx';
 import { ButtonRow } from '../Layout/ButtonRow.jsx';
 
 /** Says why a document cannot be decided now, and offers to reopen a decision. */
 export function ClosedReviewFooter({ review: { document, holder }, onOpenNext }) {
   const { t, translateError } = useTranslation();
-  const { describeRejection } = useDocumentTexts();
   const [reopenDocument] = useReopenDocumentMutation();
+  // VersionViewer shows a rejection, because a long note has to scroll.
+  const isRejected = document.isCurrent && document.status === 'rejected';
 
   function describeState() {
     if (document.removal) return translateError({ code: `document_${document.removal}` });
     if (document.isReceived) return t('documentStatuses.received');
     if (document.status === 'accepted') return t('documentStatuses.accepted');
-    if (document.status === 'rejected') {
-      return `${t(`rejectTitles.${document.rejectCode}`)}\n${describeRejection(document)}`;
-    }
     return t('screens.review.heldMessage', { name: holder.name });
   }
 
   return (
     <>
-      <Banner
-        {...STATUS_APPEARANCES[document.removal ?? document.status]}
-        message={describeState()}
-      />
+      {!isRejected && (
+        <Banner
+          {...STATUS_APPEARANCES[document.removal ?? document.status]}
+          message={describeState()}
+        />
+      )}
       <ButtonRow>
         {document.isCurrent && isDecided(document) && (
           <ConfirmButton

@@ -1,16 +1,19 @@
 import { documentDecisionSchema, isDecided } from '@larkway/domain/documents';
 import { validateInput } from '@larkway/domain/validation';
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { getPageSource, useGetFileUriQuery } from '../../store/documents/localFiles.js';
 import { useGetReviewQuery } from '../../store/documents/reviews.js';
 import { useServices } from '../../store/services.js';
 import { Button } from '../Controls/Button.jsx';
+import { UnsavedChangesGuard } from '../Dialogs/UnsavedChangesGuard.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { QueryView } from '../Feedback/QueryView.jsx';
 import { ButtonRow } from '../Layout/ButtonRow.jsx';
 import { Screen } from '../Layout/Screen.jsx';
+import { useInputRevealRef } from '../Layout/useInputRevealRef.js';
 import { ClosedReviewFooter } from './ClosedReviewFooter.jsx';
 import { RejectionForm } from './RejectionForm.jsx';
 import { ReviewSubject } from './ReviewSubject.jsx';
@@ -31,6 +34,7 @@ const canDecide = ({ document, holder }, advisorId) =>
 
 export function DocumentReview({ documentId, isSingle, onFinished, onUndone }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { userId } = useServices();
   const query = useGetReviewQuery(documentId);
   const review = query.data;
@@ -38,10 +42,24 @@ export function DocumentReview({ documentId, isSingle, onFinished, onUndone }) {
   const renewLease = useLease(documentId, isOpen);
   const decision = useDecision(review, { onDecided: onFinished, onUndone });
   const firstPage = useGetFileUriQuery(getPageSource(documentId, 1), { skip: !isOpen });
-  const [rejection, setRejection] = useState(null);
+  const [isRejecting, setIsRejecting] = useState(false);
+  const [rejection, setRejection] = useState(EMPTY_REJECTION);
   const [isReasonMissing, setIsReasonMissing] = useState(false);
-  const scrollRef = useRef(null);
-  const revealForm = () => rejection && scrollRef.current.scrollToEnd({ animated: false });
+  const [formOffsetY, setFormOffsetY] = useState(0);
+  const scrollRef = useInputRevealRef();
+  const hasShortLabels = isSingle || hasLargeText;
+  const hasUnsentNote =
+    isOpen && isRejecting && !decision.isPending && Boolean(rejection.rejectReason);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: formOffsetY, animated: false });
+  }, [scrollRef, formOffsetY]);
+
+  function closeForm() {
+    setIsRejecting(false);
+    setIsReasonMissing(false);
+    setFormOffsetY(0);
+  }
 
   function editRejection(editedRejection) {
     setRejection(editedRejection);
@@ -55,12 +73,12 @@ export function DocumentReview({ documentId, isSingle, onFinished, onUndone }) {
     else decision.run(rejection);
   }
 
-  const decisionButtons = rejection ? (
+  const decisionButtons = isRejecting ? (
     <ButtonRow>
-      <Button variant="outlined" label={t('actions.back')} onPress={() => editRejection(null)} />
+      <Button variant="outlined" label={t('actions.back')} onPress={closeForm} />
       <Button
         variant="danger"
-        label={t(isSingle ? 'screens.review.reject' : 'screens.review.rejectAndNext')}
+        label={t(hasShortLabels ? 'screens.review.reject' : 'screens.review.rejectAndNext')}
         isPending={decision.isPending}
         onPress={submitRejection}
       />
@@ -70,10 +88,10 @@ export function DocumentReview({ documentId, isSingle, onFinished, onUndone }) {
       <Button
         variant="outlined"
         label={t('screens.review.reject')}
-        onPress={() => editRejection(EMPTY_REJECTION)}
+        onPress={() => setIsRejecting(true)}
       />
       <Button
-        label={t(isSingle ? 'screens.review.accept' : 'screens.review.acceptAndNext')}
+        label={t(hasShortLabels ? 'screens.review.accept' : 'screens.review.acceptAndNext')}
         // A double tap must not accept the next document unseen.
         disabled={firstPage.isLoading}
         isPending={decision.isPending}
@@ -105,21 +123,21 @@ export function DocumentReview({ documentId, isSingle, onFinished, onUndone }) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             onTouchStart={renewLease}
-            onLayout={revealForm}
-            onContentSizeChange={revealForm}
           >
             <ReviewSubject review={review} />
             <VersionViewer review={review} />
-            {isOpen && rejection && (
+            {isOpen && isRejecting && (
               <RejectionForm
                 document={review.document}
                 rejection={rejection}
                 onChange={editRejection}
+                onLayout={({ nativeEvent }) => setFormOffsetY(nativeEvent.layout.y)}
               />
             )}
           </ScrollView>
         )}
       </QueryView>
+      <UnsavedChangesGuard isDirty={hasUnsentNote} />
     </Screen>
   );
 }

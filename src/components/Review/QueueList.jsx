@@ -2,16 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useRefreshControl } from '../../hooks/useRefreshControl.jsx';
-import { useTranslation } from '../../hooks/useTranslation.js';
 import { listPageItems } from '../../store/paging.js';
-import { EmptyState } from '../Feedback/EmptyState.jsx';
-import { Spinner } from '../Feedback/Spinner.jsx';
+import { NextPageButton } from '../Feedback/NextPageButton.jsx';
 import { QueueRow } from './QueueRow.jsx';
 
-export function QueueList({ query, isFiltered, onOpen }) {
-  const { t } = useTranslation();
+/** `query` is a loaded, non-empty result of useGetReviewQueueInfiniteQuery. */
+export function QueueList({ query, onOpen }) {
   const refreshControl = useRefreshControl(query.refetch);
-  const emptyKey = isFiltered ? 'screens.review.noMatch' : 'screens.review.empty';
   return (
     <FlashList
       data={listPageItems(query.data)}
@@ -19,17 +16,11 @@ export function QueueList({ query, isFiltered, onOpen }) {
       renderItem={({ item }) => <QueueRow item={item} onPress={() => onOpen(item.id)} />}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListFooterComponent={query.isFetchingNextPage ? Spinner : null}
-      ListEmptyComponent={
-        <EmptyState
-          mood={isFiltered ? 'thinking' : 'glad'}
-          title={t(`${emptyKey}Title`)}
-          message={t(`${emptyKey}Message`)}
-        />
-      }
+      ListFooterComponent={<NextPageButton query={query} />}
     />
   );
 }

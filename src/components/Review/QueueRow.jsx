@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useServices } from '../../store/services.js';
 import { capitalizeText } from '../../utils/format.js';
@@ -14,6 +15,7 @@ const THUMBNAIL_SIZE = { width: 56, height: 64 };
 export function QueueRow({ item, onPress }) {
   const { id, legalName, label, pageCount, uploadedAt, isResent, holder } = item;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { userId } = useServices();
   const waitText = capitalizeText(useWaitText(uploadedAt));
   const holderKey = holder?.id === userId ? 'screens.review.heldByYou' : 'screens.review.heldBy';
@@ -21,7 +23,9 @@ export function QueueRow({ item, onPress }) {
   return (
     <Card
       leading={
-        <Thumbnail source={{ documentId: id, resource: 'thumbnail' }} size={THUMBNAIL_SIZE} />
+        !hasLargeText && (
+          <Thumbnail source={{ documentId: id, resource: 'thumbnail' }} size={THUMBNAIL_SIZE} />
+        )
       }
       title={legalName ?? t('roles.applicant')}
       subtitle={`${label}\n${waitText} · ${t('pageCount', { count: pageCount })}`}
@@ -46,5 +50,5 @@ export function QueueRow({ item, onPress }) {
 
 const styles = StyleSheet.create({
   row: { marginBottom: SPACING.sm },
-  chips: { flexShrink: 1, gap: SPACING.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, width: '100%' },
 });

@@ -2,6 +2,7 @@ import { MAX_REJECT_REASON_LENGTH, REJECT_CODES } from '@larkway/domain/document
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { ChoiceChip } from '../Controls/ChoiceChip.jsx';
 import { TextField } from '../Forms/TextField.jsx';
@@ -9,9 +10,10 @@ import { contentStyles } from '../Layout/contentStyles.js';
 import { Text } from '../Theme/Text.jsx';
 
 /** In a document made from photos, the pages that are not marked carry over to the next version. */
-export function RejectionForm({ document, rejection, onChange }) {
+export function RejectionForm({ document, rejection, onChange, onLayout }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { rejectCode, rejectReason, rejectedPages } = rejection;
   const pageNumbers = Array.from({ length: document.pageCount }, (_item, index) => index + 1);
   const hasPreset = Boolean(rejectCode) && rejectCode !== 'other';
@@ -25,7 +27,7 @@ export function RejectionForm({ document, rejection, onChange }) {
     });
 
   return (
-    <View style={{ backgroundColor: colors.surface }}>
+    <View onLayout={onLayout} style={{ backgroundColor: colors.surface }}>
       <View style={[contentStyles.column, styles.form]}>
         <Text role="heading" variant="subheading">
           {t('screens.review.reasonTitle')}
@@ -42,23 +44,25 @@ export function RejectionForm({ document, rejection, onChange }) {
           ))}
         </View>
         {pageNumbers.length > 1 && (
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.pages}
-          >
+          <View style={!hasLargeText && styles.pageRow}>
             <Text variant="bodyStrong">
               {t(document.photos ? 'screens.review.retakeOnly' : 'screens.review.pagesAtFault')}
             </Text>
-            {pageNumbers.map((pageNumber) => (
-              <ChoiceChip
-                key={pageNumber}
-                label={t('screens.documentPages.page', { pageNumber })}
-                isSelected={rejectedPages.includes(pageNumber)}
-                onPress={() => togglePage(pageNumber)}
-              />
-            ))}
-          </ScrollView>
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.pages}
+            >
+              {pageNumbers.map((pageNumber) => (
+                <ChoiceChip
+                  key={pageNumber}
+                  label={t('screens.documentPages.page', { pageNumber })}
+                  isSelected={rejectedPages.includes(pageNumber)}
+                  onPress={() => togglePage(pageNumber)}
+                />
+              ))}
+            </ScrollView>
+          </View>
         )}
         <TextField
           multiline
@@ -79,5 +83,6 @@ export function RejectionForm({ document, rejection, onChange }) {
 const styles = StyleSheet.create({
   form: { padding: SPACING.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  pages: { alignItems: 'center', gap: SPACING.sm },
+  pageRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  pages: { gap: SPACING.sm },
 });

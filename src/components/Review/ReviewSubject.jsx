@@ -2,6 +2,7 @@ import { isDecided } from '@larkway/domain/documents';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { joinDetails } from '../Documents/useDocumentTexts.js';
@@ -13,6 +14,7 @@ import { useWaitText } from './useWaitText.js';
 export function ReviewSubject({ review: { document, requirement, applicant } }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDayKey } = useFormatter();
   const openLink = useOpenLink();
   const waitText = useWaitText(document.uploadedAt);
@@ -20,7 +22,7 @@ export function ReviewSubject({ review: { document, requirement, applicant } }) 
   return (
     <View style={{ backgroundColor: colors.surface }}>
       <ListRow
-        leading={<Avatar name={applicant.legalName} />}
+        leading={!hasLargeText && <Avatar name={applicant.legalName} />}
         title={joinDetails([requirement.label, applicant.legalName])}
         titleVariant="subheading"
         subtitle={joinDetails([

@@ -10,6 +10,7 @@ import { STATUS_APPEARANCES } from '../Documents/appearance.js';
 import { PageViewer } from '../Documents/PageViewer.jsx';
 import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
 import { Banner } from '../Feedback/Banner.jsx';
+import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
 /** The document under review, with a switch to the version that was rejected before it. */
@@ -19,8 +20,7 @@ export function VersionViewer({ review: { document, earlierDocument } }) {
   const { describeRejection } = useDocumentTexts();
   const navigation = useNavigation();
   const [selectedId, setSelectedId] = useState(document.id);
-  const isEarlier = selectedId === earlierDocument?.id;
-  const shownDocument = isEarlier ? earlierDocument : document;
+  const shownDocument = selectedId === earlierDocument?.id ? earlierDocument : document;
 
   const openPdfButton = !shownDocument.photos && (
     <IconButton
@@ -34,16 +34,24 @@ export function VersionViewer({ review: { document, earlierDocument } }) {
   return (
     <View style={[styles.viewer, { backgroundColor: colors.viewer }]}>
       {shownDocument.fileKey ? (
-        <PageViewer key={shownDocument.id} document={shownDocument} tools={openPdfButton} />
+        <PageViewer
+          key={shownDocument.id}
+          document={shownDocument}
+          initialPageNumber={shownDocument.rejectedPages[0]}
+          tools={openPdfButton}
+        />
       ) : (
-        <Text color="onGradient" align="center" style={styles.noFile}>
-          {t('screens.review.noFile')}
-        </Text>
+        <View style={styles.noFile}>
+          <Icon name="file-hidden" size={48} color="onGradientMuted" />
+          <Text color="onGradient" align="center">
+            {t('screens.review.noFile')}
+          </Text>
+        </View>
       )}
-      {isEarlier && (
+      {shownDocument.status === 'rejected' && (
         <Banner
           {...STATUS_APPEARANCES.rejected}
-          message={`${t(`rejectTitles.${earlierDocument.rejectCode}`)}. ${describeRejection(earlierDocument)}`}
+          message={`${t(`rejectTitles.${shownDocument.rejectCode}`)}\n${describeRejection(shownDocument)}`}
           style={styles.reason}
         />
       )}
@@ -67,6 +75,6 @@ export function VersionViewer({ review: { document, earlierDocument } }) {
 const styles = StyleSheet.create({
   viewer: { flexGrow: 1 },
   versions: { alignItems: 'center', paddingBottom: SPACING.xs, paddingHorizontal: SPACING.sm },
-  noFile: { marginVertical: 'auto', padding: SPACING.xl },
-  reason: { marginHorizontal: SPACING.md, marginBottom: SPACING.xs },
+  noFile: { alignItems: 'center', gap: SPACING.md, marginVertical: 'auto', padding: SPACING.xl },
+  reason: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
 });

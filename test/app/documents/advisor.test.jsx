@@ -34,6 +34,14 @@ test('a rejection without a reason is not sent', async () => {
   expect(api.listRequests('POST /documents/document-1/decision')).toEqual([]);
 });
 
+test('leaving a typed rejection note asks first', async () => {
+  await openQueue(null);
+  for (const text of [USER.legalName, 'Reject']) fireEvent.press(await screen.findByText(text));
+  fireEvent.changeText(screen.getByLabelText('Note to the applicant'), 'The seal is missing.');
+  fireEvent.press(screen.getByLabelText('Go back'));
+  expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+});
+
 test("a document in another advisor's hands is read-only", async () => {
   await openQueue({ id: 'advisor-2', name: 'Omar' });
   fireEvent.press(await screen.findByText('With Omar'));
