@@ -7,13 +7,16 @@ export function ApplicantApplicationCard({ application }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { program, highestEducation, schoolName, gradYear, submittedAt } = application;
-  const values = {
-    program: program?.name,
-    term: program?.term,
-    highestEducation: highestEducation && t(`educationLevels.${highestEducation}`),
-    gradYear,
-    schoolName,
-  };
+  const facts = [
+    { label: t('screens.application.program'), value: program?.name },
+    { label: t('screens.application.term'), value: program?.term },
+    {
+      label: t('screens.application.highestEducation'),
+      value: highestEducation && t(`educationLevels.${highestEducation}`),
+    },
+    { label: t('screens.applicant.gradYear'), value: gradYear },
+    { label: t('screens.application.schoolName'), value: schoolName },
+  ];
 
   return (
     <Card
@@ -26,12 +29,7 @@ export function ApplicantApplicationCard({ application }) {
           : t('screens.applicant.notSubmitted')
       }
     >
-      <FactGrid
-        facts={Object.entries(values).map(([name, value]) => ({
-          label: t(`screens.application.${name}`),
-          value,
-        }))}
-      />
+      <FactGrid facts={facts} />
     </Card>
   );
 }

@@ -27,5 +27,5 @@ export function ApplicantChips({ progress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, width: '100%' },
 });

@@ -1,18 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
-import { SPACING } from '../../constants/theme.js';
+import { useTheme } from 'react-native-paper';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Avatar } from '../Feedback/Avatar.jsx';
-import { contentStyles } from '../Layout/contentStyles.js';
-import { Icon } from '../Theme/Icon.jsx';
-import { Text } from '../Theme/Text.jsx';
+import { ListRow } from '../Layout/ListRow.jsx';
 import { ApplicantChips } from './ApplicantChips.jsx';
 
 export const ApplicantRow = memo(function ApplicantRowContent({ applicant }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const openLink = useOpenLink();
   const { userId, legalName, preferredName, avatarUrl, programName, step } = applicant;
   const details = [
@@ -21,36 +20,18 @@ export const ApplicantRow = memo(function ApplicantRowContent({ applicant }) {
   ];
 
   return (
-    <TouchableRipple
-      role="button"
-      onPress={() => openLink(`applicants/${userId}`)}
-      style={{ backgroundColor: colors.surface }}
-    >
-      <View style={[styles.row, { borderColor: colors.divider }]}>
-        <Avatar name={legalName} url={avatarUrl} />
-        <View style={contentStyles.fill}>
-          <Text variant="bodyStrong">
-            {preferredName ? `${legalName} (${preferredName})` : legalName}
-          </Text>
-          <Text variant="caption" color="muted" style={styles.details}>
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-          <ApplicantChips progress={applicant} />
-        </View>
-        <Icon name="chevron-right" color="muted" />
-      </View>
-    </TouchableRipple>
+    <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
+      <ListRow
+        leading={!hasLargeText && <Avatar name={legalName} url={avatarUrl} />}
+        title={preferredName ? `${legalName} (${preferredName})` : legalName}
+        titleVariant="bodyStrong"
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={<ApplicantChips progress={applicant} />}
+        hasChevron
+        onPress={() => openLink(`applicants/${userId}`)}
+      />
+    </View>
   );
 });
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderBottomWidth: 1,
-  },
-  details: { marginBottom: SPACING.xs },
-});
+const styles = StyleSheet.create({ row: { borderBottomWidth: 1 } });

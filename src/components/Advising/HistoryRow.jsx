@@ -1,6 +1,7 @@
 import { VIEW_ACTIONS } from '@larkway/domain/advising';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { STATUS_APPEARANCES } from '../Documents/appearance.js';
 import { ListRow } from '../Layout/ListRow.jsx';
 
 // By the first word of the action.
@@ -13,22 +14,25 @@ const SUBJECT_ICONS = {
   identity: 'account-edit-outline',
 };
 
-const getActionIcon = (action) =>
-  VIEW_ACTIONS.includes(action)
-    ? 'eye-outline'
-    : (SUBJECT_ICONS[action.split('_')[0]] ?? 'text-box-outline');
+function getActionAppearance(action) {
+  if (VIEW_ACTIONS.includes(action)) return { tone: 'muted', icon: 'eye-outline' };
+  const [subject, verb] = action.split('_');
+  if (subject === 'document' && verb in STATUS_APPEARANCES) return STATUS_APPEARANCES[verb];
+  return { tone: 'muted', icon: SUBJECT_ICONS[subject] ?? 'text-box-outline' };
+}
 
 export function HistoryRow({ entry: { action, actorName, subject, createdAt } }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
+  const { tone, icon } = getActionAppearance(action);
   const description = t(`historyActions.${action}`, {
     defaults: [{ scope: 'historyActions.unknown' }],
   });
   return (
     <ListRow
       hasDivider
-      icon={getActionIcon(action)}
-      iconColor="muted"
+      icon={icon}
+      iconColor={tone}
       title={subject ? `${description}: ${subject}` : description}
       subtitle={[actorName, formatDateTime(createdAt)].filter(Boolean).join(' · ')}
     />

@@ -1,11 +1,10 @@
 import { DAY_MS, toEpochMs } from '@larkway/domain/time';
-import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
+import { LeadCardHeader } from '../Home/LeadCardHeader.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
-import { Text } from '../Theme/Text.jsx';
 
 function describeWorkload({ reviews, undecidedCount }, now, t) {
   if (reviews.waitingCount === 0) {
@@ -31,14 +30,7 @@ export function WorkloadCard({ overview, onOpenApplicants }) {
 
   return (
     <GradientCard>
-      <View>
-        <Text variant="caption" color="onGradientMuted">
-          {caption}
-        </Text>
-        <Text role="heading" variant="heading" color="onGradient">
-          {title}
-        </Text>
-      </View>
+      <LeadCardHeader caption={caption} title={title} />
       {hasDocuments && (
         <Button
           variant="gold"

@@ -36,6 +36,7 @@ export function ApplicantsScreen({ route: { params } }) {
 
   const emptyStateProps = isFiltered
     ? {
+        mood: 'thinking',
         title: t('screens.applicants.noMatchTitle'),
         message: t('screens.applicants.noMatchMessage'),
         actionLabel: t('screens.applicants.showEveryone'),
