@@ -1,8 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { setScreenFocused } from '../../store/live/controlsSlice.js';
 import { useGetLiveRoomQuery } from '../../store/live/index.js';
@@ -11,9 +9,10 @@ import {
   selectIsInRoom,
   selectIsScreenVisible,
 } from '../../store/live/selectors.js';
-import { IconButton } from '../Controls/IconButton.jsx';
 import { QueryView } from '../Feedback/QueryView.jsx';
+import { Screen } from '../Layout/Screen.jsx';
 import { ClosedRoomState } from './ClosedRoomState.jsx';
+import { JoinFooter } from './Lobby/JoinFooter.jsx';
 import { Lobby } from './Lobby/Lobby.jsx';
 import { Room } from './Room/Room.jsx';
 import { useRoomSession } from './RoomSessionContext.js';
@@ -42,7 +41,8 @@ export function LiveRoomContent({ liveRoomId }) {
     pollingInterval: isWatchingLobby ? LOBBY_POLLING_INTERVAL_MS : 0,
   });
   const closeReason = sessionCloseReason ?? (query.data && getLobbyCloseReason(query.data));
-  const needsCapture = isInRoom || (isFocused && Boolean(query.data) && !closeReason);
+  const hasLobby = Boolean(query.data) && query.error?.code !== 'not_found' && !closeReason;
+  const needsCapture = isInRoom || (isFocused && hasLobby);
 
   useEffect(() => {
     dispatch(setScreenFocused(isFocused));
@@ -67,13 +67,11 @@ export function LiveRoomContent({ liveRoomId }) {
   if (exitAction) return null;
   if (isInRoom) return <Room event={query.data.event} onExit={exitRoom} />;
   return (
-    <>
-      <IconButton
-        icon="close"
-        label={t('actions.close')}
-        onPress={navigation.goBack}
-        style={styles.closeButton}
-      />
+    <Screen
+      title={t('screens.lobby.title')}
+      tipName={hasLobby ? 'lobby' : undefined}
+      footer={hasLobby && <JoinFooter liveRoom={query.data} />}
+    >
       <QueryView query={query}>
         {(liveRoom) =>
           closeReason ? (
@@ -87,8 +85,6 @@ export function LiveRoomContent({ liveRoomId }) {
           )
         }
       </QueryView>
-    </>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({ closeButton: { alignSelf: 'flex-start', margin: SPACING.xs } });

@@ -13,6 +13,8 @@ import {
   STUDENT,
 } from './records.js';
 
+const LINK_FAILED_TEXT = 'No app on this phone can open that link.';
+
 const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function runAndSettle(action) {
@@ -76,6 +78,14 @@ test('Join is disabled, with a countdown, until ten minutes before the start', a
   expect(screen.getByTestId('live-join')).toBeDisabled();
   await advanceTime(9000);
   expect(screen.getByTestId('live-join')).toBeEnabled();
+});
+
+test("Pip's tip for the lobby returns from the help icon", async () => {
+  await openLobby();
+  await pressText('Got it');
+  expect(screen.queryByText('Only you can see this preview')).not.toBeOnTheScreen();
+  await pressLabel('Help');
+  expect(screen.getByText('Only you can see this preview')).toBeOnTheScreen();
 });
 
 test('with both permissions denied, the lobby explains and lets the user in without', async () => {
@@ -206,7 +216,7 @@ test('on a network that blocks media, the room says so and a hand can be raised'
   const { handlers } = await enterRoom({ device });
   await advanceTime(30_000);
   expect(screen.getByText(/This network blocks sound and video/)).toBeOnTheScreen();
-  await pressText('Raise hand');
+  await pressLabel('Raise hand');
   expect(handlers['hand:raise']).toHaveBeenCalled();
 });
 
@@ -227,6 +237,18 @@ test('a message that fails keeps its text, and is sent again under the same id',
   const [[firstAttempt], [secondAttempt]] = handlers['chat:send'].mock.calls;
   expect(secondAttempt).toEqual({ ...firstAttempt, body: 'Is it two?' });
   expect(screen.getByLabelText('Message this room')).toHaveDisplayValue('');
+});
+
+test('opening a panel hides the toast that would cover its button', async () => {
+  const { device, socket } = await enterRoom({ user: HOST });
+  const body = 'https://college.test/notes';
+  device.links.openUrl.mockRejectedValue(new Error('No app handles the URL.'));
+  await runAndSettle(() => socket.receiveEvent('chat:message', { ...createMessage(11), body }));
+  await pressText('Chat');
+  await pressText(body);
+  expect(screen.getByText(LINK_FAILED_TEXT)).toBeOnTheScreen();
+  await pressLabel('Polls');
+  expect(screen.queryByText(LINK_FAILED_TEXT)).not.toBeOnTheScreen();
 });
 
 test('a half-written poll outlasts its panel', async () => {

@@ -1,17 +1,13 @@
 import { getJoinOpensAtMs } from '@larkway/domain/events';
 import { HOUR_MS, SECOND_MS } from '@larkway/domain/time';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SPACING } from '../../../constants/theme.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectIsOnline, selectSocketStatus } from '../../../store/connection.js';
 import { Button } from '../../Controls/Button.jsx';
-import { Banner } from '../../Feedback/Banner.jsx';
 import { InlineError } from '../../Feedback/InlineError.jsx';
-import { contentStyles } from '../../Layout/contentStyles.js';
 import { Text } from '../../Theme/Text.jsx';
 import { useMediaState, useRoomSession } from '../RoomSessionContext.js';
 
@@ -30,8 +26,10 @@ export function JoinFooter({ liveRoom: { event, status } }) {
   const { run, isPending, error } = useAsyncAction(useRoomSession().join);
   const opensAtMs = getJoinOpensAtMs(event);
   const isOpen = status === 'open' || now >= opensAtMs;
+  const canJoin = isOpen && isConnected;
 
   function getHint() {
+    if (!isOnline) return t('screens.lobby.offline');
     if (!isOpen) {
       return opensAtMs - now < HOUR_MS
         ? t('screens.lobby.opensIn', { countdown: formatCountdown(opensAtMs - now) })
@@ -42,32 +40,20 @@ export function JoinFooter({ liveRoom: { event, status } }) {
   }
 
   return (
-    <View style={[contentStyles.column, styles.footer]}>
-      {isOnline ? (
-        <Text
-          variant={isOpen ? 'caption' : 'bodyStrong'}
-          color={isOpen ? 'muted' : 'text'}
-          align="center"
-        >
-          {getHint()}
-        </Text>
-      ) : (
-        <Banner icon="cloud-off-outline" message={t('screens.lobby.offline')} />
-      )}
+    <>
+      <Text variant="caption" color={canJoin ? 'muted' : 'text'} align="center">
+        {getHint()}
+      </Text>
       <InlineError error={error} />
       <Button
         testID="live-join"
         label={
           event.kind === 'class' ? t('screens.lobby.joinClass') : t('screens.lobby.joinSession')
         }
-        disabled={!isOpen || !isConnected}
+        disabled={!canJoin}
         isPending={isPending}
         onPress={run}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
-});

@@ -4,23 +4,19 @@ import { ScrollContent } from '../../Layout/ScrollContent.jsx';
 import { DeviceProblemBanners } from '../Devices/DeviceProblemBanners.jsx';
 import { DevicesCard } from '../Devices/DevicesCard.jsx';
 import { CameraPreview } from './CameraPreview.jsx';
-import { JoinFooter } from './JoinFooter.jsx';
 import { LobbyHeading } from './LobbyHeading.jsx';
 
 export function Lobby({ liveRoom }) {
   return (
-    <>
-      <ScrollContent contentStyle={styles.content}>
-        <LobbyHeading liveRoom={liveRoom} />
-        <DeviceProblemBanners />
-        <CameraPreview />
-        <DevicesCard />
-      </ScrollContent>
-      <JoinFooter liveRoom={liveRoom} />
-    </>
+    <ScrollContent contentStyle={styles.content}>
+      <LobbyHeading liveRoom={liveRoom} />
+      <DeviceProblemBanners />
+      <CameraPreview />
+      <DevicesCard />
+    </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingTop: 0, paddingBottom: 0 },
+  content: { justifyContent: 'center', paddingBottom: SPACING.md },
 });

@@ -1,11 +1,12 @@
 import { HOUR_MS, MINUTE_MS, toEpochMs } from '@larkway/domain/time';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Text } from '../../Theme/Text.jsx';
 
-const MAX_NAME_COUNT = 3;
+// Staff write the title. At this scale a word of 18 letters fits the narrowest phone.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function LobbyHeading({ liveRoom: { event, people } }) {
   const { t } = useTranslation();
@@ -22,27 +23,31 @@ export function LobbyHeading({ liveRoom: { event, people } }) {
   }
 
   function describePeople() {
-    const names = people
-      .slice(0, MAX_NAME_COUNT)
-      .map(({ name }) => name)
-      .join(', ');
-    const otherCount = people.length - MAX_NAME_COUNT;
-    return otherCount > 0 ? t('screens.lobby.namesAndMore', { names, otherCount }) : names;
+    if (people.length === 0) return t('screens.lobby.nobodyHere');
+    const [{ name }, ...others] = people;
+    return others.length > 0
+      ? t('screens.lobby.personAndOthersHere', { name, otherCount: others.length })
+      : t('screens.lobby.personHere', { name });
   }
 
   return (
-    <View>
-      <Text role="heading" variant="title" align="center">
+    <View style={styles.heading}>
+      <Text
+        role="heading"
+        variant="title"
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
         {event.title}
       </Text>
-      <Text variant="caption" color="muted" align="center">
-        {[describeStart(), t('screens.lobby.peopleHere', { count: people.length })].join(' · ')}
+      <Text variant="captionStrong" color="primary" align="center">
+        {describeStart()}
       </Text>
-      {people.length > 0 && (
-        <Text variant="caption" align="center">
-          {describePeople()}
-        </Text>
-      )}
+      <Text variant="caption" color="muted" align="center">
+        {describePeople()}
+      </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: 2 } });

@@ -8,7 +8,7 @@ import { Banner } from '../../Feedback/Banner.jsx';
 import { useMediaState } from '../RoomSessionContext.js';
 
 /** Shows the most serious reason why the user is missing sound or video, if there is one. */
-export function ConnectionBanner() {
+export function ConnectionBanner({ showsGrid }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
@@ -28,6 +28,7 @@ export function ConnectionBanner() {
   if (isSlowToConnect) {
     return <Banner tone="muted" icon="sync" message={t('screens.liveRoom.connecting')} />;
   }
+  if (!showsGrid) return null;
   if (isSoundOnly) {
     return (
       <Banner

@@ -1,11 +1,13 @@
 import { CommonActions, useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme.js';
 import { useBackHandler } from '../../../hooks/useBackHandler.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { selectIsHost } from '../../../store/live/selectors.js';
+import { useToast } from '../../Feedback/ToastProvider.jsx';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { VideoGrid } from '../Grid/VideoGrid.jsx';
 import { VideoStrip } from '../Grid/VideoStrip.jsx';
@@ -15,6 +17,7 @@ import { ControlBar } from './ControlBar.jsx';
 import { HandsBanner } from './HandsBanner.jsx';
 import { LeaveDialog } from './LeaveDialog.jsx';
 import { NoticeBanner } from './NoticeBanner.jsx';
+import { RoomFrame } from './RoomFrame.jsx';
 import { RoomHeader } from './RoomHeader.jsx';
 import { RoomPanel } from './RoomPanel.jsx';
 import { WaitingBanner } from './WaitingBanner.jsx';
@@ -26,17 +29,25 @@ const MIN_STRIP_WINDOW_HEIGHT = 700;
 export function Room({ event, onExit }) {
   const { width, height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasLargeText = useHasLargeText();
+  const showToast = useToast();
   const isHost = useSelector(selectIsHost);
   const [panelName, setPanelName] = useState(null);
   const [pendingExitAction, setPendingExitAction] = useState(null);
   const togglePanel = (name) => setPanelName(name === panelName ? null : name);
   const closePanel = () => setPanelName(null);
   const showsGrid = !panelName || width > MAX_CONTENT_WIDTH;
+  const isSideBySide = showsGrid && width > height;
+  const showsHeader = !isKeyboardVisible && !(panelName && hasLargeText);
   const showsStrip =
     !showsGrid && !isKeyboardVisible && height / fontScale >= MIN_STRIP_WINDOW_HEIGHT;
 
   useBackHandler(useIsFocused() && panelName !== null, closePanel);
   usePreventRemove(true, ({ data }) => setPendingExitAction(data.action));
+  // A toast lies exactly over a panel's footer button.
+  useEffect(() => {
+    showToast(null);
+  }, [showToast, panelName]);
 
   function handleLeave() {
     if (isHost) setPendingExitAction(CommonActions.goBack());
@@ -44,16 +55,16 @@ export function Room({ event, onExit }) {
   }
 
   return (
-    <>
-      {!isKeyboardVisible && <RoomHeader event={event} onTogglePanel={togglePanel} />}
-      <View style={[styles.body, showsGrid && styles.sideBySide]}>
+    <RoomFrame>
+      {showsHeader && <RoomHeader event={event} onTogglePanel={togglePanel} />}
+      <View style={[styles.body, isSideBySide && styles.sideBySide]}>
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
           style={showsGrid ? contentStyles.fill : styles.collapsedStage}
           contentContainerStyle={styles.stageContent}
         >
-          <ConnectionBanner />
+          <ConnectionBanner showsGrid={showsGrid} />
           <NoticeBanner />
           {showsStrip && <VideoStrip />}
           {showsGrid && (
@@ -66,7 +77,11 @@ export function Room({ event, onExit }) {
           )}
         </ScrollView>
         {panelName && (
-          <RoomPanel name={panelName} onClose={closePanel} style={showsGrid && styles.sidePanel} />
+          <RoomPanel
+            name={panelName}
+            onClose={closePanel}
+            style={isSideBySide ? styles.sidePanel : contentStyles.column}
+          />
         )}
       </View>
       {!isKeyboardVisible && (
@@ -78,7 +93,7 @@ export function Room({ event, onExit }) {
           onClose={() => setPendingExitAction(null)}
         />
       )}
-    </>
+    </RoomFrame>
   );
 }
 
