@@ -6,6 +6,9 @@ import { Text } from '../Theme/Text.jsx';
 
 const { dark, light } = THEMES;
 
+// Smaller than the touch target, so that six circles stay apart on the narrowest phone.
+const CIRCLE_SIZE = 44;
+
 const TONES = {
   neutral: { background: dark.colors.mutedTint, foreground: dark.colors.text },
   primary: { background: dark.colors.primary, foreground: dark.colors.onPrimary },
@@ -39,7 +42,7 @@ export function ControlButton({
         variant="label"
         align="center"
         maxFontSizeMultiplier={1.5}
-        style={isOverVideo ? styles.scrimLabel : styles.label}
+        style={isOverVideo && styles.scrimLabel}
       >
         {label}
       </Text>
@@ -49,18 +52,16 @@ export function ControlButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', gap: SPACING.xs },
+  button: { alignItems: 'center', gap: SPACING.xs, minWidth: MIN_TARGET_SIZE },
   pressed: { opacity: 0.7 },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     borderRadius: RADIUS.round,
   },
   badge: { position: 'absolute', top: -SPACING.xs, left: '50%', marginLeft: 6 },
-  // A long label borrows the free space beside its neighbours' short ones.
-  label: { alignSelf: 'stretch', marginHorizontal: -SPACING.sm },
   scrimLabel: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/theme.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { selectTilePages } from '../../../store/live/selectors.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { GridPager } from './GridPager.jsx';
@@ -12,6 +13,7 @@ const SWIPE_ACTIVATION_OFFSETS = [-SPACING.xl, SPACING.xl];
 
 /** The pages of tiles, turned by a swipe or by the pager's buttons. */
 export function VideoGrid() {
+  const hasLargeText = useHasLargeText();
   const pages = useSelector(selectTilePages);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
@@ -27,7 +29,7 @@ export function VideoGrid() {
   return (
     <>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} style={styles.grid}>
+        <View collapsable={false} style={[styles.grid, hasLargeText && styles.tallGrid]}>
           <TilePage participants={pages[pageIndex]} style={contentStyles.fill} />
         </View>
       </GestureDetector>
@@ -38,4 +40,8 @@ export function VideoGrid() {
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexGrow: 1, minHeight: 200 } });
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1, minHeight: 200 },
+  // Keeps two columns of tiles, which leave room for large names.
+  tallGrid: { minHeight: 280 },
+});

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../../constants/theme.js';
 import { Text } from '../../Theme/Text.jsx';
 
 export function PeopleSection({ title, action, testID, children }) {
+  const { colors } = useTheme();
   return (
-    <View testID={testID} style={styles.section}>
+    <View testID={testID} style={[styles.section, { borderColor: colors.divider }]}>
       <View style={styles.header}>
         <Text role="heading" variant="captionStrong" color="muted" style={styles.title}>
           {title}
@@ -17,14 +19,14 @@ export function PeopleSection({ title, action, testID, children }) {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingBottom: SPACING.sm },
+  section: { paddingVertical: SPACING.xs, borderTopWidth: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  title: { paddingVertical: SPACING.xs },
+  title: { flexGrow: 1, paddingVertical: SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, SPACING } from '../../../constants/theme.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { Avatar } from '../../Feedback/Avatar.jsx';
 import { Text } from '../../Theme/Text.jsx';
 import { useRoomLabels } from '../useRoomLabels.js';
@@ -7,10 +8,11 @@ import { useRoomLabels } from '../useRoomLabels.js';
 /** Denser than a ListRow, so that a panel shows more of a class. Children are the row's controls. */
 export function PersonRow({ person, subtitle, children }) {
   const { getPersonLabel } = useRoomLabels();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      <Avatar name={person.name} size={36} />
-      <View style={styles.texts}>
+      {!hasLargeText && <Avatar name={person.name} size={36} />}
+      <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <Text>{getPersonLabel(person)}</Text>
         {subtitle ? (
           <Text variant="caption" color="muted">
@@ -40,5 +42,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingVertical: SPACING.xs,
   },
+  wideTexts: { flexBasis: '58%' },
   controls: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import { countVotes } from '@larkway/domain/polls';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { contentStyles } from '../../Layout/contentStyles.js';
 import { Icon } from '../../Theme/Icon.jsx';
@@ -11,6 +12,7 @@ import { Text } from '../../Theme/Text.jsx';
 export function PollTotals({ poll }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const voteCount = countVotes(poll);
   const highestTotal = Math.max(...poll.totals);
 
@@ -33,11 +35,13 @@ export function PollTotals({ poll }) {
         aria-label={description.filter(Boolean).join(', ')}
         style={styles.option}
       >
-        <View style={styles.labels}>
-          {isLeader && <Icon name="trending-up" size={18} color="gold" />}
-          <Text variant={isLeader ? 'bodyStrong' : 'body'} style={contentStyles.fill}>
-            {option}
-          </Text>
+        <View style={!hasLargeText && styles.labels}>
+          <View style={[styles.labels, !hasLargeText && contentStyles.fill]}>
+            {isLeader && <Icon name="trending-up" size={18} color="gold" />}
+            <Text variant={isLeader ? 'bodyStrong' : 'body'} style={contentStyles.fill}>
+              {option}
+            </Text>
+          </View>
           <Text variant="captionStrong" color="muted">
             {[total, share].join(' · ')}
           </Text>

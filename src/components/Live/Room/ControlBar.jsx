@@ -15,7 +15,7 @@ import { useDeviceToggle } from '../Devices/useDeviceToggle.js';
 import { useRoomSession } from '../RoomSessionContext.js';
 
 // The window width, at a font scale of 1, that six labels need.
-const MIN_SINGLE_ROW_WIDTH = 300;
+const MIN_SINGLE_ROW_WIDTH = 310;
 
 export function ControlBar({ panelName, onTogglePanel, onLeave }) {
   const { t } = useTranslation();
@@ -99,9 +99,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
-  control: { flex: 1 },
+  control: { flexGrow: 1 },
   wideControl: { flexGrow: 1, width: '33%' },
 });

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../constants/theme.js';
-import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectOwnBreakoutRoomId, selectRoom } from '../../../store/live/selectors.js';
@@ -13,26 +13,39 @@ import { Icon } from '../../Theme/Icon.jsx';
 import { Text } from '../../Theme/Text.jsx';
 import { useRoomLabels } from '../useRoomLabels.js';
 
+// A header never scrolls away, so its text grows less than the content's.
+export const MAX_HEADER_FONT_SCALE = 1.25;
+
 export function RoomHeader({ event, onTogglePanel }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const roomName = useRoomLabels().getRoomName(useSelector(selectOwnBreakoutRoomId));
   const peopleCount = useSelector(selectRoom).participants.length;
   const minutes = Math.floor((useNow() - toEpochMs(event.startAt)) / MINUTE_MS);
   const timeText =
     minutes < 0
-      ? t('screens.liveRoom.startsAt', { time: formatTime(event.startAt) })
+      ? t('screens.liveRoom.startsIn', { minutes: -minutes })
       : t('screens.liveRoom.elapsed', { minutes });
 
   return (
     <View style={styles.header}>
       <View style={contentStyles.fill}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {event.title}
         </Text>
-        <Text testID="live-room-name" variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
-          {[roomName, timeText].join(' · ')}
+        <Text
+          testID="live-room-name"
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {hasLargeText ? roomName : `${roomName} · ${timeText}`}
         </Text>
       </View>
       <IconButton
@@ -57,7 +70,7 @@ export function RoomHeader({ event, onTogglePanel }) {
             ]}
           >
             <Icon name="account-multiple" size={18} />
-            <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+            <Text variant="captionStrong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {peopleCount}
             </Text>
           </View>

@@ -10,6 +10,7 @@ import { ChatPanel } from '../Chat/ChatPanel.jsx';
 import { DevicesPanel } from '../Devices/DevicesPanel.jsx';
 import { PeoplePanel } from '../People/PeoplePanel.jsx';
 import { PollsPanel } from '../Polls/PollsPanel.jsx';
+import { MAX_HEADER_FONT_SCALE } from './RoomHeader.jsx';
 
 const PANELS = {
   breakouts: BreakoutsPanel,
@@ -27,7 +28,12 @@ export function RoomPanel({ name, onClose, style }) {
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface }, style]}>
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={contentStyles.fill}>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={contentStyles.fill}
+        >
           {t(`screens.liveRoom.panels.${name}`)}
         </Text>
         <IconButton icon="close" color="muted" label={t('actions.close')} onPress={onClose} />
