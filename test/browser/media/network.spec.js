@@ -1,10 +1,12 @@
 import { networkInterfaces } from 'node:os';
-import { getFakeDeviceFlag, getLaunchOptions } from '../../support/chromium.js';
+import { getLaunchOptions } from '../../support/chromium.js';
 import { createLiveRoom } from '../../support/live.js';
 import { createStudent } from '../../support/users.js';
 import { test } from '../support/fixtures.js';
 import { enterRoom } from '../support/live.js';
 import { expectMedia } from '../support/media.js';
+
+const PERMISSIVE_FLAG_PATTERN = /^--(allow-loopback|autoplay-policy|use-fake-ui)/;
 
 test('a browser without network or autoplay flags gets media', async ({
   playwright,
@@ -17,9 +19,10 @@ test('a browser without network or autoplay flags gets media', async ({
     'Without a network interface, Chromium gathers no candidates.'
   );
   const { liveRoomId, host } = await createLiveRoom(server);
+  const launchOptions = getLaunchOptions();
   const browser = await playwright.chromium.launch({
-    ...getLaunchOptions(),
-    args: [getFakeDeviceFlag()],
+    ...launchOptions,
+    args: launchOptions.args.filter((flag) => !PERMISSIVE_FLAG_PATTERN.test(flag)),
   });
   try {
     const options = { browser, liveRoomId, permissions: ['camera', 'microphone'] };

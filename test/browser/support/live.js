@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getButton, pressButton } from './actions.js';
-import { observeMedia } from './media.js';
+import { expectMediaConnected, observeMedia } from './media.js';
 
 export const getTile = (page, user) => page.getByTestId(`tile-${user.id}`);
 export const getTiles = (page) => page.getByTestId(/^tile-/);
@@ -16,6 +16,12 @@ export async function expectPlayingVideo(page, testId) {
   await expect.poll(getPosition).toBeGreaterThan(await getPosition());
 }
 
+/** Waits for the last device row first, because each row that appears moves the toggle. */
+export async function unmuteInLobby(page) {
+  await expect(getButton(page, /^Microphone: /)).toBeVisible();
+  await pressButton(page, 'Muted. Unmute');
+}
+
 /** Takes `user` through the lobby into the room, camera on, and returns the page. */
 export async function enterRoom(openPhone, { user, liveRoomId, isMicOn = false, ...phoneOptions }) {
   const page = await openPhone({
@@ -25,8 +31,9 @@ export async function enterRoom(openPhone, { user, liveRoomId, isMicOn = false, 
     ...phoneOptions,
   });
   await expect(page.getByTestId('live-preview')).toBeVisible();
-  if (isMicOn) await pressButton(page, 'Muted. Unmute');
+  if (isMicOn) await unmuteInLobby(page);
   await page.getByTestId('live-join').click();
-  await expect(getButton(page, 'Leave')).toBeVisible();
+  // Until then, the connection banner can appear or disappear and move a control during a click.
+  await expectMediaConnected(page);
   return page;
 }
