@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
-import { useTip } from '../../hooks/useTip.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { selectIsTipDismissed, setTipDismissed } from '../../store/shell.js';
 import { PipButton } from '../Brand/PipButton.jsx';
 import { PipTip } from '../Brand/PipTip.jsx';
 import { IconButton } from '../Controls/IconButton.jsx';
@@ -23,11 +24,13 @@ import { ScreenHeader } from './ScreenHeader.jsx';
 export function Screen({ tipName, hasMascot = false, actions, footer, children, ...headerProps }) {
   const { colors, dark } = useTheme();
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   // A pushed screen draws its frame first, so that its transition starts without waiting for content.
   const hasContent = useDeferredValue(true, isTab);
-  const { isTipVisible, toggleTip } = useTip(tipName);
+  const isTipDismissed = useSelector((state) => selectIsTipDismissed(state, tipName));
+  const toggleTip = () => dispatch(setTipDismissed({ tipName, isDismissed: !isTipDismissed }));
   const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
@@ -58,7 +61,7 @@ export function Screen({ tipName, hasMascot = false, actions, footer, children, 
       <View aria-busy={!hasContent} style={contentStyles.fill}>
         {hasContent && children}
       </View>
-      {isTipVisible && (
+      {tipName && !isTipDismissed && (
         <PipTip tipName={tipName} onDismiss={toggleTip} style={contentStyles.column} />
       )}
       <View
