@@ -30,6 +30,8 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const scrollRef = useInputRevealRef();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const [containerHeight, setContainerHeight] = useState();
+  const topInset = insets.top + SPACING.xl;
   const requestClose = () => (isDirty ? setIsConfirmingClose(!isConfirmingClose) : onClose());
   const heading = isConfirmingClose ? t('unsavedChanges.title') : title;
 
@@ -47,14 +49,19 @@ export function BottomSheet({
 
   return (
     <ModalBackdrop label={heading} onClose={requestClose}>
-      <GestureHandlerRootView style={[contentStyles.column, styles.container]}>
+      <GestureHandlerRootView
+        style={[contentStyles.column, styles.container]}
+        onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
+      >
         <Sheet
           enablePanDownToClose={!isDirty}
           enableContentPanningGesture={isContentDraggable}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
-          topInset={insets.top + SPACING.xl}
+          topInset={topInset}
+          // When a keyboard or a rotation shrinks the container, the library skips a move to its very top.
+          maxDynamicContentSize={containerHeight && containerHeight - topInset - 1}
           handleComponent={SheetHandle}
           backgroundComponent={null}
           style={[styles.sheet, { backgroundColor: colors.surface }]}
