@@ -24,7 +24,7 @@ const DAY_STYLES = {
 export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Adds zero-width spaces, so that a long address wraps between its parts and not inside one. */
-export const formatEmail = (email) => email.replace(/[@.]/g, '\u200b$&');
+export const formatEmail = (email) => email.replace(/@|\.(?=.{4})/g, '\u200b$&');
 
 /** Every format names its zone, because Hermes's Date keeps the old zone after the device's changes. */
 export function createFormatter(language, { timeZone, uses24HourClock }) {

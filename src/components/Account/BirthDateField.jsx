@@ -3,6 +3,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
@@ -28,6 +29,7 @@ export function BirthDateField({ form, nextName, disabled = false }) {
   const { field, fieldState } = useController({ control: form.control, name: 'dob' });
   const [parts, setParts] = useState(() => splitDayKey(field.value));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const isFilled = Object.values(parts).every(Boolean);
   const inputsRef = useRef([]);
   useImperativeHandle(field.ref, () => inputsRef.current[0]);
@@ -61,7 +63,7 @@ export function BirthDateField({ form, nextName, disabled = false }) {
       </View>
       <View style={styles.parts}>
         {PART_ORDERS[language].map((name, index) => (
-          <View key={name} style={styles.part}>
+          <View key={name} style={[styles.part, hasLargeText && styles.widePart]}>
             <TextField
               ref={(input) => {
                 inputsRef.current[index] = input;
@@ -107,6 +109,7 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
-  parts: { flexDirection: 'row', gap: SPACING.sm },
-  part: { flex: 1 },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  part: { flexGrow: 1, flexBasis: 0 },
+  widePart: { flexBasis: 100 },
 });

@@ -13,17 +13,16 @@ const MAX_CIRCLE_SIZE = 380;
 const COMPACT_HEIGHT = 420;
 const LARGE_TEXT_HEIGHT = 400;
 
-function getCircleSize(height, hasLargeText) {
-  if (hasLargeText) return Math.min(height - LARGE_TEXT_HEIGHT, height * 0.3);
-  return Math.min(MAX_CIRCLE_SIZE, height * (height < COMPACT_HEIGHT ? 0.4 : 0.47));
-}
-
 export function WelcomeSlide({ slide, height }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   const isCompact = height < COMPACT_HEIGHT;
-  const circleSize = getCircleSize(height, hasLargeText);
+  // Large text takes its space from the artwork.
+  const circleSize = Math.min(
+    height * 0.42,
+    hasLargeText ? height - LARGE_TEXT_HEIGHT : MAX_CIRCLE_SIZE
+  );
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[contentStyles.column, styles.slide]}>

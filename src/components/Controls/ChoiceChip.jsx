@@ -15,7 +15,7 @@ export function ChoiceChip({ label, isSelected, role = 'checkbox', trailingIcon,
             styles.chip,
             {
               backgroundColor: isSelected || pressed ? colors.primaryTint : colors.surface,
-              borderColor: isSelected ? colors.primaryTint : colors.divider,
+              borderColor: isSelected ? colors.primaryTint : colors.chipBorder,
             },
           ]}
         >

@@ -2,7 +2,7 @@ import { createContext, use, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
-import { RADIUS, SPACING } from '../../constants/theme.js';
+import { RADIUS, SPACING, TEXT_VARIANTS } from '../../constants/theme.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { contentStyles } from '../Layout/contentStyles.js';
 import { Text } from '../Theme/Text.jsx';
@@ -40,7 +40,13 @@ export function ToastProvider({ children }) {
           visible
           duration={toast.durationMs ?? DEFAULT_DURATION_MS}
           onDismiss={dismissToast}
-          action={toast.actionLabel && { label: toast.actionLabel, onPress: toast.onAction }}
+          action={
+            toast.actionLabel && {
+              label: toast.actionLabel,
+              labelStyle: TEXT_VARIANTS.bodyStrong,
+              onPress: toast.onAction,
+            }
+          }
           wrapperStyle={[contentStyles.column, { bottom: keyboardHeight + BOTTOM_OFFSET }]}
           style={styles.toast}
           contentStyle={hasLargeText && styles.wideMessage}
