@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { hasUnloadedUnread } from '../../store/messaging/chat.js';
+import { needsMoreMessages } from '../../store/messaging/chat.js';
 import { selectTimeline } from '../../store/messaging/outbox.js';
 import { useServices } from '../../store/services.js';
 import { EmptyState } from '../Feedback/EmptyState.jsx';
@@ -34,7 +34,7 @@ export function ChatHistory({ chat }) {
     <>
       {/* The key reopens the list at the first unread message once that has loaded. */}
       <MessageList
-        key={hasUnloadedUnread(chat, userId) ? 'partial' : 'complete'}
+        key={needsMoreMessages(chat, userId) ? 'partial' : 'complete'}
         chat={chat}
         messages={messages}
         onMessagePress={setPressedMessage}

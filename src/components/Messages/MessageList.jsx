@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { getUnreadCount, hasUnloadedUnread } from '../../store/messaging/chat.js';
+import { getUnreadCount, needsMoreMessages } from '../../store/messaging/chat.js';
 import { useGetBlockedPeopleQuery } from '../../store/messaging/endpoints.js';
 import { fetchOlderMessages } from '../../store/messaging/fetching.js';
 import { useServices } from '../../store/services.js';
@@ -36,7 +36,7 @@ export function MessageList({ chat, messages, onMessagePress }) {
   const { data: blockedPeople = [] } = useGetBlockedPeopleQuery();
   const paging = useAsyncAction(() => dispatch(fetchOlderMessages(conversation.id)));
   const { separatorIndex, canJump, scrollToNewest, scrollProps } = useChatScroll(chat, messages);
-  const viewabilityProps = useSeenMessages(chat);
+  const viewabilityProps = useSeenMessages(conversation.id);
 
   const isGroup = conversation.type === 'group';
   const lastOwnMessage = messages.findLast(
@@ -48,7 +48,7 @@ export function MessageList({ chat, messages, onMessagePress }) {
     const isOwn = senderId === userId;
     return (
       <>
-        {index === separatorIndex && !hasUnloadedUnread(chat, userId) && <UnreadSeparator />}
+        {index === separatorIndex && !needsMoreMessages(chat, userId) && <UnreadSeparator />}
         <MessageRow
           message={message}
           previousMessage={messages[index - 1]}

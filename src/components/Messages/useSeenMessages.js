@@ -14,16 +14,16 @@ const VIEWABILITY_CONFIGS = [
  * Marks the messages that are on screen, with the app in front, as seen.
  * Returns props for the list.
  */
-export function useSeenMessages({ conversation, messages }) {
+export function useSeenMessages(conversationId) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const isForeground = useSelector(selectIsForeground);
   const [sequence, setSequence] = useState(0);
 
-  const isVisible = isFocused && isForeground && Boolean(messages);
+  const isVisible = isFocused && isForeground;
   useEffect(() => {
-    if (isVisible && sequence) dispatch(markSeen({ conversationId: conversation.id, sequence }));
-  }, [dispatch, isVisible, conversation.id, sequence]);
+    if (isVisible && sequence) dispatch(markSeen({ conversationId, sequence }));
+  }, [dispatch, isVisible, conversationId, sequence]);
 
   function onViewableItemsChanged({ viewableItems }) {
     const sequences = viewableItems.map(({ item }) => item?.sequence ?? 0);

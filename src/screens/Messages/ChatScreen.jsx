@@ -11,7 +11,7 @@ import { InaccessibleChatState } from '../../components/Messages/InaccessibleCha
 import { getConversationSubtitle, getConversationTitle } from '../../components/Messages/labels.js';
 import { useThunkQuery } from '../../components/Messages/useThunkQuery.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { hasUnloadedUnread } from '../../store/messaging/chat.js';
+import { needsMoreMessages } from '../../store/messaging/chat.js';
 import { closeChat, openChat, setChatFocus } from '../../store/messaging/chats.js';
 import { fetchOpenChat } from '../../store/messaging/fetching.js';
 import { selectChat, selectInaccessibleChatIds } from '../../store/messaging/selectors.js';
@@ -37,7 +37,7 @@ function useChatQuery(conversationId) {
   const query = useThunkQuery(fetchOpenChat, conversationId);
   if (!chat?.conversation) return query;
   // If loading fails, the messages that the phone has are shown, and writing still works.
-  const isLoading = query.isFetching && (!chat.messages || hasUnloadedUnread(chat, userId));
+  const isLoading = query.isFetching && needsMoreMessages(chat, userId);
   return { ...query, conversation: chat.conversation, data: isLoading ? undefined : chat };
 }
 

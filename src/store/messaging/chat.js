@@ -43,11 +43,12 @@ export function getUnreadCount(chat, userId) {
   return Math.min(unreadCount, countMessagesAfter(chat, chat.seenSequence, userId) ?? unreadCount);
 }
 
-/** True if some unread messages are older than the loaded ones. */
-export const hasUnloadedUnread = (chat, userId) =>
-  chat.hasOlderMessages &&
-  chat.messages.filter((item) => countsAsUnread(item, userId)).length <
-    getUnreadCount(chat, userId);
+/** True until the chat's messages are loaded as far back as its first unread one. */
+export function needsMoreMessages(chat, userId) {
+  if (!chat.messages) return true;
+  const receivedCount = chat.messages.filter((item) => countsAsUnread(item, userId)).length;
+  return chat.hasOlderMessages && receivedCount < getUnreadCount(chat, userId);
+}
 
 export const getReadSequence = ({ conversation, seenSequence }, userId) =>
   Math.max(seenSequence, findMember(conversation, userId).readSequence);

@@ -1,5 +1,5 @@
 import { createSlice, current } from '@reduxjs/toolkit';
-import { applyPendingChanges, createChat, getNewestPage, hasUnloadedUnread } from './chat.js';
+import { applyPendingChanges, createChat, getNewestPage, needsMoreMessages } from './chat.js';
 
 /** Returns the chat, created if necessary, after noting that the server has reached `sequence`. */
 function trackChat(state, conversationId, sequence) {
@@ -100,7 +100,7 @@ export const chatsSlice = createSlice({
     /** A receipt covers all earlier messages, so none is marked while unread ones are not loaded. */
     markSeen(state, { payload: { conversationId, sequence } }) {
       const chat = state.byId[conversationId];
-      if (sequence > chat?.seenSequence && !hasUnloadedUnread(current(chat), state.userId)) {
+      if (sequence > chat?.seenSequence && !needsMoreMessages(current(chat), state.userId)) {
         chat.seenSequence = sequence;
       }
     },

@@ -1,4 +1,4 @@
-import { hasUnloadedUnread } from './chat.js';
+import { needsMoreMessages } from './chat.js';
 import {
   receiveCatchUp,
   receiveList,
@@ -57,7 +57,7 @@ export const fetchOpenChat =
     function needsOlderMessages() {
       const chat = selectChat(getState(), conversationId);
       const isOpen = selectOpenChatIds(getState()).includes(conversationId);
-      return isOpen && chat && hasUnloadedUnread(chat, userId);
+      return isOpen && chat?.hasOlderMessages && needsMoreMessages(chat, userId);
     }
 
     await dispatch(fetchChanges(conversationId));

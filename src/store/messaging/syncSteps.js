@@ -1,6 +1,6 @@
 import { findMember } from '@larkway/domain/conversations';
 import { isTransientError } from '../../network/errors.js';
-import { getUnreadCount, hasUndeliveredMessages, hasUnloadedUnread, isChatBehind } from './chat.js';
+import { getUnreadCount, hasUndeliveredMessages, needsMoreMessages, isChatBehind } from './chat.js';
 import { receiveChange } from './chats.js';
 import { fetchChanges } from './fetching.js';
 import { dequeueMessage, selectOutbox, setMessageError } from './outbox.js';
@@ -72,7 +72,7 @@ function getDueReceipt(chat, userId) {
     return { eventName: 'receipt:read', conversationId, sequence: seenSequence };
   }
   const { deliveredSequence } = findMember(conversation, userId);
-  const hasGap = messages.at(-1).sequence > deliveredSequence && hasUnloadedUnread(chat, userId);
+  const hasGap = messages.at(-1).sequence > deliveredSequence && needsMoreMessages(chat, userId);
   if (hasUndeliveredMessages(chat, userId) && !hasGap) {
     return { eventName: 'receipt:delivered', conversationId, sequence: messages[0].sequence };
   }
