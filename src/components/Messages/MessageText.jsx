@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Autolink } from 'react-native-autolink';
-import { useTranslation } from '../../hooks/useTranslation.js';
-import { useDevice } from '../../store/services.js';
-import { useToast } from '../Feedback/ToastProvider.jsx';
+import { useOpenUrl } from '../Feedback/useOpenUrl.js';
 import { Text } from '../Theme/Text.jsx';
 
 // Another scheme could start an action in any app on the phone.
@@ -10,17 +8,7 @@ const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
 
 /** Text whose web and email addresses are links. Addresses are shown in full, as typed. */
 export function MessageText({ text, color, onLinkLongPress }) {
-  const { t } = useTranslation();
-  const { links } = useDevice();
-  const showToast = useToast();
-
-  async function openUrl(url) {
-    try {
-      await links.openUrl(url);
-    } catch {
-      showToast({ message: t('screens.chat.linkFailed') });
-    }
-  }
+  const openUrl = useOpenUrl();
 
   function renderLink(_anchorText, match, index) {
     const url = match.getAnchorHref();

@@ -8,11 +8,12 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { describeEvent } from '../Calendar/eventPresentation.js';
 import { JoinButton } from '../Calendar/JoinButton.jsx';
 import { Button } from '../Controls/Button.jsx';
+import { LeadCardHeader } from '../Home/LeadCardHeader.jsx';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Text } from '../Theme/Text.jsx';
 
 /** `session` is undefined when the instructor has nothing ahead. */
-export function NextClassCard({ session, canAddSession }) {
+export function NextClassCard({ session }) {
   const { t } = useTranslation();
   const { formatRelativeDayTime } = useFormatter();
   const openLink = useOpenLink();
@@ -25,18 +26,14 @@ export function NextClassCard({ session, canAddSession }) {
           <Text role="heading" variant="heading" color="onGradient">
             {t('screens.sessions.emptyTitle')}
           </Text>
-          <Text color="onGradientMuted">
-            {t(canAddSession ? 'screens.sessions.emptyMessage' : 'screens.courses.emptyMessage')}
-          </Text>
+          <Text color="onGradientMuted">{t('screens.sessions.emptyMessage')}</Text>
         </View>
-        {canAddSession && (
-          <Button
-            variant="gold"
-            icon="plus"
-            label={t('screens.sessions.add')}
-            onPress={() => openLink('sessions/new')}
-          />
-        )}
+        <Button
+          variant="gold"
+          icon="plus"
+          label={t('screens.sessions.add')}
+          onPress={() => openLink('sessions/new')}
+        />
       </GradientCard>
     );
   }
@@ -44,14 +41,12 @@ export function NextClassCard({ session, canAddSession }) {
   return (
     <GradientCard>
       <View>
-        <Text variant="caption" color="onGradientMuted">
-          {t('screens.instructorHome.nextClass', {
+        <LeadCardHeader
+          caption={t('screens.instructorHome.nextClass', {
             time: formatRelativeDayTime(session.startAt, now),
           })}
-        </Text>
-        <Text role="heading" variant="title" color="onGradient">
-          {session.title}
-        </Text>
+          title={session.title}
+        />
         <Text color="onGradientMuted">{describeEvent(session, now, t)}</Text>
       </View>
       {getJoinState(session, now) === 'open' ? (

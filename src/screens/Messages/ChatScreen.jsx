@@ -10,6 +10,7 @@ import { ConversationAvatar } from '../../components/Messages/ConversationAvatar
 import { InaccessibleChatState } from '../../components/Messages/InaccessibleChatState.jsx';
 import { getConversationSubtitle, getConversationTitle } from '../../components/Messages/labels.js';
 import { useThunkQuery } from '../../components/Messages/useThunkQuery.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { needsMoreMessages } from '../../store/messaging/chat.js';
 import { closeChat, openChat, setChatFocus } from '../../store/messaging/chats.js';
@@ -45,6 +46,7 @@ export function ChatScreen({ navigation, route }) {
   const { conversationId } = route.params;
   const { t } = useTranslation();
   const { userId } = useServices();
+  const hasLargeText = useHasLargeText();
   const { conversation, ...query } = useChatQuery(conversationId);
   const inaccessibleIds = useSelector(selectInaccessibleChatIds);
   useChatPresence(conversationId);
@@ -52,7 +54,7 @@ export function ChatScreen({ navigation, route }) {
   const conversationProps = conversation && {
     title: getConversationTitle(t, conversation, userId),
     subtitle: getConversationSubtitle(t, conversation, userId),
-    leading: <ConversationAvatar conversation={conversation} />,
+    leading: !hasLargeText && <ConversationAvatar conversation={conversation} />,
     actions: (
       <IconButton
         icon="dots-vertical"

@@ -3,6 +3,7 @@ import { HomeLayout } from '../../components/Home/HomeLayout.jsx';
 import { Card } from '../../components/Layout/Card.jsx';
 import { CourseRow } from '../../components/Teaching/CourseRow.jsx';
 import { NextClassCard } from '../../components/Teaching/NextClassCard.jsx';
+import { NoCoursesState } from '../../components/Teaching/NoCoursesState.jsx';
 import { SessionRow } from '../../components/Teaching/SessionRow.jsx';
 import { useNow, useToday } from '../../hooks/useNow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -18,10 +19,11 @@ export function InstructorHomeScreen({ navigation }) {
     const [nextSession, ...laterSessions] = sessions.filter(
       (session) => getJoinState(session, now) !== 'ended'
     );
+    if (!nextSession && courses.length === 0) return <NoCoursesState />;
     const currentCourses = courses.filter((course) => course.termEnd >= today);
     return (
       <>
-        <NextClassCard session={nextSession} canAddSession={courses.length > 0} />
+        <NextClassCard session={nextSession} />
         {laterSessions.length > 0 && (
           <Card
             icon="video-outline"
