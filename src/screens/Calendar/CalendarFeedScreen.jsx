@@ -1,12 +1,10 @@
-import { Pip } from '../../components/Brand/Pip.jsx';
-import { FeedAddressCard } from '../../components/Calendar/FeedAddressCard.jsx';
+import { FeedDetails } from '../../components/Calendar/FeedDetails.jsx';
 import { Button } from '../../components/Controls/Button.jsx';
+import { EmptyState } from '../../components/Feedback/EmptyState.jsx';
 import { InlineError } from '../../components/Feedback/InlineError.jsx';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
-import { Card } from '../../components/Layout/Card.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
-import { Text } from '../../components/Theme/Text.jsx';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import {
   useCreateCalendarFeedMutation,
@@ -18,29 +16,32 @@ export function CalendarFeedScreen() {
   const query = useGetCalendarFeedQuery(undefined, { refetchOnMountOrArgChange: true });
   const [createFeed, creation] = useCreateCalendarFeedMutation();
 
+  const footer = query.data?.url === null && (
+    <>
+      <InlineError error={creation.error} />
+      <Button
+        icon="link-variant"
+        label={t('screens.calendarFeed.create')}
+        isPending={creation.isLoading || query.isFetching}
+        onPress={createFeed}
+      />
+    </>
+  );
+
   return (
-    <Screen title={t('screens.calendarFeed.title')}>
+    <Screen title={t('screens.calendarFeed.title')} footer={footer}>
       <QueryView query={query}>
         {({ url }) => (
           <ScrollContent onRefresh={query.refetch}>
-            <Card
-              isPadded
-              leading={<Pip mood="wink" size={56} />}
-              title={t('screens.calendarFeed.heading')}
-            >
-              <Text>{t('screens.calendarFeed.introduction')}</Text>
-              <Text color="muted">{t('screens.calendarFeed.delay')}</Text>
-              {!url && (
-                <Button
-                  icon="link-variant"
-                  label={t('screens.calendarFeed.create')}
-                  isPending={creation.isLoading || query.isFetching}
-                  onPress={createFeed}
-                />
-              )}
-              <InlineError error={creation.error} />
-            </Card>
-            {url && <FeedAddressCard url={url} />}
+            {url ? (
+              <FeedDetails url={url} />
+            ) : (
+              <EmptyState
+                mood="wink"
+                title={t('screens.calendarFeed.heading')}
+                message={t('screens.calendarFeed.introduction')}
+              />
+            )}
           </ScrollContent>
         )}
       </QueryView>

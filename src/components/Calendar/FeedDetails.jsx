@@ -1,15 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useRevokeCalendarFeedMutation } from '../../store/calendar/feed.js';
 import { useDevice } from '../../store/services.js';
 import { Button } from '../Controls/Button.jsx';
 import { ConfirmButton } from '../Dialogs/ConfirmButton.jsx';
+import { Banner } from '../Feedback/Banner.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { Text } from '../Theme/Text.jsx';
 
-export function FeedAddressCard({ url }) {
+export function FeedDetails({ url }) {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const { links, clipboard } = useDevice();
   const showToast = useToast();
@@ -22,30 +27,38 @@ export function FeedAddressCard({ url }) {
   }
 
   return (
-    <Card
-      isPadded
-      icon="lock-outline"
-      title={t('screens.calendarFeed.address')}
-      subtitle={t('screens.calendarFeed.privacy')}
-    >
-      <Text selectable variant="caption" color="muted">
-        {url}
-      </Text>
-      <Button
-        icon="calendar-plus"
-        label={t('screens.calendarFeed.subscribe')}
-        onPress={subscription.run}
-      />
-      <InlineError message={subscription.error && t('screens.calendarFeed.noCalendarApp')} />
-      <Button
-        variant="tonal"
-        icon="content-copy"
-        label={t('screens.calendarFeed.copy')}
-        onPress={copyAddress}
-      />
-      <Text variant="caption" color="muted">
-        {t('screens.calendarFeed.manualSteps')}
-      </Text>
+    <>
+      <Card
+        isPadded
+        icon="lock-outline"
+        title={t('screens.calendarFeed.address')}
+        subtitle={t('screens.calendarFeed.privacy')}
+      >
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          style={[styles.url, { backgroundColor: colors.background }]}
+        >
+          {url}
+        </Text>
+        <Button
+          icon="calendar-plus"
+          label={t('screens.calendarFeed.subscribe')}
+          onPress={subscription.run}
+        />
+        <InlineError message={subscription.error && t('screens.calendarFeed.noCalendarApp')} />
+        <Button
+          variant="tonal"
+          icon="content-copy"
+          label={t('screens.calendarFeed.copy')}
+          onPress={copyAddress}
+        />
+        <Text variant="caption" color="muted">
+          {t('screens.calendarFeed.manualSteps')}
+        </Text>
+      </Card>
+      <Banner tone="info" icon="update" message={t('screens.calendarFeed.delay')} />
       <ConfirmButton
         variant="textDanger"
         label={t('screens.calendarFeed.revoke')}
@@ -57,6 +70,8 @@ export function FeedAddressCard({ url }) {
         }}
         onConfirm={() => revokeFeed().unwrap()}
       />
-    </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ url: { padding: SPACING.md, borderRadius: RADIUS.field } });
