@@ -1,7 +1,10 @@
+import { getJoinState } from '@larkway/domain/events';
 import { ChangeSessionButton } from '../../components/Calendar/Event/ChangeSessionButton.jsx';
+import { ClosedRoomBanner } from '../../components/Calendar/Event/ClosedRoomBanner.jsx';
 import { EventDetails } from '../../components/Calendar/Event/EventDetails.jsx';
 import { JoinCountdown } from '../../components/Calendar/Event/JoinCountdown.jsx';
 import { PersonalEventActions } from '../../components/Calendar/Event/PersonalEventActions.jsx';
+import { useClockSelector } from '../../components/Calendar/useClockSelector.js';
 import { QueryView } from '../../components/Feedback/QueryView.jsx';
 import { Screen } from '../../components/Layout/Screen.jsx';
 import { ScrollContent } from '../../components/Layout/ScrollContent.jsx';
@@ -11,16 +14,18 @@ import { useGetEventQuery } from '../../store/calendar/events.js';
 export function EventScreen({ route }) {
   const { t } = useTranslation();
   const query = useGetEventQuery(route.params.eventId);
-  const hasRoom = Boolean(query.data?.liveRoomId) && query.error?.code !== 'not_found';
+  const joinState = useClockSelector((now) => query.data && getJoinState(query.data, now));
+  const hasJoin = ['upcoming', 'open'].includes(joinState) && query.error?.code !== 'not_found';
 
   return (
     <Screen
       title={t('screens.event.title')}
-      footer={hasRoom && <JoinCountdown event={query.data} />}
+      footer={hasJoin && <JoinCountdown event={query.data} joinState={joinState} />}
     >
       <QueryView query={query}>
         {(event) => (
           <ScrollContent onRefresh={query.refetch}>
+            <ClosedRoomBanner joinState={joinState} />
             <EventDetails event={event} />
             <ChangeSessionButton event={event} />
             {event.kind === 'personal' && <PersonalEventActions event={event} />}

@@ -134,10 +134,8 @@ test('a month that failed to load does not look free, and Retry loads it', async
 });
 
 test('a short collapsed panel offers Retry in one line', async () => {
-  const { api } = await openCalendar({
-    layout: SMALL_LAYOUT,
-    routes: { 'GET /calendar': failRequest },
-  });
+  const routes = { 'GET /calendar': failRequest };
+  const { api } = await openCalendar({ layout: SMALL_LAYOUT, routes });
   adjustHandle('decrement');
   api.routes['GET /calendar'] = createMonth([SHIFT]);
   await pressText("That didn't load · Retry");
@@ -171,12 +169,22 @@ test('at 200% text and 320 wide, a number fits its row in a six-row month', asyn
   expect(lineHeight).toBeLessThan(MIN_ROW_HEIGHT);
 });
 
-test('an event counts down to Join, and adds the college time in another zone', async () => {
-  await openLink('events/meeting', {
-    device: setLocale(createTestDevice(), { timeZone: 'America/Chicago' }),
-  });
-  expect(await screen.findByText(/^10:10 – 11:30.AM$/)).toBeOnTheScreen();
-  expect(screen.getByText(/^The room opens in 0 min \d+ s$/)).toBeOnTheScreen();
+test("an event adds the college's time in another zone", async () => {
+  const device = setLocale(createTestDevice(), { timeZone: 'America/Chicago' });
+  await openLink('events/meeting', { device });
+  expect(await screen.findByText('College time: 10:10 – 11:30 AM')).toBeOnTheScreen();
+});
+
+test('a cancelled event says so in place of Join', async () => {
+  const event = { ...MEETING, cancelledAt: '2027-01-07T15:00:00.000Z' };
+  await openLink('events/meeting', { routes: { 'GET /events/meeting': event } });
+  expect(await screen.findByText(/^This session was cancelled/)).toBeOnTheScreen();
+  expect(screen.queryByText('Join')).toBeNull();
+});
+
+test('an event counts down to Join', async () => {
+  await openLink('events/meeting');
+  expect(await screen.findByText(/^The room opens in 0 min \d+ s$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
   await advanceTime(30_000);
   expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
@@ -264,7 +272,7 @@ test("the feed's address is created and handed to the phone's calendar", async (
   const { api, device } = await openLink('calendar-feed', {
     routes: { 'GET /calendar/feed': { url: null }, 'POST /calendar/feed': feed },
   });
-  const createButton = await screen.findByText('Create my private address');
+  const createButton = await screen.findByText('Create my private link');
   api.routes['GET /calendar/feed'] = feed;
   fireEvent.press(createButton);
   await pressText('Open in my calendar app');

@@ -34,20 +34,18 @@ export function EventDetails({ event }) {
   const period = formatPeriod(event, dayKey, formatter);
   const collegePeriod = useCollegePeriod(event, dayKey);
   const tone = getEventTone(event);
+  const showsCollegePeriod = event.kind !== 'personal' && collegePeriod && collegePeriod !== period;
 
   const rows = [
     {
-      icon: 'clock-outline',
+      icon: 'calendar-blank-outline',
       title: capitalizeText(formatter.formatDayKey(dayKey, 'weekdayMonthDay')),
-      subtitle: period,
     },
-    event.kind !== 'personal' &&
-      collegePeriod &&
-      collegePeriod !== period && {
-        icon: 'earth',
-        title: t('screens.event.collegeTime'),
-        subtitle: collegePeriod,
-      },
+    {
+      icon: 'clock-outline',
+      title: period,
+      subtitle: showsCollegePeriod && t('screens.event.collegeTime', { time: collegePeriod }),
+    },
     event.courseId && {
       icon: 'book-open-variant-outline',
       title: event.courseCode,

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { StatusChip } from '../../Feedback/StatusChip.jsx';
 import { Icon } from '../../Theme/Icon.jsx';
 import { Text } from '../../Theme/Text.jsx';
 import { getEventTone } from '../eventPresentation.js';
@@ -27,11 +26,8 @@ export function EventHeading({ event }) {
         <Text variant="bodyStrong" color={tone}>
           {t(`screens.calendar.kinds.${event.kind}`)}
         </Text>
-        {event.cancelledAt && (
-          <StatusChip tone="danger" icon="close" label={t('screens.calendar.cancelled')} />
-        )}
       </View>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" style={event.cancelledAt && styles.struck}>
         {event.title}
       </Text>
     </View>
@@ -42,4 +38,5 @@ const styles = StyleSheet.create({
   heading: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
   kind: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   badge: { padding: SPACING.sm, borderRadius: RADIUS.round },
+  struck: { textDecorationLine: 'line-through' },
 });

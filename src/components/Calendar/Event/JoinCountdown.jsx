@@ -1,4 +1,4 @@
-import { getJoinOpensAtMs, getJoinState } from '@larkway/domain/events';
+import { getJoinOpensAtMs } from '@larkway/domain/events';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@larkway/domain/time';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Button } from '../../Controls/Button.jsx';
@@ -14,10 +14,9 @@ function formatWait(waitMs, t) {
   return t(`screens.event.wait.${hours > 0 ? 'hours' : 'minutes'}`, { hours, minutes, seconds });
 }
 
-/** Join, with the time until the room opens, or the reason why it will not. */
-export function JoinCountdown({ event }) {
+/** Join, with the time until the room opens. `joinState` is 'upcoming' or 'open'. */
+export function JoinCountdown({ event, joinState }) {
   const { t } = useTranslation();
-  const joinState = useClockSelector((now) => getJoinState(event, now));
   const wait = useClockSelector((now) => formatWait(Math.max(0, getJoinOpensAtMs(event) - now), t));
   return (
     <>
