@@ -12,17 +12,16 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useCreateDeadlineMutation } from '../../store/deadlines.js';
 import { Button } from '../Controls/Button.jsx';
-import { ChipGroup } from '../Controls/ChipGroup.jsx';
 import { BottomSheet } from '../Dialogs/BottomSheet.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { useToast } from '../Feedback/ToastProvider.jsx';
 import { FormField } from '../Forms/FormField.jsx';
+import { ButtonRow } from '../Layout/ButtonRow.jsx';
 import { DueAtField } from './DueAtField.jsx';
 import { ScopeField } from './ScopeField.jsx';
+import { TaskList } from './TaskList.jsx';
 
 const DEFAULT_LEAD_DAYS = 7;
-
-const getTaskKey = ({ linkType, linkId }) => linkId ?? linkType;
 
 /** `owner` is `{ courseId }`, or `{ userId }` with the applicant's `tasks` to choose from. */
 export function NewDeadlineSheet({ owner, tasks, onClose }) {
@@ -31,12 +30,13 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
   const showToast = useToast();
   const [createDeadline] = useCreateDeadlineMutation();
   const [idempotencyKey] = useState(() => nanoid());
+  const [isChoosingTask, setIsChoosingTask] = useState(Boolean(tasks));
   const dueDay = addDaysToKey(useToday(), DEFAULT_LEAD_DAYS);
   const dueAt = resolveWallClock(dueDay, END_OF_DAY_MINUTE, timeZone).toISOString();
 
   const form = useSchemaForm({
     schema: tasks ? applicantDeadlineSchema : courseDeadlineSchema,
-    defaultValues: tasks ? { ...tasks[0], dueAt, scope: 'person' } : { title: '', dueAt },
+    defaultValues: tasks ? { dueAt, scope: 'person' } : { title: '', dueAt },
     async onSubmit(values) {
       const data = { ...values, dueAt: values.dueAt.toISOString() };
       const deadline = await createDeadline({ owner, idempotencyKey, data }).unwrap();
@@ -48,11 +48,22 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
     },
   });
 
-  const selectTask = (key) =>
-    form.reset(
-      { ...form.getValues(), ...tasks.find((task) => getTaskKey(task) === key) },
-      { keepDefaultValues: true }
+  function selectTask(task) {
+    form.reset({ ...form.getValues(), ...task });
+    setIsChoosingTask(false);
+  }
+
+  if (isChoosingTask) {
+    return (
+      <BottomSheet
+        title={t('deadlines.form.task')}
+        isDirty={form.formState.isDirty}
+        onClose={onClose}
+      >
+        <TaskList tasks={tasks} onSelect={selectTask} />
+      </BottomSheet>
     );
+  }
 
   return (
     <BottomSheet
@@ -60,14 +71,6 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
       isDirty={form.formState.isDirty}
       onClose={onClose}
     >
-      {tasks && (
-        <ChipGroup
-          label={t('deadlines.form.task')}
-          options={tasks.map((task) => ({ value: getTaskKey(task), label: task.title }))}
-          value={getTaskKey(form.watch())}
-          onChange={selectTask}
-        />
-      )}
       <FormField
         form={form}
         name="title"
@@ -77,7 +80,20 @@ export function NewDeadlineSheet({ owner, tasks, onClose }) {
       <DueAtField form={form} />
       {tasks && <ScopeField form={form} />}
       <InlineError error={form.error} />
-      <Button label={t('deadlines.form.create')} isPending={form.isPending} onPress={form.submit} />
+      <ButtonRow>
+        {tasks && (
+          <Button
+            variant="outlined"
+            label={t('actions.back')}
+            onPress={() => setIsChoosingTask(true)}
+          />
+        )}
+        <Button
+          label={t('deadlines.form.create')}
+          isPending={form.isPending}
+          onPress={form.submit}
+        />
+      </ButtonRow>
     </BottomSheet>
   );
 }
