@@ -123,6 +123,15 @@ test('submitting an invalid answer opens its step', async () => {
   expect(await screen.findByLabelText('Year finished')).toHaveDisplayValue('15');
 });
 
+test('the footer counts the invalid answers of the open step', async () => {
+  await renderApp({
+    link: 'application',
+    routes: { 'GET /application': { ...DRAFT, gradYear: 15, programId: null } },
+  });
+  await submitForm();
+  expect(await screen.findByText('Check 1 answer.')).toBeOnTheScreen();
+});
+
 test('a program that is no longer offered must be chosen again', async () => {
   const archivedProgramId = '00000000-0000-4000-8000-000000000009';
   await renderApp({
