@@ -1,8 +1,10 @@
+import { isOverdue } from '@larkway/domain/deadlines';
 import { needsUpload } from '@larkway/domain/documents';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Pip } from '../Brand/Pip.jsx';
@@ -29,7 +31,8 @@ export function StatusCard({ item, children }) {
   const hasLargeText = useHasLargeText();
   const deadline = usePendingDeadline(item);
   const openLink = useOpenLink();
-  const { tone } = STATUS_APPEARANCES[status];
+  const now = useNow();
+  const tone = deadline && isOverdue(deadline, now) ? 'danger' : STATUS_APPEARANCES[status].tone;
 
   const getStatusTexts = () => ({
     title: t(`documentStatuses.${status}`),

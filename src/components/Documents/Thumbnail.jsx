@@ -13,7 +13,7 @@ export function Thumbnail({ source, size, rotation }) {
       style={[
         styles.frame,
         size,
-        { backgroundColor: colors.mutedTint, borderColor: colors.divider },
+        { backgroundColor: colors.background, borderColor: colors.divider },
       ]}
     >
       {uri ? (

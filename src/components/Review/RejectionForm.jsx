@@ -81,7 +81,7 @@ export function RejectionForm({ document, rejection, onChange, onLayout }) {
 }
 
 const styles = StyleSheet.create({
-  form: { padding: SPACING.md },
+  form: { gap: SPACING.xs, padding: SPACING.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   pageRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   pages: { gap: SPACING.sm },

@@ -35,6 +35,7 @@ export function DocumentScreen({ navigation, route }) {
   const item = items.find((candidate) => candidate.requirement.id === requirementId);
   const { requirement, document, upload } = item ?? {};
   const versions = versionsQuery.data?.items ?? (document ? [document] : []);
+  const isRejected = item?.status === 'rejected';
   const isChangeable = Boolean(item) && !upload && item.status !== 'accepted';
   const openSheet = (carriedPages) => setSheetProps({ item, carriedPages });
 
@@ -67,9 +68,9 @@ export function DocumentScreen({ navigation, route }) {
           }
         />
       )}
-      {(document || !upload) && (
+      {(isRejected || !upload) && (
         <StatusCard item={item}>
-          {!upload && item.status !== 'rejected' && (
+          {!isRejected && (
             <DocumentPrompt
               item={item}
               onCorrect={() => openSheet(listCorrectionPages(document))}
