@@ -14,7 +14,7 @@ export function BlockButton({ person }) {
 
   return (
     <ConfirmButton
-      variant={isBlocked ? 'text' : 'textDanger'}
+      variant={isBlocked ? 'tonal' : 'textDanger'}
       icon={isBlocked ? undefined : 'cancel'}
       label={label}
       aria-label={t(`screens.blockedPeople.${action}.labelWithName`, { name })}

@@ -1,3 +1,4 @@
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { listPageItems } from '../../store/paging.js';
@@ -12,13 +13,14 @@ import { ListRow } from '../Layout/ListRow.jsx';
 export function RosterCard({ course }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const hasLargeText = useHasLargeText();
   const query = useGetRosterInfiniteQuery(course.id, { refetchOnMountOrArgChange: true });
 
   const renderStudent = ({ id, displayName, avatarUrl }) => (
     <ListRow
       key={id}
       hasDivider
-      leading={<Avatar name={displayName} url={avatarUrl} />}
+      leading={!hasLargeText && <Avatar name={displayName} url={avatarUrl} />}
       title={displayName}
       action={
         <IconButton
