@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectHasPollToAnswer, selectOpenPoll } from '../../../store/live/selectors.js';
 import { Button } from '../../Controls/Button.jsx';
@@ -14,14 +15,17 @@ import { useTurnoutText } from './useTurnoutText.js';
 export function PollBanner({ onOpenPolls }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const poll = useSelector(selectOpenPoll);
   const actionKey = useSelector(selectHasPollToAnswer) ? 'vote' : 'results';
   const turnoutText = useTurnoutText(poll);
   if (!poll) return null;
   return (
-    <View style={[styles.banner, { backgroundColor: colors.primaryTint }]}>
-      <Icon name="poll" size={28} color="primary" />
-      <View style={contentStyles.fill}>
+    <View
+      style={[styles.banner, !hasLargeText && styles.row, { backgroundColor: colors.primaryTint }]}
+    >
+      {!hasLargeText && <Icon name="poll" size={28} color="primary" />}
+      <View style={!hasLargeText && contentStyles.fill}>
         <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {t('screens.liveRoom.polls.banner', { question: poll.question })}
         </Text>
@@ -36,11 +40,10 @@ export function PollBanner({ onOpenPolls }) {
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
 });
