@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   passive: { pointerEvents: 'none' },
   texts: { paddingTop: 18, paddingBottom: SPACING.sm, paddingLeft: SPACING.lg },
-  buttons: { flexDirection: 'row', paddingTop: SPACING.sm, paddingRight: SPACING.lg },
+  buttons: { flexDirection: 'row', paddingTop: 6, paddingBottom: 2, paddingRight: SPACING.lg },
 });

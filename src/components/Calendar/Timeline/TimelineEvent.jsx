@@ -29,7 +29,7 @@ export function TimelineEvent({ block, dayKey, unscaledWidth, style }) {
   const details = [
     event.cancelledAt && t('screens.calendar.cancelled'),
     formatPeriod(event, dayKey, formatter),
-    event.courseCode,
+    !isNarrow && event.courseCode,
   ];
 
   return (
