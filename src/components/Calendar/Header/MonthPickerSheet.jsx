@@ -5,6 +5,7 @@ import {
   getFirstDayKey,
   getMonthKey,
   getYear,
+  listWeekDays,
   MONTHS_PER_YEAR,
 } from '@larkway/domain/calendarGrid';
 import { useState } from 'react';
@@ -16,6 +17,7 @@ import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../../hooks/useOpenLink.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectViewMode } from '../../../store/calendar/view.js';
+import { selectLocale } from '../../../store/preferences.js';
 import { capitalizeText } from '../../../utils/format.js';
 import { Button } from '../../Controls/Button.jsx';
 import { BottomSheet } from '../../Dialogs/BottomSheet.jsx';
@@ -29,6 +31,7 @@ export function MonthPickerSheet({ onClose }) {
   const openLink = useOpenLink();
   const { today, selectedDayKey, selectDay } = useDaySelection();
   const viewMode = useSelector(selectViewMode);
+  const [weekStartKey] = listWeekDays(selectedDayKey, useSelector(selectLocale).firstWeekday);
   const hasLargeText = useHasLargeText();
   const [year, setYear] = useState(getYear(selectedDayKey));
   const monthKeys = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
@@ -71,7 +74,7 @@ export function MonthPickerSheet({ onClose }) {
       {viewMode === 'week' && (
         <PeriodStepper
           unit="week"
-          label={t('screens.calendar.weekOf', { date: formatDayKey(selectedDayKey, 'monthDay') })}
+          label={t('screens.calendar.weekOf', { date: formatDayKey(weekStartKey, 'monthDay') })}
           onStep={(step) => selectDay(addWeeksToKey(selectedDayKey, step))}
         />
       )}
