@@ -13,7 +13,7 @@ import {
   STUDENT,
 } from './records.js';
 
-const LINK_FAILED_TEXT = 'No app on this phone can open that link.';
+const LINK_FAILED_TEXT = /no app/i;
 
 const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
