@@ -16,7 +16,9 @@ export function EmptyState({ mood = 'calm', title, message, actionLabel, actionI
       <Text color="muted" align="center" style={styles.message}>
         {message}
       </Text>
-      {actionLabel && <Button label={actionLabel} icon={actionIcon} onPress={onAction} />}
+      {actionLabel && (
+        <Button label={actionLabel} icon={actionIcon} onPress={onAction} style={styles.action} />
+      )}
     </View>
   );
 }
@@ -30,5 +32,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   compact: { padding: SPACING.sm },
+  action: { minWidth: 140 },
   message: { maxWidth: 340, marginBottom: SPACING.sm },
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../Controls/Button.jsx';
+import { Banner } from '../Feedback/Banner.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { Screen } from '../Layout/Screen.jsx';
 import { ScrollContent } from '../Layout/ScrollContent.jsx';
-import { Text } from '../Theme/Text.jsx';
 
-export function SettingsFormLayout({ title, message, form, children }) {
+export function SettingsFormLayout({ title, icon, message, form, children }) {
   const { t } = useTranslation();
   return (
     <Screen
@@ -13,10 +13,8 @@ export function SettingsFormLayout({ title, message, form, children }) {
       footer={<Button label={t('actions.save')} isPending={form.isPending} onPress={form.submit} />}
     >
       <ScrollContent>
-        <Card isPadded>
-          <Text color="muted">{message}</Text>
-          {children}
-        </Card>
+        <Banner tone="primary" icon={icon} message={message} />
+        <Card isPadded> {children}</Card>
       </ScrollContent>
     </Screen>
   );

@@ -23,6 +23,7 @@ export function ChangeEmailScreen({ navigation }) {
   return (
     <SettingsFormLayout
       title={t('screens.changeEmail.title')}
+      icon="email-fast-outline"
       message={t('screens.changeEmail.message')}
       form={form}
     >

@@ -24,6 +24,7 @@ export function ChangePasswordScreen({ navigation }) {
   return (
     <SettingsFormLayout
       title={t('screens.changePassword.title')}
+      icon="cellphone-lock"
       message={t('screens.changePassword.message')}
       form={form}
     >

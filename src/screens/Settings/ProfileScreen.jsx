@@ -37,6 +37,7 @@ export function ProfileScreen() {
   return (
     <SettingsFormLayout
       title={t('screens.profile.title')}
+      icon="shield-lock-outline"
       message={t('screens.profileSetup.message')}
       form={form}
     >
