@@ -23,13 +23,17 @@ function describeTiming(event, now, t) {
   return isUnderWay ? t('screens.calendar.happeningNow') : null;
 }
 
-/** Returns a subtitle such as "Live · MAT 110 · in 8 min", which wraps only between its phrases. */
-export function describeEvent(event, now, t) {
-  const kindLabel = event.kind !== 'class' && t(`screens.calendar.kinds.${event.kind}`);
-  return [kindLabel, event.courseCode, describeTiming(event, now, t)]
+/** Joins the truthy `phrases` into a subtitle that wraps only between them. */
+export const joinPhrases = (phrases) =>
+  phrases
     .filter(Boolean)
     .map((phrase) => phrase.replaceAll(' ', '\u00a0'))
     .join(' · ');
+
+/** Returns a subtitle such as "Live · MAT 110 · in 8 min". */
+export function describeEvent(event, now, t) {
+  const kindLabel = event.kind !== 'class' && t(`screens.calendar.kinds.${event.kind}`);
+  return joinPhrases([kindLabel, event.courseCode, describeTiming(event, now, t)]);
 }
 
 const REPEATED_DAY_PERIOD = /^([\d:]+)(\D+)( – [\d:]+\2)$/;

@@ -3,6 +3,7 @@ import { useOpenLink } from '../../../hooks/useOpenLink.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { StatusChip } from '../../Feedback/StatusChip.jsx';
 import { AgendaRow } from '../AgendaRow.jsx';
+import { joinPhrases } from '../eventPresentation.js';
 import { useDeadlineStatus } from '../useDeadlineStatus.js';
 
 export function DeadlineAgendaRow({ deadline, Row = AgendaRow }) {
@@ -15,7 +16,7 @@ export function DeadlineAgendaRow({ deadline, Row = AgendaRow }) {
       time={formatTime(deadline.dueAt)}
       tone={tone}
       title={deadline.title}
-      subtitle={[t('screens.calendar.deadline'), deadline.courseCode].filter(Boolean).join(' · ')}
+      subtitle={joinPhrases([t('screens.calendar.deadline'), deadline.courseCode])}
       mark={
         name !== 'due' && (
           <StatusChip tone={tone} label={t(`screens.calendar.deadlineStatus.${name}`)} />

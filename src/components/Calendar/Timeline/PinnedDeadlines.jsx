@@ -3,6 +3,7 @@ import { TouchableRipple, useTheme } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useOpenLink } from '../../../hooks/useOpenLink.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { setExpandedMode } from '../../../store/calendar/view.js';
@@ -48,10 +49,11 @@ export function PinnedDeadlines({ deadlines }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showList = useGuardedPress(() => dispatch(setExpandedMode('list')));
-  const hasOverflow = deadlines.length > MAX_ROW_COUNT;
+  const maxRowCount = useHasLargeText() ? 1 : MAX_ROW_COUNT;
+  const hasOverflow = deadlines.length > maxRowCount;
   const pinnedDeadlines = [...deadlines]
     .sort((a, b) => a.done - b.done)
-    .slice(0, hasOverflow ? MAX_ROW_COUNT - 1 : MAX_ROW_COUNT);
+    .slice(0, hasOverflow ? maxRowCount - 1 : maxRowCount);
 
   return (
     <View style={styles.list}>

@@ -5,7 +5,7 @@ import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useOpenLink } from '../../../hooks/useOpenLink.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Text } from '../../Theme/Text.jsx';
-import { formatPeriod, getEventTone } from '../eventPresentation.js';
+import { formatPeriod, getEventTone, getShortTitle } from '../eventPresentation.js';
 import { JoinButton } from '../JoinButton.jsx';
 import { useGuardedPress } from '../pressGuard.js';
 
@@ -47,7 +47,7 @@ export function TimelineEvent({ block, dayKey, unscaledWidth, style }) {
               numberOfLines={lineCount}
               style={event.cancelledAt && styles.struck}
             >
-              {event.title}
+              {isNarrow ? getShortTitle(event) : event.title}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={lineCount}>
               {details.filter(Boolean).join(' · ')}
