@@ -14,7 +14,7 @@ export function SettingsFormLayout({ title, icon, message, form, children }) {
     >
       <ScrollContent>
         <Banner tone="primary" icon={icon} message={message} />
-        <Card isPadded> {children}</Card>
+        <Card isPadded>{children}</Card>
       </ScrollContent>
     </Screen>
   );
