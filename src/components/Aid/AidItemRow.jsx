@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   // A control cannot be nested in the row's button, so the checkbox lies over the icon's position.
   checkboxSpacer: { width: 24 },
   checkbox: { position: 'absolute', left: SPACING.xs },
-  error: { paddingLeft: MIN_TARGET_SIZE, paddingBottom: SPACING.sm },
+  error: { paddingLeft: MIN_TARGET_SIZE, paddingRight: SPACING.md, paddingBottom: SPACING.md },
 });
