@@ -8,7 +8,7 @@ import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { capitalizeText } from '../../utils/format.js';
 import { AgendaRow } from '../Calendar/AgendaRow.jsx';
-import { describeEvent, KIND_TONES } from '../Calendar/eventPresentation.js';
+import { describeEvent, getEventTone } from '../Calendar/eventPresentation.js';
 import { JoinButton } from '../Calendar/JoinButton.jsx';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { StatusChip } from '../Feedback/StatusChip.jsx';
@@ -19,7 +19,7 @@ export function SessionRow({ session, hasDivider }) {
   const { formatDate, formatTime } = useFormatter();
   const openLink = useOpenLink();
   const now = useNow();
-  const { id, kind, title, startAt, endAt } = session;
+  const { id, title, startAt, endAt } = session;
   const joinState = getJoinState(session, now);
   const isCancelled = joinState === 'cancelled';
 
@@ -36,7 +36,7 @@ export function SessionRow({ session, hasDivider }) {
     <AgendaRow
       time={formatDate(startAt, 'short')}
       secondaryTime={capitalizeText(formatDate(startAt, 'weekdayShort'))}
-      tone={isCancelled ? 'muted' : KIND_TONES[kind]}
+      tone={getEventTone(session)}
       title={title}
       subtitle={`${formatTime(startAt)} – ${formatTime(endAt)}\n${describeEvent(session, now, t)}`}
       isStruck={isCancelled}
@@ -50,4 +50,4 @@ export function SessionRow({ session, hasDivider }) {
   );
 }
 
-const styles = StyleSheet.create({ join: { margin: SPACING.sm } });
+const styles = StyleSheet.create({ join: { marginVertical: SPACING.sm, marginRight: SPACING.lg } });
