@@ -2,7 +2,7 @@ import { getDayOfMonth } from '@larkway/domain/calendarGrid';
 import { getJoinState } from '@larkway/domain/events';
 import { getDayKey, HOUR_MS, MINUTE_MS, toEpochMs } from '@larkway/domain/time';
 
-export const KIND_TONES = {
+const KIND_TONES = {
   class: 'primary',
   live: 'info',
   orientation: 'success',
