@@ -5,7 +5,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Text } from '../../Theme/Text.jsx';
 
-// Staff write the title. At this scale a word of 18 letters fits the narrowest phone.
+// Staff write the title. At this scale a word of 17 letters fits the narrowest phone.
 const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function LobbyHeading({ liveRoom: { event, people } }) {
