@@ -16,14 +16,14 @@ test('six people split into two automatic breakouts of three, and return when th
   const students = await Promise.all(
     NAMES.map((legalName) => createStudent(server, { legalName }))
   );
-  const [ana, ben, cleo, ...otherStudents] = students;
+  const [ana, ben, cleo, ...studentsWithoutMedia] = students;
   const { liveRoomId, host } = await createLiveRoom(server);
   const enterAs = (user) => enterRoom(openPhone, { user, liveRoomId, isMicOn: true });
   // Automatic rooms alternate in order of arrival, so Ana and Cleo share the first.
   const [hostPage, anaPage] = await Promise.all([enterAs(host), enterAs(ana)]);
-  await joinLiveRoom(server, ben, liveRoomId);
-  const cleoPage = await enterAs(cleo);
-  for (const student of otherStudents) await joinLiveRoom(server, student, liveRoomId);
+  const benPage = await enterAs(ben);
+  await enterAs(cleo);
+  for (const student of studentsWithoutMedia) await joinLiveRoom(server, student, liveRoomId);
 
   await pressButton(hostPage, 'Breakouts');
   await pressButton(hostPage, 'Create breakout rooms');
@@ -31,17 +31,26 @@ test('six people split into two automatic breakouts of three, and return when th
   await expect(getText(hostPage, 'Room 1 · 3 people')).toBeVisible();
   await expect(getText(hostPage, 'Room 2 · 3 people')).toBeVisible();
   await expectRoomName(anaPage, 'Room 1');
+  await expectRoomName(benPage, 'Room 2');
   await expect(getTiles(anaPage)).toHaveCount(3);
+  await expect(getTiles(benPage)).toHaveCount(3);
   await Promise.all([
     expectMediaFrom(anaPage, [cleo]),
-    expectMediaFrom(cleoPage, [ana]),
+    expectMediaFrom(benPage, []),
     expectMediaFrom(hostPage, []),
   ]);
+
+  await pressButton(hostPage, 'Visit: Room 2');
+  await Promise.all([expectMediaFrom(benPage, [host]), expectMediaFrom(anaPage, [cleo])]);
 
   await pressButton(hostPage, 'Close breakouts');
 
   await expectRoomName(anaPage, 'Main room');
+  await expectRoomName(benPage, 'Main room');
   await pressButton(hostPage, 'People: 7');
   await expect(getText(hostPage, 'Main room · 7')).toBeVisible();
-  await expectMediaFrom(anaPage, [host, cleo]);
+  await Promise.all([
+    expectMediaFrom(anaPage, [host, ben, cleo]),
+    expectMediaFrom(benPage, [host, ana, cleo]),
+  ]);
 });

@@ -2,30 +2,36 @@ import { createLiveRoom, joinLiveRoom } from '../../support/live.js';
 import { findMediaProcess } from '../../support/media/mediaProcesses.js';
 import { startPeerServer } from '../../support/server.js';
 import { createStudent } from '../../support/users.js';
-import { getText, pressButton } from '../support/actions.js';
+import { getText } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { enterRoom, expectRoomName, getTile, getTiles } from '../support/live.js';
 import { expectMedia } from '../support/media.js';
 
-/** Takes two unmuted students into the room, and returns their records, each with its `page`. */
-function enterStudents(openPhone, server, liveRoomId) {
-  async function enterStudent(legalName) {
-    const user = await createStudent(server, { legalName });
-    return { ...user, page: await enterRoom(openPhone, { user, liveRoomId, isMicOn: true }) };
+/** Takes one unmuted student into the room through each of `servers`, in order. */
+async function enterStudents(openPhone, liveRoomId, servers) {
+  const students = [];
+  for (const server of servers) {
+    const user = await createStudent(servers.at(-1));
+    const page = await enterRoom(openPhone, { server, user, liveRoomId, isMicOn: true });
+    students.push({ ...user, page });
+    // The first student's server takes the lease.
+    await expect.poll(() => findMediaProcess(servers[0].environment.MEDIA_PORT)).toBeDefined();
   }
-  return Promise.all(['Ana', 'Ben'].map(enterStudent));
+  return students;
 }
 
-async function expectMediaFrom(page, sender) {
-  await expectMedia(page, { videoFrom: [sender], soundFrom: [sender] });
-  await expect(page.getByTestId(`video-${sender.id}`)).toBeVisible();
+/** Waits until each of `students` sees and hears the others, and nobody else. */
+async function expectMutualMedia(students) {
+  await Promise.all(
+    students.map(async (student) => {
+      const others = students.filter((other) => other !== student);
+      await expectMedia(student.page, { videoFrom: others, soundFrom: others });
+      for (const { id } of others) {
+        await expect(student.page.getByTestId(`video-${id}`)).toBeVisible();
+      }
+    })
+  );
 }
-
-const expectMutualMedia = (ana, ben) =>
-  Promise.all([expectMediaFrom(ana.page, ben), expectMediaFrom(ben.page, ana)]);
-
-const expectMediaProcess = (server) =>
-  expect.poll(() => findMediaProcess(server.environment.MEDIA_PORT)).toBeDefined();
 
 async function killMediaProcess(server) {
   const child = findMediaProcess(server.environment.MEDIA_PORT);
@@ -44,43 +50,54 @@ for (const [failureName, causeFailure] of Object.entries(FAILURES)) {
     openPhone,
   }) => {
     const { liveRoomId, host } = await createLiveRoom(server);
-    const [ana, ben] = await enterStudents(openPhone, server, liveRoomId);
+    const [ana, ben, carla] = await enterStudents(openPhone, liveRoomId, Array(3).fill(server));
     const hostClient = await joinLiveRoom(server, host, liveRoomId);
     await hostClient.send('poll:create', { question: 'Ready?', options: ['Yes', 'No'] });
-    const assignments = [ana, ben].map(({ id }) => ({ userId: id, roomNumber: 2 }));
-    await hostClient.send('breakout:create', { roomCount: 2, mode: 'manual', assignments });
-    await pressButton(ana.page, 'Raise hand');
+    await hostClient.send('breakout:create', {
+      roomCount: 2,
+      mode: 'manual',
+      assignments: [
+        { userId: ana.id, roomNumber: 1 },
+        { userId: ben.id, roomNumber: 1 },
+        { userId: carla.id, roomNumber: 2 },
+      ],
+    });
+    await ana.page.getByRole('button', { name: 'Raise hand' }).click();
     await expect(getTile(ben.page, ana)).toHaveAccessibleName(/hand raised, number 1/);
+    await expectMutualMedia([ana, ben]);
 
     await causeFailure(server);
 
-    await expectMediaProcess(server);
-    await expectMutualMedia(ana, ben);
-    await expectRoomName(ben.page, 'Room 2');
+    await expect.poll(() => findMediaProcess(server.environment.MEDIA_PORT)).toBeDefined();
+    await expectMutualMedia([ana, ben]);
+    await expectMutualMedia([carla]);
+    await expectRoomName(ben.page, 'Room 1');
+    await expectRoomName(carla.page, 'Room 2');
     await expect(getTiles(ben.page)).toHaveCount(2);
     await expect(getTile(ben.page, ana)).toHaveAccessibleName(/hand raised, number 1/);
     await expect(getText(ben.page, 'Poll: Ready?')).toBeVisible();
+
+    const returningHost = await joinLiveRoom(server, host, liveRoomId);
+    await returningHost.send('breakout:close');
+    await expectMutualMedia([ana, ben, carla]);
   });
 }
 
-test('a class whose media is on another server carries on when that server stops', async ({
+test("people on two servers meet, and carry on when the room's server stops", async ({
   server,
   openPhone,
 }) => {
-  const { liveRoomId, host } = await createLiveRoom(server);
+  const { liveRoomId } = await createLiveRoom(server);
   const leaseHolder = await startPeerServer(server);
   let students;
   try {
-    // The first media connection's server takes the lease.
-    const hostClient = await joinLiveRoom(leaseHolder, host, liveRoomId);
-    await hostClient.send('media:connect');
-    students = await enterStudents(openPhone, server, liveRoomId);
-    await expectMutualMedia(...students);
+    students = await enterStudents(openPhone, liveRoomId, [leaseHolder, server, server]);
+    await expectMutualMedia(students);
     expect(findMediaProcess(server.environment.MEDIA_PORT)).toBeUndefined();
   } finally {
     await leaseHolder.stop();
   }
 
-  await expectMediaProcess(server);
-  await expectMutualMedia(...students);
+  await expect.poll(() => findMediaProcess(server.environment.MEDIA_PORT)).toBeDefined();
+  await expectMutualMedia(students.slice(1));
 });
