@@ -21,15 +21,12 @@ const DISABLED_FEATURES = [
 // buffer, and four of them stall it permanently, so tests run it below the app's frame rate.
 const TEST_CAMERA_FRAME_RATE = 5;
 
-export const getFakeDeviceFlag = (frameRate = TEST_CAMERA_FRAME_RATE) =>
-  `--use-fake-device-for-media-stream=fps=${frameRate}`;
-
-export const getLaunchOptions = ({ cameraFrameRate } = {}) => ({
+export const getLaunchOptions = ({ cameraFrameRate = TEST_CAMERA_FRAME_RATE } = {}) => ({
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
     `--disable-features=${DISABLED_FEATURES}`,
-    getFakeDeviceFlag(cameraFrameRate),
+    `--use-fake-device-for-media-stream=fps=${cameraFrameRate}`,
     '--use-fake-ui-for-media-stream',
     '--allow-loopback-in-peer-connection',
     '--autoplay-policy=no-user-gesture-required',
