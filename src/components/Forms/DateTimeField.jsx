@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { capitalizeText } from '../../utils/format.js';
 import { InlineError } from '../Feedback/InlineError.jsx';
 import { contentStyles } from '../Layout/contentStyles.js';
@@ -16,6 +17,7 @@ export function DateTimeField({ label, value, onChange, errorMessage }) {
   const { colors } = useTheme();
   const { timeZone, formatDate, formatTime } = useFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const text = capitalizeText(
     `${formatDate(value, 'weekdayMonthDayShort')} · ${formatTime(value)}`
   );
@@ -36,7 +38,7 @@ export function DateTimeField({ label, value, onChange, errorMessage }) {
             </Text>
             <Text variant="lead">{text}</Text>
           </View>
-          <Icon name="calendar-clock-outline" color="muted" />
+          {!hasLargeText && <Icon name="calendar-clock-outline" color="muted" />}
         </View>
       </TouchableRipple>
       <InlineError message={errorMessage} />
