@@ -105,5 +105,10 @@ const styles = StyleSheet.create({
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   status: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   statusLabel: { flexShrink: 1 },
-  transfer: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
+  transfer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -SPACING.sm,
+    marginRight: -SPACING.md,
+  },
 });

@@ -1,7 +1,7 @@
 import { listHistoryEntries } from '@larkway/domain/documents';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { SPACING } from '../../constants/theme.js';
+import { SPACING, TEXT_VARIANTS } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -19,6 +19,7 @@ export function HistoryCard({ versions }) {
   const { formatBytes, formatRelativeDayTime } = useFormatter();
   const { describeRejection } = useDocumentTexts();
   const now = useNow();
+  const titleHeight = TEXT_VARIANTS.bodyStrong.lineHeight * useWindowDimensions().fontScale;
   const entries = listHistoryEntries(versions);
 
   function describeEntry({ kind, at, document }) {
@@ -38,7 +39,9 @@ export function HistoryCard({ versions }) {
         return (
           <View key={`${document.id}/${kind}`} accessible style={styles.entry}>
             <View style={styles.rail}>
-              <Icon name={icon} size={22} color={tone} />
+              <View style={[styles.marker, { minHeight: titleHeight }]}>
+                <Icon name={icon} size={22} color={tone} />
+              </View>
               {index < entries.length - 1 && (
                 <View style={[styles.line, { backgroundColor: colors.divider }]} />
               )}
@@ -63,5 +66,6 @@ export function HistoryCard({ versions }) {
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: SPACING.md },
   rail: { width: 28, alignItems: 'center' },
+  marker: { justifyContent: 'center' },
   line: { flex: 1, width: 2, marginBottom: -SPACING.md },
 });

@@ -74,7 +74,6 @@ export function StatusCard({ item, children }) {
           {needsUpload(item) && (
             <Button
               variant="text"
-              icon="message-text-outline"
               label={t('screens.document.askAdvisor')}
               onPress={() => openLink('messages/advisor')}
               style={styles.button}

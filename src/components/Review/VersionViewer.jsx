@@ -10,6 +10,7 @@ import { STATUS_APPEARANCES } from '../Documents/appearance.js';
 import { PageViewer } from '../Documents/PageViewer.jsx';
 import { useDocumentTexts } from '../Documents/useDocumentTexts.js';
 import { Banner } from '../Feedback/Banner.jsx';
+import { contentStyles } from '../Layout/contentStyles.js';
 import { Icon } from '../Theme/Icon.jsx';
 import { Text } from '../Theme/Text.jsx';
 
@@ -49,11 +50,12 @@ export function VersionViewer({ review: { document, earlierDocument } }) {
         </View>
       )}
       {shownDocument.status === 'rejected' && (
-        <Banner
-          {...STATUS_APPEARANCES.rejected}
-          message={`${t(`rejectTitles.${shownDocument.rejectCode}`)}\n${describeRejection(shownDocument)}`}
-          style={styles.reason}
-        />
+        <View style={[contentStyles.column, styles.reason]}>
+          <Banner
+            {...STATUS_APPEARANCES.rejected}
+            message={`${t(`rejectTitles.${shownDocument.rejectCode}`)}\n${describeRejection(shownDocument)}`}
+          />
+        </View>
       )}
       {earlierDocument && (
         <View style={styles.versions}>
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
   viewer: { flexGrow: 1 },
   versions: { alignItems: 'center', paddingBottom: SPACING.xs, paddingHorizontal: SPACING.sm },
   noFile: { alignItems: 'center', gap: SPACING.md, marginVertical: 'auto', padding: SPACING.xl },
-  reason: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  reason: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 });
