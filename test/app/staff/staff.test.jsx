@@ -36,7 +36,7 @@ describe('an advisor', () => {
 
   test('opens the filtered list from Home', async () => {
     const { api } = await renderAdvisorApp();
-    fireEvent.press(await screen.findByText('12 have something overdue'));
+    fireEvent.press(await screen.findByText('12 people are overdue'));
     expect(await screen.findByText('Marisol Vega')).toBeOnTheScreen();
     expect(api.listRequests('GET /applicants')).toMatchObject([
       { params: { attention: 'overdue' } },
@@ -45,7 +45,7 @@ describe('an advisor', () => {
 
   test('sends one search request after typing stops', async () => {
     const { api } = await renderAdvisorApp('applicants');
-    const searchField = await screen.findByLabelText('Search by name or email');
+    const searchField = await screen.findByLabelText('Name or email');
     for (const text of ['m', 'ma', 'mar']) fireEvent.changeText(searchField, text);
     await settleRequests();
     expect(api.listRequests('GET /applicants').map(({ params }) => params.q)).toEqual([
