@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { MIN_TARGET_SIZE, SPACING } from '../../../constants/theme.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Pip } from '../../Brand/Pip.jsx';
 import { Card } from '../../Layout/Card.jsx';
@@ -13,9 +14,10 @@ import { PanelScrollView } from './PanelScrollView.jsx';
 
 function FreeDayCard({ isHoliday }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Card
-      leading={<Pip mood="asleep" size={44} />}
+      leading={!hasLargeText && <Pip mood="asleep" size={44} />}
       title={isHoliday ? t('screens.calendar.noClasses') : t('screens.calendar.freeDay')}
       subtitle={t('screens.calendar.freeDayHint')}
     />

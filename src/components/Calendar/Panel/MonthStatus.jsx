@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/theme.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { selectSnapIndex } from '../../../store/calendar/view.js';
 import { selectIsOnline } from '../../../store/connection.js';
@@ -9,9 +10,13 @@ import { Spinner } from '../../Feedback/Spinner.jsx';
 import { COLLAPSED_INDEX, HALF_INDEX } from '../geometry.js';
 import { CompactRow } from './CompactRow.jsx';
 
-/** The states of QueryView, for the panel. A collapsed panel without room for a row gets one line. */
+/**
+ * The states of QueryView, for the panel. They do not scroll, so large text gets shorter messages,
+ * and a collapsed panel without room for a row gets one line.
+ */
 export function MonthStatus({ query, hasRoomForRow, onSnap }) {
   const { t, translateError } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isOnline = useSelector(selectIsOnline);
   const isCompact = useSelector(selectSnapIndex) === COLLAPSED_INDEX && !hasRoomForRow;
   const { data, error, isFetching, refetch } = query;
@@ -26,13 +31,15 @@ export function MonthStatus({ query, hasRoomForRow, onSnap }) {
     ) : (
       <Banner
         icon="cloud-off-outline"
-        message={t('screens.calendar.monthNotStored')}
+        message={t(hasLargeText ? 'screens.calendar.goOnline' : 'screens.calendar.monthNotStored')}
         style={styles.banner}
       />
     );
   }
   if (isOnline && error && !isFetching) {
-    return isCompact ? (
+    const failureMessage = hasLargeText ? t('states.failedTitle') : translateError(error);
+    const wouldHideEvents = hasLargeText && Boolean(data);
+    return isCompact || wouldHideEvents ? (
       <CompactRow
         tone="warning"
         icon="refresh"
@@ -42,7 +49,7 @@ export function MonthStatus({ query, hasRoomForRow, onSnap }) {
     ) : (
       <Banner
         icon="cloud-alert-outline"
-        message={data ? t('states.stale') : translateError(error)}
+        message={data ? t('states.stale') : failureMessage}
         actionLabel={t('actions.retry')}
         onAction={refetch}
         style={styles.banner}
