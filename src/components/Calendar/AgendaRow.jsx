@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexBasis: '60%' },
+  // The mark moves below the texts before they wrap.
+  texts: { flexGrow: 1, flexShrink: 1 },
   wideTexts: { flexBasis: '100%' },
   struck: { textDecorationLine: 'line-through' },
 });

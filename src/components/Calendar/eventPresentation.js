@@ -38,13 +38,16 @@ export function describeEvent(event, now, t) {
 
 const REPEATED_DAY_PERIOD = /^([\d:]+)(\D+)( – [\d:]+\2)$/;
 
+/** Returns the time of `instant`, after its date if that is not `dayKey`. */
+export const formatBound = (instant, dayKey, { timeZone, formatDate, formatTime }) =>
+  getDayKey(instant, timeZone) === dayKey
+    ? formatTime(instant)
+    : `${formatDate(instant, 'short')}, ${formatTime(instant)}`;
+
 /** Returns "2:00 – 3:15 PM". A start or end that is not on `dayKey` also gets its date. */
-export function formatPeriod({ startAt, endAt }, dayKey, { timeZone, formatDate, formatTime }) {
-  const formatBound = (instant) =>
-    getDayKey(instant, timeZone) === dayKey
-      ? formatTime(instant)
-      : `${formatDate(instant, 'short')}, ${formatTime(instant)}`;
-  return `${formatBound(startAt)} – ${formatBound(endAt)}`.replace(REPEATED_DAY_PERIOD, '$1$3');
+export function formatPeriod({ startAt, endAt }, dayKey, formatter) {
+  const bounds = [startAt, endAt].map((instant) => formatBound(instant, dayKey, formatter));
+  return bounds.join(' – ').replace(REPEATED_DAY_PERIOD, '$1$3');
 }
 
 /** Returns phrases such as ["3 events", "1 deadline"]. `day` is undefined until it has loaded. */

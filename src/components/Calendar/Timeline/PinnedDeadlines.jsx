@@ -62,7 +62,7 @@ export function PinnedDeadlines({ deadlines }) {
       ))}
       {hasOverflow && (
         <Button
-          variant="text"
+          variant="tonal"
           label={t('screens.calendar.showAllDeadlines', { count: deadlines.length })}
           onPress={showList}
         />

@@ -5,11 +5,12 @@ import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useOpenLink } from '../../../hooks/useOpenLink.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { Text } from '../../Theme/Text.jsx';
-import { formatPeriod, getEventTone, getShortTitle } from '../eventPresentation.js';
+import { formatBound, formatPeriod, getEventTone, getShortTitle } from '../eventPresentation.js';
 import { JoinButton } from '../JoinButton.jsx';
 import { useGuardedPress } from '../pressGuard.js';
 
-const MIN_TALL_MINUTES = 90;
+const MIN_WRAPPING_MINUTES = 90;
+const MIN_JOIN_BELOW_MINUTES = 75;
 // In a narrower block, wrapping would break a word in two.
 const MIN_TEXT_WIDTH = 120;
 const JOIN_WIDTH = 90;
@@ -24,11 +25,14 @@ export function TimelineEvent({ block, dayKey, unscaledWidth, style }) {
   const openEvent = useGuardedPress(() => openLink(`events/${event.id}`));
   const tone = getEventTone(event);
   const isNarrow = unscaledWidth < MIN_TEXT_WIDTH + (event.liveRoomId ? JOIN_WIDTH : 0);
-  const isTall = endMinute - startMinute >= MIN_TALL_MINUTES;
-  const lineCount = isTall && !isNarrow ? 2 : 1;
+  const minuteCount = endMinute - startMinute;
+  const isJoinBelow = isNarrow && minuteCount >= MIN_JOIN_BELOW_MINUTES;
+  const lineCount = !isNarrow && minuteCount >= MIN_WRAPPING_MINUTES ? 2 : 1;
   const details = [
     event.cancelledAt && t('screens.calendar.cancelled'),
-    formatPeriod(event, dayKey, formatter),
+    isNarrow
+      ? formatBound(event.startAt, dayKey, formatter)
+      : formatPeriod(event, dayKey, formatter),
     !isNarrow && event.courseCode,
   ];
 
@@ -58,7 +62,7 @@ export function TimelineEvent({ block, dayKey, unscaledWidth, style }) {
           <JoinButton
             event={event}
             isCompact={isNarrow}
-            style={isNarrow && isTall ? styles.joinBelow : styles.joinBeside}
+            style={isJoinBelow ? styles.joinBelow : styles.joinBeside}
           />
         )}
       </View>
