@@ -10,13 +10,16 @@ import { ConversationAvatar } from '../../components/Messages/ConversationAvatar
 import { InaccessibleChatState } from '../../components/Messages/InaccessibleChatState.jsx';
 import { getConversationSubtitle, getConversationTitle } from '../../components/Messages/labels.js';
 import { useThunkQuery } from '../../components/Messages/useThunkQuery.js';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { needsMoreMessages } from '../../store/messaging/chat.js';
+import { hasLoadableBacklog } from '../../store/messaging/chat.js';
 import { closeChat, openChat, setChatFocus } from '../../store/messaging/chats.js';
 import { fetchOpenChat } from '../../store/messaging/fetching.js';
 import { selectChat, selectInaccessibleChatIds } from '../../store/messaging/selectors.js';
 import { useServices } from '../../store/services.js';
+
+const BACKLOG_TIMEOUT_MS = 3000;
 
 function useChatPresence(conversationId) {
   const dispatch = useDispatch();
@@ -36,9 +39,11 @@ function useChatQuery(conversationId) {
   const chat = useSelector((state) => selectChat(state, conversationId));
   const { userId } = useServices();
   const query = useThunkQuery(fetchOpenChat, conversationId);
+  const hasBacklog = chat !== undefined && hasLoadableBacklog(chat, userId);
+  const hasTimedOut = useDebouncedValue(hasBacklog, BACKLOG_TIMEOUT_MS, false);
   if (!chat?.conversation) return query;
-  // If loading fails, the messages that the phone has are shown, and writing still works.
-  const isLoading = query.isFetching && needsMoreMessages(chat, userId);
+  // If loading fails or the backlog is slow, the messages that the phone has are shown.
+  const isLoading = query.isFetching && (!chat.messages || (hasBacklog && !hasTimedOut));
   return { ...query, conversation: chat.conversation, data: isLoading ? undefined : chat };
 }
 

@@ -1,6 +1,9 @@
 import { findMember } from '@larkway/domain/conversations';
 import { MESSAGE_PAGE_SIZE } from '@larkway/domain/messages';
 
+/** The most messages that opening a chat loads to reach the first unread one. */
+export const MAX_BACKLOG_SIZE = 3 * MESSAGE_PAGE_SIZE;
+
 // A chat is the phone's copy of one conversation. `conversation` and `messages` always describe the
 // same moment: the server's state after the change numbered `conversation.sequence`.
 
@@ -43,11 +46,20 @@ export function getUnreadCount(chat, userId) {
   return Math.min(unreadCount, countMessagesAfter(chat, chat.seenSequence, userId) ?? unreadCount);
 }
 
-/** True until the chat's messages are loaded as far back as its first unread one. */
-export function needsMoreMessages(chat, userId) {
-  if (!chat.messages) return true;
+function countUnloadedUnreadMessages(chat, userId) {
+  if (!chat.hasOlderMessages) return 0;
   const receivedCount = chat.messages.filter((item) => countsAsUnread(item, userId)).length;
-  return chat.hasOlderMessages && receivedCount < getUnreadCount(chat, userId);
+  return Math.max(0, getUnreadCount(chat, userId) - receivedCount);
+}
+
+/** True until the chat's messages are loaded as far back as its first unread one. */
+export const needsMoreMessages = (chat, userId) =>
+  !chat.messages || countUnloadedUnreadMessages(chat, userId) > 0;
+
+/** True if the first unread message is not loaded, and may be within the newest MAX_BACKLOG_SIZE. */
+export function hasLoadableBacklog(chat, userId) {
+  const unloadedCount = countUnloadedUnreadMessages(chat, userId);
+  return unloadedCount > 0 && chat.messages.length + unloadedCount <= MAX_BACKLOG_SIZE;
 }
 
 export const getReadSequence = ({ conversation, seenSequence }, userId) =>

@@ -97,12 +97,15 @@ export const chatsSlice = createSlice({
       state.byId[conversationId] = createChat();
     },
 
-    /** A receipt covers all earlier messages, so none is marked while unread ones are not loaded. */
+    /**
+     * A receipt covers all earlier messages. While some unread ones are not loaded, only reaching
+     * the newest message marks any.
+     */
     markSeen(state, { payload: { conversationId, sequence } }) {
       const chat = state.byId[conversationId];
-      if (sequence > chat?.seenSequence && !needsMoreMessages(current(chat), state.userId)) {
-        chat.seenSequence = sequence;
-      }
+      if (!chat?.messages || sequence <= chat.seenSequence) return;
+      const isNewest = sequence === chat.messages[0]?.sequence;
+      if (isNewest || !needsMoreMessages(current(chat), state.userId)) chat.seenSequence = sequence;
     },
 
     /** An open chat has a mounted screen, so it is kept even if the list does not contain it. */

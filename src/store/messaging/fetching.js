@@ -1,4 +1,4 @@
-import { needsMoreMessages } from './chat.js';
+import { hasLoadableBacklog } from './chat.js';
 import {
   receiveCatchUp,
   receiveList,
@@ -42,22 +42,23 @@ export const fetchOlderMessages =
     const url = `/conversations/${conversationId}/messages`;
     const page = await http.request({ url, params: { before } });
 
-    // A message of the page may have been deleted while the page was in transit.
     const latestChat = selectChat(getState(), conversationId);
-    const isPageCurrent =
-      getOldestSequence(latestChat) === before && latestChat.historyVersion === chat.historyVersion;
+    // Another request has loaded this page, or the chat has been closed or reset.
+    if (getOldestSequence(latestChat) !== before) return;
+    // A message of the page may have been deleted while the page was in transit.
+    const isPageCurrent = latestChat.historyVersion === chat.historyVersion;
     if (isPageCurrent) dispatch(receiveOlderMessages({ conversationId, ...page }));
     else await dispatch(fetchOlderMessages(conversationId));
   };
 
-/** Brings an open chat up to date, and loads its history back to the first unread message. */
+/** Brings an open chat up to date, and loads its unread messages up to MAX_BACKLOG_SIZE. */
 export const fetchOpenChat =
   (conversationId) =>
   async (dispatch, getState, { userId }) => {
     function needsOlderMessages() {
       const chat = selectChat(getState(), conversationId);
       const isOpen = selectOpenChatIds(getState()).includes(conversationId);
-      return isOpen && chat?.hasOlderMessages && needsMoreMessages(chat, userId);
+      return isOpen && chat && hasLoadableBacklog(chat, userId);
     }
 
     await dispatch(fetchChanges(conversationId));
