@@ -71,15 +71,17 @@ export function useChatScroll(chat, messages) {
   }
 
   function handleResize() {
-    if (isLoaded) followNewMessages();
+    if (isLoaded && listRef.current) followNewMessages();
   }
 
   const lastMessage = messages.at(-1);
   const unsentClientId = lastMessage.id || lastMessage.error ? null : lastMessage.clientId;
+  // A message that was queued earlier must not scroll the list past the unread ones.
+  const [initialUnsentClientId] = useState(unsentClientId);
   const handleSend = useEffectEvent(scrollToNewest);
   useEffect(() => {
-    if (unsentClientId) handleSend();
-  }, [unsentClientId]);
+    if (unsentClientId && unsentClientId !== initialUnsentClientId) handleSend();
+  }, [unsentClientId, initialUnsentClientId]);
 
   return {
     separatorIndex,
