@@ -29,7 +29,7 @@ export function CourseScreen({ route }) {
               <EmptyState
                 mood="worried"
                 title={t('screens.courses.unknownTitle')}
-                message={t('errors.not_found')}
+                message={t('screens.courses.unknownMessage')}
               />
             )}
           </ScrollContent>
