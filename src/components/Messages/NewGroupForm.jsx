@@ -12,18 +12,18 @@ import { createGroup } from '../../store/messaging/actions.js';
 import { Button } from '../Controls/Button.jsx';
 import { UnsavedChangesGuard } from '../Dialogs/UnsavedChangesGuard.jsx';
 import { InlineError } from '../Feedback/InlineError.jsx';
-import { useToast } from '../Feedback/ToastProvider.jsx';
 import { TextField } from '../Forms/TextField.jsx';
 
 /** Creates a group of `members`, and replaces the screen with its chat. */
 export function NewGroupForm({ members }) {
   const { t, translateFieldError } = useTranslation();
   const dispatch = useDispatch();
-  const showToast = useToast();
   const navigation = useNavigation();
   const [conversationId, setConversationId] = useState(null);
   const [title, setTitle] = useState('');
   const [titleError, setTitleError] = useState(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const hasTooFewMembers = members.length < 2;
   // Retrying the same group reuses its key, so a lost response does not create a second one.
   const { group, idempotencyKey } = useMemo(
     () => ({ group: { title, memberIds: members.map(({ id }) => id) }, idempotencyKey: nanoid() }),
@@ -31,9 +31,10 @@ export function NewGroupForm({ members }) {
   );
 
   const { run, isPending, error } = useAsyncAction(async () => {
+    setIsSubmitted(true);
+    if (hasTooFewMembers) return;
     const { data, fields } = validateInput(newConversationSchema, group);
-    if (members.length < 2) showToast({ message: t('screens.newChat.groupHint') });
-    else if (fields) setTitleError(fields.title);
+    if (fields) setTitleError(fields.title);
     else setConversationId((await dispatch(createGroup(data, idempotencyKey))).id);
   });
 
@@ -49,6 +50,7 @@ export function NewGroupForm({ members }) {
 
   return (
     <>
+      {isSubmitted && hasTooFewMembers && <InlineError message={t('screens.newChat.groupHint')} />}
       <View style={styles.row}>
         <View style={styles.field}>
           <TextField

@@ -2,13 +2,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { ChoiceChip } from '../Controls/ChoiceChip.jsx';
+import { contentStyles } from '../Layout/contentStyles.js';
 import { Text } from '../Theme/Text.jsx';
 
 export function SelectedPeople({ people, onRemove }) {
   const { t } = useTranslation();
   if (people.length === 0) {
     return (
-      <View style={styles.hint}>
+      <View style={[contentStyles.column, styles.hint]}>
         <Text aria-live="polite" color="muted">
           {t('screens.newChat.groupHint')}
         </Text>
@@ -20,6 +21,7 @@ export function SelectedPeople({ people, onRemove }) {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      style={contentStyles.column}
       contentContainerStyle={styles.chips}
     >
       {people.map((person) => (

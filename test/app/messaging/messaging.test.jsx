@@ -209,6 +209,15 @@ describe('groups', () => {
     ]);
   });
 
+  it('need at least two other people', async () => {
+    const routes = { 'GET /people': createList([DANA, OMAR]) };
+    await renderWithChat({ conversation, routes, link: 'messages/new' });
+    await pressButton('New group');
+    await act(async () => fireEvent.press(screen.getByText('Dana Okafor')));
+    await pressButton('Create');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Pick two or more people/);
+  });
+
   it('leave the list when the user leaves them', async () => {
     await renderWithChat({ conversation, routes: leaveRoutes });
     await leaveGroup();
