@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { Text } from '../Theme/Text.jsx';
 import { useGuardedPress } from './pressGuard.js';
+
+const MIN_TIMES_WIDTH = 62;
 
 /** A row of a day: its times, a bar in `tone`, its texts, a passive `mark` and a separate `action`. */
 export function AgendaRow({
@@ -21,8 +23,9 @@ export function AgendaRow({
   const { colors } = useTheme();
   const handlePress = useGuardedPress(onPress);
   const hasLargeText = useHasLargeText();
+  const minWidth = MIN_TIMES_WIDTH * useWindowDimensions().fontScale;
   const times = (
-    <View style={hasLargeText ? styles.timesAbove : styles.timesBeside}>
+    <View style={hasLargeText ? styles.timesAbove : [styles.timesBeside, { minWidth }]}>
       <Text variant="captionStrong">{time}</Text>
       {secondaryTime && (
         <Text variant="caption" color="muted">
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   timesAbove: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  timesBeside: { minWidth: 62, maxWidth: '36%' },
+  timesBeside: { maxWidth: '36%' },
   bar: { alignSelf: 'stretch', width: 4, borderRadius: RADIUS.round },
   details: {
     flex: 1,
