@@ -2,6 +2,7 @@ import { getDayKey } from '@larkway/domain/time';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { useGetCollegeQuery } from '../../../store/account.js';
 import { selectLocale } from '../../../store/preferences.js';
@@ -33,13 +34,14 @@ export function EventDetails({ event }) {
   const dayKey = getDayKey(event.startAt, formatter.timeZone);
   const period = formatPeriod(event, dayKey, formatter);
   const collegePeriod = useCollegePeriod(event, dayKey);
+  const dateStyle = useHasLargeText() ? 'weekdayMonthDayShort' : 'weekdayMonthDay';
   const tone = getEventTone(event);
   const showsCollegePeriod = event.kind !== 'personal' && collegePeriod && collegePeriod !== period;
 
   const rows = [
     {
       icon: 'calendar-blank-outline',
-      title: capitalizeText(formatter.formatDayKey(dayKey, 'weekdayMonthDay')),
+      title: capitalizeText(formatter.formatDayKey(dayKey, dateStyle)),
     },
     {
       icon: 'clock-outline',
