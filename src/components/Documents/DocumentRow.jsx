@@ -1,5 +1,5 @@
 import { isOverdue } from '@larkway/domain/deadlines';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../constants/theme.js';
@@ -15,12 +15,16 @@ import { getRequirementIcon, STATUS_APPEARANCES } from './appearance.js';
 import { useDocumentTexts } from './useDocumentTexts.js';
 import { usePendingDeadline } from './usePendingDeadline.js';
 
+// Fits "100%", so that the row keeps its layout as the number grows.
+const PERCENT_WIDTH = 36;
+
 /** A checklist item, tinted by its status. While it is sent, its background is the progress bar. */
 export function DocumentRow({ item, onPress, children }) {
   const { requirement, displayStatus } = item;
   const { colors } = useTheme();
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
   const { describeItem } = useDocumentTexts();
   const sentFraction = useSelector((state) => selectUploadFraction(state, requirement.type));
@@ -82,7 +86,12 @@ export function DocumentRow({ item, onPress, children }) {
         action={
           isSending && (
             <View style={styles.transfer}>
-              <Text variant="captionStrong" color={tone}>{`${percent}%`}</Text>
+              <Text
+                variant="captionStrong"
+                color={tone}
+                align="right"
+                style={{ minWidth: PERCENT_WIDTH * fontScale }}
+              >{`${percent}%`}</Text>
               <IconButton
                 icon="close"
                 color={tone}
