@@ -58,9 +58,9 @@ const TASK_RESOLVERS = {
   course: ({ id, doneAt }) => ({ done: Boolean(doneAt), link: `deadlines/${id}`, isManual: true }),
 };
 
-/** True if a task that opens at `now` would leave less than the grace period. */
-export const needsGracePeriod = (deadline, now) =>
-  isOverdue(deadline, toEpochMs(now) + GRACE_PERIOD_MS);
+/** True if a task that opens at `openedAt` would leave less than the grace period. */
+export const needsGracePeriod = (deadline, openedAt) =>
+  isOverdue(deadline, toEpochMs(openedAt) + GRACE_PERIOD_MS);
 
 /** A task that opened late still leaves the grace period. */
 const calculateDueAt = ({ dueAt, extendedDueAt }, openedAt) =>
@@ -71,8 +71,8 @@ const calculateDueAt = ({ dueAt, extendedDueAt }, openedAt) =>
   );
 
 /**
- * Returns one user's `{ dueAt, done, link, isManual }` for a stored deadline, or null if it does not
- * apply to them. `progress` is `{ admission, requirements, aidItems }`.
+ * Returns one user's `{ dueAt, openedAt, done, link, isManual }` for a stored deadline, or null if it
+ * does not apply to them. `progress` is `{ admission, requirements, aidItems }`.
  */
 export function resolveDeadline(deadline, progress) {
   if (progress.admission && getAdmissionOutcome(progress.admission)) return null;
@@ -81,6 +81,7 @@ export function resolveDeadline(deadline, progress) {
   const { done, link, isManual = false, openedAt = deadline.reopenedAt } = task;
   return {
     dueAt: new Date(calculateDueAt(deadline, openedAt)).toISOString(),
+    openedAt: openedAt ? new Date(openedAt).toISOString() : null,
     done,
     link,
     isManual,

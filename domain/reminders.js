@@ -8,7 +8,8 @@ export const isShortNotice = ({ dueAt }, now) =>
 
 /**
  * Returns the reminders of the undone `deadlines` that are later than `after`, earliest first, as
- * `{ key, deadline, leadHours, remindAt }`. `key` changes when the deadline moves.
+ * `{ key, deadline, leadHours, remindAt }`. `key` changes when the deadline moves. A grace period is
+ * as long as the first lead time, so a reminder at a deadline's `openedAt` is omitted.
  */
 export const listDeadlineReminders = (deadlines, after) =>
   deadlines
@@ -21,6 +22,7 @@ export const listDeadlineReminders = (deadlines, after) =>
       })
     )
     .filter(({ remindAt }) => remindAt > toEpochMs(after))
+    .filter(({ remindAt, deadline }) => remindAt > toEpochMs(deadline.openedAt ?? 0))
     .sort((a, b) => a.remindAt - b.remindAt);
 
 /**

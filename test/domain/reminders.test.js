@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isOverdue } from '@larkway/domain/deadlines';
-import { listDueReminders } from '@larkway/domain/reminders';
+import { listDeadlineReminders, listDueReminders } from '@larkway/domain/reminders';
 import { HOUR_MS } from '@larkway/domain/time';
 import fc from 'fast-check';
 
@@ -14,6 +14,14 @@ test('a deadline is overdue only after its due time', () => {
 
 test('a done deadline is never overdue', () => {
   assert.equal(isOverdue({ ...DEADLINE, done: true }, DUE_AT + 1), false);
+});
+
+test('no reminder falls on the start of a grace period', () => {
+  const reminders = listDeadlineReminders([{ ...DEADLINE, openedAt: DUE_AT - 72 * HOUR_MS }], 0);
+  assert.deepEqual(
+    reminders.map(({ leadHours }) => leadHours),
+    [24]
+  );
 });
 
 test('sweeps at any intervals under a day yield each reminder exactly once', () => {

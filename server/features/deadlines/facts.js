@@ -104,6 +104,7 @@ const serializeDeadline = (deadline, language) => ({
   programId: deadline.programId,
   title: localizeText(deadline.title, language),
   dueAt: deadline.dueAt,
+  openedAt: deadline.openedAt,
   linkType: deadline.linkType,
   linkId: deadline.linkId,
   done: deadline.done,
