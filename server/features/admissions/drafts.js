@@ -17,13 +17,15 @@ export async function assertProgramOpen({ db }, programId) {
 
 async function insertDraft(transaction, userId, fields) {
   const term = await findNextOpenTerm(transaction);
-  await transaction.db
+  const [detail] = await transaction.db
     .insert(applications)
-    .values({ ...fields, userId, termId: term?.id, updatedAt: transaction.clock.now() });
+    .values({ ...fields, userId, termId: term?.id, updatedAt: transaction.clock.now() })
+    .returning({ applicationId: applications.id, programId: applications.programId });
   await recordApplicantChange(transaction, {
     userId,
     actorId: userId,
     action: 'application_started',
+    detail,
   });
 }
 
@@ -49,6 +51,7 @@ export function saveDraft(context, userId, changes) {
         userId,
         actorId: userId,
         action: 'program_chosen',
+        detail: { applicationId: application.id, programId: changes.programId },
       });
     }
   });

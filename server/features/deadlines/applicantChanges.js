@@ -1,5 +1,6 @@
 import { needsGracePeriod } from '@larkway/domain/deadlines';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull, min, sql } from 'drizzle-orm';
+import { activity } from '../activity/tables.js';
 import { loadResolvedDeadlines } from './facts.js';
 import { renewUserSchedule } from './schedules.js';
 import { saveDeadlineState } from './states.js';
@@ -18,13 +19,30 @@ const OPENED_TASK_FILTERS = {
   document_reopened: isForDocument,
 };
 
-async function startGracePeriods(transaction, { userId, action, detail }) {
+/** Every choice of program counts from the application's first, so that switching gains no time. */
+async function findOpenedAt({ db, clock }, { userId, action, detail }) {
+  if (action !== 'program_chosen') return clock.now();
+  const [{ firstChosenAt }] = await db
+    .select({ firstChosenAt: min(activity.createdAt) })
+    .from(activity)
+    .where(
+      and(
+        eq(activity.userId, userId),
+        eq(sql`${activity.detail} ->> 'applicationId'`, detail.applicationId),
+        isNotNull(sql`${activity.detail} ->> 'programId'`)
+      )
+    );
+  return firstChosenAt ?? clock.now();
+}
+
+async function startGracePeriods(transaction, change) {
+  const { userId, action, detail } = change;
   const isOpened = OPENED_TASK_FILTERS[action];
   if (!isOpened) return;
-  const now = transaction.clock.now();
+  const openedAt = await findOpenedAt(transaction, change);
   for (const deadline of await loadResolvedDeadlines(transaction, userId)) {
-    if (isOpened(deadline, detail) && needsGracePeriod(deadline, now)) {
-      await saveDeadlineState(transaction, userId, deadline.id, { reopenedAt: now });
+    if (isOpened(deadline, detail) && needsGracePeriod(deadline, openedAt)) {
+      await saveDeadlineState(transaction, userId, deadline.id, { reopenedAt: openedAt });
     }
   }
 }

@@ -90,6 +90,25 @@ test('choosing a program after its deadline leaves three days', async () => {
   assert.equal(countDaysLeft(await findDeadline(applicant)), 3);
 });
 
+test("a late starter's deadline states when its three days began", async () => {
+  server.clock.setTime(LATER_DUE_AT);
+  const { openedAt, dueAt } = await findDeadline(await createApplicant(server));
+  assert.equal(Date.parse(dueAt) - Date.parse(openedAt), 3 * DAY_MS);
+});
+
+test('switching programs does not renew the three days', async () => {
+  const applicant = await createUser(server);
+  const [first, second] = (await applicant.api.get('/programs')).items;
+  server.clock.setTime(LATER_DUE_AT);
+  const daysLeft = [];
+  for (const program of [first, second, first]) {
+    await applicant.api.patch('/application', { programId: program.id });
+    daysLeft.push(countDaysLeft(await findDeadline(applicant)));
+    server.clock.advance(DAY_MS);
+  }
+  assert.deepEqual(daysLeft, [3, 2, 1]);
+});
+
 test('there is no enrollment deadline before an offer', async () => {
   const applicant = await createApplicant(server, { stage: 'under_review' });
   assert.equal(await findDeadline(applicant, ENROLLMENT_TITLE), undefined);
