@@ -19,7 +19,13 @@ export function SaveIndicator() {
         size={18}
         color="muted"
       />
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        aria-label={label}
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {hasLargeText ? t('screens.application.saved') : label}
       </Text>
     </View>
