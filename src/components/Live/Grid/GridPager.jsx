@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    marginVertical: -SPACING.sm,
+    marginTop: -SPACING.sm,
   },
 });

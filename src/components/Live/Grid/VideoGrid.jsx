@@ -17,6 +17,7 @@ export function VideoGrid() {
   const pages = useSelector(selectTilePages);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
+  const isTall = hasLargeText && pages[pageIndex].length > 2;
   const swipe = usePanGesture({
     runOnJS: true,
     activeOffsetX: SWIPE_ACTIVATION_OFFSETS,
@@ -29,7 +30,7 @@ export function VideoGrid() {
   return (
     <>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} style={[styles.grid, hasLargeText && styles.tallGrid]}>
+        <View collapsable={false} style={[styles.grid, isTall && styles.tallGrid]}>
           <TilePage participants={pages[pageIndex]} style={contentStyles.fill} />
         </View>
       </GestureDetector>

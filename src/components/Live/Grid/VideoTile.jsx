@@ -13,8 +13,8 @@ import { useRoomLabels } from '../useRoomLabels.js';
 import { FlipCameraButton } from './FlipCameraButton.jsx';
 import { HandBadge } from './HandBadge.jsx';
 
-// Below this height the nameplate would cover a full-size avatar.
-const MIN_REGULAR_HEIGHT = 140;
+// Below this height a nameplate in large text would cover a full-size avatar.
+const MIN_REGULAR_HEIGHT = 152;
 
 export function VideoTile({ participant, frame }) {
   const { userId, name, isMicOn, isCameraOn } = participant;

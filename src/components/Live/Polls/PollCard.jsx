@@ -36,7 +36,7 @@ export function PollCard({ poll }) {
   });
 
   return (
-    <Card isPadded style={{ backgroundColor: colors.background }}>
+    <Card isPadded style={[styles.card, { borderColor: colors.divider }]}>
       <View style={styles.status}>
         <StatusChip
           tone={isOpen ? 'success' : 'muted'}
@@ -80,5 +80,6 @@ export function PollCard({ poll }) {
 }
 
 const styles = StyleSheet.create({
+  card: { borderWidth: 1 },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });
