@@ -113,7 +113,8 @@ test('a permission granted in Settings takes effect on return', async () => {
 test('offline, the lobby says so and Join is disabled', async () => {
   const { device } = await openLobby();
   await runAndSettle(() => device.connectivity.emit(false));
-  expect(screen.getByText(/^You are offline\. You can join/)).toBeOnTheScreen();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByText("You can join once you're back online.")).toBeOnTheScreen();
   expect(screen.getByTestId('live-join')).toBeDisabled();
 });
 
@@ -216,7 +217,7 @@ test('on a network that blocks media, the room says so and a hand can be raised'
   const { handlers } = await enterRoom({ device });
   await advanceTime(30_000);
   expect(screen.getByText(/This network blocks sound and video/)).toBeOnTheScreen();
-  await pressLabel('Raise hand');
+  await pressText('Raise hand');
   expect(handlers['hand:raise']).toHaveBeenCalled();
 });
 
@@ -237,6 +238,16 @@ test('a message that fails keeps its text, and is sent again under the same id',
   const [[firstAttempt], [secondAttempt]] = handlers['chat:send'].mock.calls;
   expect(secondAttempt).toEqual({ ...firstAttempt, body: 'Is it two?' });
   expect(screen.getByLabelText('Message this room')).toHaveDisplayValue('');
+});
+
+test('an announcement that was read in the chat needs no dismissal', async () => {
+  const { socket } = await enterRoom();
+  const message = { ...createMessage(11), isAnnouncement: true };
+  await runAndSettle(() => socket.receiveEvent('chat:message', message));
+  expect(screen.getByText(/Message 11/)).toBeOnTheScreen();
+  await pressText('Chat');
+  await pressLabel('Close');
+  expect(screen.queryByText(/Message 11/)).not.toBeOnTheScreen();
 });
 
 test('opening a panel hides the toast that would cover its button', async () => {

@@ -17,7 +17,7 @@ const APPEARANCES = {
 };
 
 /** Shows the latest thing that happened to the user: a mute, a move, an announcement or a failure. */
-export function NoticeBanner() {
+export function NoticeBanner({ isChatOpen }) {
   const { t, translateError } = useTranslation();
   const dispatch = useDispatch();
   const notice = useSelector(selectNotice);
@@ -30,6 +30,7 @@ export function NoticeBanner() {
     return t(`screens.liveRoom.notices.${key}`, { ...values, roomName });
   }
   const message = notice && getMessage(notice);
+  const isShownInChat = isChatOpen && notice?.kind === 'announcement';
 
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
@@ -41,7 +42,11 @@ export function NoticeBanner() {
     return () => clearTimeout(timer);
   }, [dispatch, notice]);
 
-  if (!notice) return null;
+  useEffect(() => {
+    if (isShownInChat) dispatch(setNotice(null));
+  }, [dispatch, isShownInChat]);
+
+  if (!notice || isShownInChat) return null;
   return (
     <Banner
       {...APPEARANCES[notice.kind]}

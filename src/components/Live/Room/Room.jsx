@@ -57,7 +57,9 @@ export function Room({ event, onExit }) {
   return (
     <RoomFrame>
       {showsHeader && <RoomHeader event={event} onTogglePanel={togglePanel} />}
-      <View style={[styles.body, isSideBySide && styles.sideBySide]}>
+      <View
+        style={[styles.body, !showsHeader && styles.headerless, isSideBySide && styles.sideBySide]}
+      >
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
@@ -65,7 +67,7 @@ export function Room({ event, onExit }) {
           contentContainerStyle={styles.stageContent}
         >
           <ConnectionBanner showsGrid={showsGrid} />
-          <NoticeBanner />
+          <NoticeBanner isChatOpen={panelName === 'chat'} />
           {showsStrip && <VideoStrip />}
           {showsGrid && (
             <>
@@ -99,6 +101,7 @@ export function Room({ event, onExit }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  headerless: { paddingTop: SPACING.sm },
   sideBySide: { flexDirection: 'row' },
   collapsedStage: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   stageContent: { flexGrow: 1, gap: SPACING.sm, overflow: 'hidden' },
