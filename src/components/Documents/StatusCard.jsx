@@ -73,7 +73,8 @@ export function StatusCard({ item, children }) {
           ))}
           {needsUpload(item) && (
             <Button
-              variant="text"
+              variant="outlined"
+              icon="message-text-outline"
               label={t('screens.document.askAdvisor')}
               onPress={() => openLink('messages/advisor')}
               style={styles.button}
@@ -90,5 +91,5 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card },
   content: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg },
   texts: { flex: 1, gap: 2 },
-  button: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginBottom: -SPACING.md },
+  button: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 });
