@@ -1,4 +1,5 @@
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import {
   useDecideDocumentMutation,
@@ -13,6 +14,7 @@ const UNDO_TOAST_DURATION_MS = 8000;
 /** Returns the async action that sends a decision and offers Undo. */
 export function useDecision(review, { onDecided, onUndone }) {
   const { t, translateError } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const showToast = useToast();
   const [decideDocument] = useDecideDocumentMutation();
   const [reopenDocument] = useReopenDocumentMutation();
@@ -25,7 +27,11 @@ export function useDecision(review, { onDecided, onUndone }) {
 
   return useAsyncAction(async (decision) => {
     await decideDocument({ documentId: review.document.id, ...decision }).unwrap();
-    const subject = joinDetails([review.requirement.label, review.applicant.legalName]);
+    // With large text, a full name would make the toast cover the next document.
+    const subject = joinDetails([
+      review.requirement.label,
+      !hasLargeText && review.applicant.legalName,
+    ]);
     showToast({
       message: `${t(`documentStatuses.${decision.status}`)}: ${subject}`,
       actionLabel: t('actions.undo'),
