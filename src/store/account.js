@@ -108,6 +108,8 @@ function startAccountSync(store, { socket }) {
   }
 
   syncMailLanguage();
+  // The college's phone number is needed most when there is no connection.
+  store.dispatch(accountApi.util.prefetch('getCollege', undefined, {}));
   return combineCleanups([
     store.dispatch(getMe.initiate()).unsubscribe,
     watchState(store, selectLanguage, () => store.dispatch(api.util.invalidateTags(CACHE_TAGS))),
