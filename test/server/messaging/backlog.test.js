@@ -34,13 +34,15 @@ describe('with more unread messages than one page', () => {
 
   it('marks none as read when a message after unloaded ones is seen', async () => {
     const { chat, client } = await startClientWithBacklog(MESSAGE_COUNT);
-    client.dispatch(markSeen({ conversationId: chat.id, sequence: MESSAGE_COUNT - 1 }));
+    const { sequence } = client.getTimeline(chat).at(-2);
+    client.dispatch(markSeen({ conversationId: chat.id, sequence }));
     assert.equal(selectUnreadCount(client.getState()), MESSAGE_COUNT);
   });
 
   it('marks all as read when the newest message is seen', async () => {
     const { chat, client } = await startClientWithBacklog(MESSAGE_COUNT);
-    client.dispatch(markSeen({ conversationId: chat.id, sequence: MESSAGE_COUNT }));
+    const { sequence } = client.getTimeline(chat).at(-1);
+    client.dispatch(markSeen({ conversationId: chat.id, sequence }));
     assert.equal(selectUnreadCount(client.getState()), 0);
   });
 
