@@ -176,20 +176,26 @@ test('the panel works without touch', async ({ server, openPhone }) => {
   });
 });
 
-test('a short flick goes where it was thrown, and a touch catches the moving panel', async ({
-  server,
-  openPhone,
-}) => {
+// Without the fake clock, which replaces the events' timestamps with their times of arrival.
+test('a short flick goes where it was thrown', async ({ server, openPhone }) => {
+  const { page, pointer } = await openBusyDay({ server, openPhone });
+  await pointer.flick(await getPanelPoint(page), { y: 70 });
+  await expectPanelFraction(page, 0.25);
+  await pointer.flick(await getPanelPoint(page), { y: -70 });
+  await expectPanelFraction(page, 0.5);
+});
+
+test('a touch catches the moving panel', async ({ server, openPhone }) => {
   const { page, pointer } = await openBusyDay(
     { server, openPhone },
     { reducedMotion: 'no-preference', onContext: (context) => context.clock.install() }
   );
-  await pointer.flick(await getPanelPoint(page), { y: 70 });
+  await getHandle(page).press('Home');
   await expectPanelFraction(page, 0.25);
 
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE_MS);
-  await pointer.flick(await getPanelPoint(page), { y: -70 });
-  await page.clock.runFor(50);
+  await getHandle(page).press('ArrowUp');
+  await page.clock.runFor(100);
   await pointer.press(await getPanelPoint(page));
   await page.clock.runFor(600);
   const heldFraction = await measurePanelFraction(page);
