@@ -64,7 +64,8 @@ for (const { role, language, width, colorScheme } of TOURS) {
       await test.step(routeName, async () => {
         await openScreen({ page, user, t: (key) => messages.get(key) });
         await waitUntilLoaded(page, routeName);
-        expect.soft(await inspectScreen(page), routeName).toEqual([]);
+        // Polled, because a control that changes state has the wrong contrast during its transition.
+        await expect.poll(() => inspectScreen(page), routeName).toEqual([]);
       });
     }
     expect(problems).toEqual([]);
