@@ -46,6 +46,7 @@ export const DashboardCards = memo(function DashboardCards({ dashboard, refetch 
   const today = getDayKey(now, timeZone);
   const { nextSession } = dashboard;
   const hasSessionEnded = Boolean(nextSession) && getJoinState(nextSession, now) === 'ended';
+  const shownSession = hasSessionEnded ? null : nextSession;
   useRefetchOnChange(refetch, `${today} ${hasSessionEnded}`);
 
   // A deadline can pass after the dashboard was fetched.
@@ -59,12 +60,16 @@ export const DashboardCards = memo(function DashboardCards({ dashboard, refetch 
     <>
       <LeadCard dashboard={dashboard} />
       <ShortcutRow overdueCount={overdueCount} />
-      {nextSession && !hasSessionEnded && <NextSessionCard event={nextSession} now={now} />}
+      {shownSession && <NextSessionCard event={shownSession} now={now} />}
       <NextDeadlinesCard
         deadlines={dashboard.deadlines}
         hasApplication={dashboard.nextAction?.kind !== 'start_application'}
       />
-      <TodayCard events={dashboard.events.filter(isToday)} today={today} />
+      <TodayCard
+        events={dashboard.events.filter(isToday)}
+        nextSessionId={shownSession?.id}
+        today={today}
+      />
     </>
   );
 });

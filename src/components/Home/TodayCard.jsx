@@ -3,9 +3,11 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { EventRow } from '../Calendar/EventRow.jsx';
 import { Card } from '../Layout/Card.jsx';
 
-export function TodayCard({ events, today }) {
+/** Counts all `events`, but omits the row of `nextSessionId`, which has its own card. */
+export function TodayCard({ events, nextSessionId, today }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const listedEvents = events.filter(({ id }) => id !== nextSessionId);
   return (
     <Card
       icon="calendar-today-outline"
@@ -13,7 +15,7 @@ export function TodayCard({ events, today }) {
       subtitle={t('screens.home.eventCount', { count: events.length })}
       onPress={() => openLink('calendar')}
     >
-      {events.map((event) => (
+      {listedEvents.map((event) => (
         <EventRow key={event.id} hasDivider event={event} dayKey={today} />
       ))}
     </Card>

@@ -1,6 +1,7 @@
 import { JOURNEY_STEPS } from '@larkway/domain/journey';
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { MEETING } from '../calendar/support.js';
 import { DEADLINE } from '../deadlines/records.js';
 import { createDefaultRoutes, PROGRAM, USER } from '../support/records.js';
 import { renderApp } from '../support/renderApp.jsx';
@@ -31,6 +32,13 @@ test('the overdue badge counts a deadline that passed after the dashboard was fe
   const deadlines = [{ ...DEADLINE, dueAt: '2027-01-08T14:00:00.000Z' }];
   await renderApp({ routes: { 'GET /dashboard': { ...DASHBOARD, deadlines, overdueCount: 0 } } });
   expect(await screen.findByLabelText('Deadlines, 1 waiting')).toBeOnTheScreen();
+});
+
+test("the next session is counted among today's events but listed once", async () => {
+  const dashboard = { ...DASHBOARD, events: [MEETING], nextSession: MEETING };
+  await renderApp({ routes: { 'GET /dashboard': dashboard } });
+  expect(await screen.findByText('1 event')).toBeOnTheScreen();
+  expect(screen.getAllByText(MEETING.title)).toHaveLength(1);
 });
 
 test('with large text, the shortcuts are two to a row', async () => {
