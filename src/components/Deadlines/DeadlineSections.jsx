@@ -26,7 +26,7 @@ export function DeadlineSections({ deadlines }) {
       {urgency === 'overdue' && (
         <Banner
           tone="primary"
-          icon="hand-heart-outline"
+          icon="message-text-clock-outline"
           message={t('screens.deadlines.overdueHelp')}
           actionLabel={t('screens.deadlines.askForTime')}
           onAction={() => openLink('messages/advisor')}

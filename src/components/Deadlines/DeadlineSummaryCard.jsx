@@ -6,6 +6,9 @@ import { GradientCard } from '../Layout/GradientCard.jsx';
 import { FractionBar } from './FractionBar.jsx';
 import { TASK_ICONS } from './taskIcons.js';
 
+// With large text, a longer title makes the button as tall as the screen.
+const MAX_BUTTON_TITLE_LENGTH = 40;
+
 /** `deadlines` are the most urgent ones, all of that `urgency`. */
 export function DeadlineSummaryCard({ urgency, deadlines, doneCount, totalCount }) {
   const { t } = useTranslation();
@@ -21,7 +24,11 @@ export function DeadlineSummaryCard({ urgency, deadlines, doneCount, totalCount 
       <Button
         variant="gold"
         icon={TASK_ICONS[linkType]}
-        label={t('screens.deadlines.startWith', { title })}
+        label={
+          title.length > MAX_BUTTON_TITLE_LENGTH
+            ? t('screens.deadlines.openNext')
+            : t('screens.deadlines.startWith', { title })
+        }
         onPress={() => openLink(link)}
       />
     </GradientCard>
