@@ -5,6 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { FractionBar } from '../Deadlines/FractionBar.jsx';
+import { formatTermName } from '../Enrollment/formatTermName.js';
 import { GradientCard } from '../Layout/GradientCard.jsx';
 import { Text } from '../Theme/Text.jsx';
 import { AidStatusChip } from './AidStatusChip.jsx';
@@ -24,7 +25,7 @@ export function AidSummaryCard({ aid: { status, term, tuitionCost, aidAmount, ou
     <GradientCard style={styles.card}>
       <View style={hasLargeText ? styles.stackedHeader : styles.header}>
         <Text color="onGradientMuted" style={styles.heading}>
-          {term ? `${heading}, ${term}` : heading}
+          {term ? `${heading}, ${formatTermName(term)}` : heading}
         </Text>
         <AidStatusChip status={status} />
       </View>

@@ -8,6 +8,7 @@ import { LeadCardHeader } from '../Home/LeadCardHeader.jsx';
 import { Card } from '../Layout/Card.jsx';
 import { ListRow } from '../Layout/ListRow.jsx';
 import { GradientView } from '../Theme/GradientView.jsx';
+import { formatTermName } from './formatTermName.js';
 
 export function CourseCard({ course: { code, title, term, instructorId, instructorName } }) {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function CourseCard({ course: { code, title, term, instructorId, instruct
   return (
     <Card>
       <GradientView style={styles.header}>
-        <LeadCardHeader caption={`${code} · ${term}`} title={title} />
+        <LeadCardHeader caption={`${code} · ${formatTermName(term)}`} title={title} />
       </GradientView>
       <ListRow
         leading={<Avatar name={instructorName} />}
