@@ -57,7 +57,7 @@ export function EnrollmentScreen({ navigation }) {
             isDestructive: true,
             title: t('screens.enrollment.withdrawTitle'),
             message: t('screens.enrollment.withdrawMessage'),
-            confirmLabel: t('actions.withdraw'),
+            confirmLabel: t('screens.enrollment.confirmWithdraw'),
           }}
           onConfirm={() => withdrawEnrollment().unwrap()}
         />

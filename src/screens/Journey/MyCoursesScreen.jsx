@@ -41,7 +41,9 @@ export function MyCoursesScreen() {
     ) : (
       <ApplyFirstState
         title={t('screens.myCourses.emptyTitle')}
-        message={t('screens.enrollment.emptyMessage')}
+        message={t(
+          enrollment ? 'screens.myCourses.applicationEnded' : 'screens.enrollment.emptyMessage'
+        )}
       />
     );
 
