@@ -8,6 +8,8 @@ module.exports = {
   // These packages publish ES modules or JSX to React Native.
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|@gorhom|@shopify|@notifee|@dr.pogodin|make-plural|autolinker))',
+    // Large, and already plain JavaScript.
+    'react-native/Libraries/Renderer/implementations/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/app/support/setup.js'],
   // In a cold run, each worker would transform all of React Native again.
