@@ -4,6 +4,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { field: 10, card: 14, sheet: 22, round: 999 };
 export const MIN_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
+/** A header never scrolls away, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.25;
 
 // Each name is both the file name (Android) and the PostScript name (iOS).
 export const FONT_FAMILIES = {

@@ -2,13 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../constants/theme.js';
+import { MAX_HEADER_FONT_SCALE, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconButton } from '../Controls/IconButton.jsx';
 import { Text } from '../Theme/Text.jsx';
-
-// The header never scrolls away, so its text grows less than the content's.
-const MAX_FONT_SCALE = 1.25;
 
 /** `titleContent` replaces the title, `subheader` goes below the bar, and children are the actions. */
 export function ScreenHeader({
@@ -43,7 +40,7 @@ export function ScreenHeader({
               role="heading"
               variant={subtitle ? 'subheading' : 'title'}
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {title}
             </Text>
@@ -53,7 +50,7 @@ export function ScreenHeader({
               variant="caption"
               color="muted"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {subtitle}
             </Text>

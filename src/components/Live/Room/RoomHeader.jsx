@@ -2,7 +2,12 @@ import { MINUTE_MS, toEpochMs } from '@larkway/domain/time';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../constants/theme.js';
+import {
+  MAX_HEADER_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../../constants/theme.js';
 import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
@@ -12,9 +17,6 @@ import { contentStyles } from '../../Layout/contentStyles.js';
 import { Icon } from '../../Theme/Icon.jsx';
 import { Text } from '../../Theme/Text.jsx';
 import { useRoomLabels } from '../useRoomLabels.js';
-
-// A header never scrolls away, so its text grows less than the content's.
-export const MAX_HEADER_FONT_SCALE = 1.25;
 
 export function RoomHeader({ event, onTogglePanel }) {
   const { colors } = useTheme();

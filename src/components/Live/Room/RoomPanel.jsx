@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SPACING } from '../../../constants/theme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { IconButton } from '../../Controls/IconButton.jsx';
 import { contentStyles } from '../../Layout/contentStyles.js';
@@ -10,7 +10,6 @@ import { ChatPanel } from '../Chat/ChatPanel.jsx';
 import { DevicesPanel } from '../Devices/DevicesPanel.jsx';
 import { PeoplePanel } from '../People/PeoplePanel.jsx';
 import { PollsPanel } from '../Polls/PollsPanel.jsx';
-import { MAX_HEADER_FONT_SCALE } from './RoomHeader.jsx';
 
 const PANELS = {
   breakouts: BreakoutsPanel,
